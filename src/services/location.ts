@@ -1,0 +1,20 @@
+import type { Position } from '../lib/geo';
+import type { Unsubscribe } from './subscription';
+
+export interface LocationFix extends Position {
+  accuracyM: number;
+  /** When the device measured the fix, in milliseconds since the Unix epoch. */
+  timestampMs: number;
+}
+
+export type LocationErrorCode = 'permission_denied' | 'services_disabled' | 'unavailable';
+
+export interface LocationListener {
+  onFix(fix: LocationFix): void;
+  onError(code: LocationErrorCode): void;
+}
+
+export interface LocationService {
+  /** Reports fixes repeatedly, also while the device is stationary. Never prompts for permission. */
+  watchPosition(listener: LocationListener): Unsubscribe;
+}
