@@ -1,0 +1,1 @@
+export const framie = {} as const;

@@ -1,0 +1,15 @@
+export { adventure } from './adventure';
+export { auth } from './auth';
+export { collection } from './collection';
+export { common } from './common';
+export { errors } from './errors';
+export { explore } from './explore';
+export { framie } from './framie';
+export { logbook } from './logbook';
+export { match } from './match';
+export { moderation } from './moderation';
+export { notifications } from './notifications';
+export { profile } from './profile';
+export { search } from './search';
+export { settings } from './settings';
+export { uploads } from './uploads';
