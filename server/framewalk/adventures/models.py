@@ -1,0 +1,58 @@
+import enum
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, validates
+
+from framewalk.database import Base, build_trigram_index
+from framewalk.schemas import Visibility
+from framewalk.text import normalize_search_text
+
+
+class AdventureStatus(enum.StrEnum):
+    DRAFT = "draft"
+    ACTIVE = "active"
+    COMPLETED = "completed"
+
+
+class Adventure(Base):
+    __tablename__ = "adventure"
+    __table_args__ = (
+        CheckConstraint("matched_count BETWEEN 0 AND stop_count", name="counts"),
+        Index(None, "owner_id", "created_at", "id"),
+        build_trigram_index("ix_adventure_search_trigrams"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("app_user.id"))
+    title: Mapped[str]
+    search_text: Mapped[str]
+    status: Mapped[AdventureStatus] = mapped_column(default=AdventureStatus.DRAFT)
+    visibility: Mapped[Visibility] = mapped_column(default=Visibility.PRIVATE)
+    copied_from_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("adventure.id", ondelete="SET NULL"), index=True
+    )
+    stop_count: Mapped[int] = mapped_column(default=0)
+    matched_count: Mapped[int] = mapped_column(default=0)
+    started_at: Mapped[datetime | None]
+    completed_at: Mapped[datetime | None]
+    created_at: Mapped[datetime]
+
+    @validates("title")
+    def update_search_text(self, _: str, title: str) -> str:
+        self.search_text = normalize_search_text(title)
+        return title
+
+
+class AdventureStop(Base):
+    __tablename__ = "adventure_stop"
+    __table_args__ = (UniqueConstraint("adventure_id", "framie_id"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    adventure_id: Mapped[UUID] = mapped_column(ForeignKey("adventure.id", ondelete="CASCADE"))
+    framie_id: Mapped[UUID] = mapped_column(ForeignKey("framie.id"), index=True)
+    position: Mapped[int]
+    match_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("match.id", ondelete="SET NULL"), index=True
+    )

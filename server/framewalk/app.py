@@ -1,0 +1,24 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from framewalk.error_handlers import register_error_handlers
+from framewalk.resources import Resources
+from framewalk.routes import router
+
+API_TITLE = "Framewalk"
+API_VERSION = "1.0.0"
+
+
+def create_app(resources: Resources) -> FastAPI:
+    @asynccontextmanager
+    async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        yield
+        await resources.engine.dispose()
+
+    app = FastAPI(title=API_TITLE, version=API_VERSION, lifespan=manage_lifespan)
+    app.state.resources = resources
+    register_error_handlers(app)
+    app.include_router(router)
+    return app

@@ -1,0 +1,67 @@
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import bindparam, select, update
+
+from framewalk.auth.models import AuthSession
+from framewalk.errors import ErrorCode, UnauthorizedError
+from framewalk.transaction import Transaction
+from framewalk.users.models import Role, User
+
+JWT_ALGORITHM = "HS256"
+SESSION_LIFETIME = timedelta(days=90)
+RENEWAL_INTERVAL = timedelta(days=1)
+
+SELECT_SESSION = (
+    select(AuthSession.user_id, AuthSession.expires_at, User.role)
+    .join(User)
+    .where(AuthSession.id == bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Caller:
+    id: UUID
+    role: Role
+    session_id: UUID
+
+
+async def create_session_token(transaction: Transaction, user_id: UUID) -> str:
+    """The token has no expiry claim: its session row expires, and renews with use."""
+    auth_session = AuthSession(
+        user_id=user_id, expires_at=transaction.now + SESSION_LIFETIME, created_at=transaction.now
+    )
+    transaction.session.add(auth_session)
+    await transaction.session.flush()
+    secret = transaction.resources.settings.jwt_secret.get_secret_value()
+    return jwt.encode({"sid": str(auth_session.id)}, secret, JWT_ALGORITHM)
+
+
+async def authenticate_token(transaction: Transaction, token: str) -> Caller:
+    secret = transaction.resources.settings.jwt_secret.get_secret_value()
+    try:
+        claims = jwt.decode(token, secret, [JWT_ALGORITHM], options={"require": ["sid"]})
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError(ErrorCode.UNAUTHENTICATED, "token is not valid") from error
+
+    session_id = UUID(claims["sid"])
+    row = (await transaction.session.execute(SELECT_SESSION, {"session_id": session_id})).first()
+    if row is None or row.expires_at <= transaction.now:
+        raise UnauthorizedError(ErrorCode.UNAUTHENTICATED, "session is expired or revoked")
+
+    renewed_expiry = transaction.now + SESSION_LIFETIME
+    if renewed_expiry - row.expires_at >= RENEWAL_INTERVAL:
+        # SKIP LOCKED keeps a session's parallel requests from waiting for the one that renews it.
+        unlocked_id = (
+            select(AuthSession.id)
+            .where(AuthSession.id == session_id)
+            .with_for_update(skip_locked=True)
+        )
+        await transaction.session.execute(
+            update(AuthSession)
+            .where(AuthSession.id.in_(unlocked_id))
+            .values(expires_at=renewed_expiry)
+        )
+    return Caller(id=row.user_id, role=row.role, session_id=session_id)

@@ -1,0 +1,71 @@
+import enum
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, validates
+
+from framewalk.database import Base, build_trigram_index
+from framewalk.geo import Position
+from framewalk.text import normalize_search_text
+
+
+class Category(enum.StrEnum):
+    LANDMARK = "landmark"
+    NATURE = "nature"
+    ART = "art"
+    FOOD = "food"
+    VIEWPOINT = "viewpoint"
+    OTHER = "other"
+
+
+class FramieStatus(enum.StrEnum):
+    VISIBLE = "visible"
+    HIDDEN = "hidden"
+    # Kept, without creator, cover or description, for the records that still reference it.
+    DELETED = "deleted"
+
+
+class Framie(Base):
+    __tablename__ = "framie"
+    __table_args__ = (
+        CheckConstraint("lat BETWEEN -90 AND 90 AND lng BETWEEN -180 AND 180", name="position"),
+        CheckConstraint("match_count >= 0", name="match_count"),
+        Index(
+            "ix_framie_viewport",
+            "category",
+            text("point(lng, lat)"),
+            "match_count",
+            postgresql_using="gist",
+            postgresql_where=text("status = 'visible'"),
+        ),
+        Index(None, "creator_id", "created_at", "id"),
+        build_trigram_index("ix_framie_search_trigrams"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("app_user.id"))
+    title: Mapped[str]
+    search_text: Mapped[str]
+    description: Mapped[str]
+    category: Mapped[Category]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    place_label: Mapped[str | None]
+    country_code: Mapped[str | None]
+    cover_path: Mapped[str | None] = mapped_column(ForeignKey("media.path"), index=True)
+    # The author and licence of an imported cover.
+    cover_credit: Mapped[str | None]
+    match_count: Mapped[int] = mapped_column(default=0)
+    status: Mapped[FramieStatus] = mapped_column(default=FramieStatus.VISIBLE)
+    created_at: Mapped[datetime]
+    updated_at: Mapped[datetime]
+
+    @property
+    def position(self) -> Position:
+        return Position(self.lat, self.lng)
+
+    @validates("title")
+    def update_search_text(self, _: str, title: str) -> str:
+        self.search_text = normalize_search_text(title)
+        return title

@@ -1,0 +1,42 @@
+import enum
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from framewalk.database import Base
+
+
+class ReportTargetType(enum.StrEnum):
+    FRAMIE = "framie"
+    COLLECTION = "collection"
+
+
+class ReportState(enum.StrEnum):
+    OPEN = "open"
+    ACTIONED = "actioned"
+    DISMISSED = "dismissed"
+
+
+class Report(Base):
+    __tablename__ = "report"
+    __table_args__ = (
+        Index(
+            "uq_report_open",
+            "target_id",
+            "reporter_id",
+            unique=True,
+            postgresql_where=text("state = 'open'"),
+        ),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    reporter_id: Mapped[UUID] = mapped_column(
+        ForeignKey("app_user.id", ondelete="CASCADE"), index=True
+    )
+    target_type: Mapped[ReportTargetType]
+    target_id: Mapped[UUID] = mapped_column(index=True)
+    reason: Mapped[str]
+    state: Mapped[ReportState] = mapped_column(default=ReportState.OPEN)
+    created_at: Mapped[datetime]

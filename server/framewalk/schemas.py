@@ -1,0 +1,47 @@
+"""Base classes and field types that several domains' API schemas share."""
+
+import enum
+import unicodedata
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic.alias_generators import to_camel
+
+
+class ResponseModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        from_attributes=True,
+        json_schema_serialization_defaults_required=True,
+        validate_by_name=True,
+    )
+
+
+class RequestModel(BaseModel):
+    model_config = ConfigDict(alias_generator=to_camel, allow_inf_nan=False, validate_by_name=True)
+
+
+def reject_control_characters(text: str) -> str:
+    """PostgreSQL cannot store NUL, and XML exports cannot hold the other control characters."""
+    for char in text:
+        if unicodedata.category(char) == "Cc" and char not in "\t\n\r":
+            raise ValueError(f"text contains the control character U+{ord(char):04X}")
+    return text
+
+
+PrintableText = AfterValidator(reject_control_characters)
+
+Title = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=3, max_length=60), PrintableText
+]
+SearchText = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=100), PrintableText
+]
+MediaPath = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_.-]{1,64}$")]
+Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
+Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
+
+
+class Visibility(enum.StrEnum):
+    PRIVATE = "private"
+    PUBLIC = "public"

@@ -1,0 +1,41 @@
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from dataclasses import dataclass, field
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from framewalk.resources import Resources, get_resources
+
+
+@dataclass(frozen=True)
+class Transaction:
+    """One unit of work: a request, a batch of a job or a row of an import."""
+
+    session: AsyncSession
+    now: datetime
+    resources: Resources
+    commit_callbacks: list[Callable[[], Awaitable[None]]] = field(default_factory=list)
+
+
+@asynccontextmanager
+async def open_transaction(resources: Resources) -> AsyncIterator[Transaction]:
+    """Commit on a normal exit and then run `commit_callbacks`; roll back on an exception."""
+    async with AsyncSession(resources.engine, expire_on_commit=False) as session:
+        transaction = Transaction(session, resources.clock(), resources)
+        yield transaction
+        await session.commit()
+    for callback in transaction.commit_callbacks:
+        await callback()
+
+
+async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[Transaction]:
+    async with open_transaction(await get_resources(connection)) as transaction:
+        yield transaction
+
+
+# scope="function" commits before the response is sent, so a 2xx status implies a durable write.
+RequestTransaction = Annotated[Transaction, Depends(open_request_transaction, scope="function")]
