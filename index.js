@@ -1,9 +1,12 @@
-/**
- * @format
- */
+import { registerRootComponent } from 'expo';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+registerRootComponent(Root);

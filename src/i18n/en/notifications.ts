@@ -1,1 +1,4 @@
-export const notifications = {} as const;
+export const notifications = {
+  /** Shown in Android's notification settings. */
+  channelName: 'Activity',
+} as const;

@@ -1,0 +1,43 @@
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+
+import type { FileStorage } from '../storage';
+
+function getDocumentFile(fileName: string): File {
+  return new File(Paths.document, fileName);
+}
+
+function deleteIfExists(file: File): void {
+  if (file.exists) {
+    file.delete();
+  }
+}
+
+/** Writes in the cache directory first, so an interrupted write leaves `fileName` unchanged. */
+async function replaceFile(fileName: string, writeFile: (file: File) => Promise<unknown>) {
+  const destination = getDocumentFile(fileName);
+  const temporaryFile = new File(Paths.cache, randomUUID());
+  try {
+    await writeFile(temporaryFile);
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await temporaryFile.move(destination, { overwrite: true });
+  } catch (error) {
+    deleteIfExists(temporaryFile);
+    throw error;
+  }
+}
+
+export const files: FileStorage = {
+  copyFile: (sourceUri, fileName) =>
+    replaceFile(fileName, (file) => new File(sourceUri).copy(file)),
+  downloadFile: (url, fileName, headers) =>
+    replaceFile(fileName, (file) => File.downloadFileAsync(url, file, { headers })),
+  writeTextFile: (fileName, text) => replaceFile(fileName, async (file) => file.write(text)),
+  deleteFile: async (fileName) => deleteIfExists(getDocumentFile(fileName)),
+  hasFile: (fileName) => getDocumentFile(fileName).exists,
+  getFileUri: (fileName) => getDocumentFile(fileName).uri,
+  createJpegUploadPart(fileName) {
+    const { uri, name } = getDocumentFile(fileName);
+    return { uri, name, type: 'image/jpeg' };
+  },
+};
