@@ -2,6 +2,7 @@ from fastapi import APIRouter
 
 from framewalk import health
 from framewalk.error_handlers import ErrorResponse
+from framewalk.media.router import router as media_router
 
 router = APIRouter(
     responses={"default": {"model": ErrorResponse, "description": "A refusal or a failure"}},
@@ -9,3 +10,4 @@ router = APIRouter(
 )
 
 router.include_router(health.router)
+router.include_router(media_router)

@@ -1,6 +1,8 @@
 from collections.abc import Sequence
 from typing import Protocol
 
+from framewalk.media.images import ImageSize
+
 
 class MediaStorage(Protocol):
     """A flat store of immutable files. Each method raises ServiceUnavailableError on failure."""
@@ -12,3 +14,7 @@ class MediaStorage(Protocol):
 
     async def delete_files(self, keys: Sequence[str]) -> None:
         """Ignore keys that have no file."""
+
+
+def build_file_key(path: str, size: ImageSize) -> str:
+    return f"{path.removesuffix('.jpg')}-{size}.jpg"

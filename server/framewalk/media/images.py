@@ -1,0 +1,95 @@
+"""Turns an uploaded JPEG into the variants that the server stores."""
+
+import asyncio
+import enum
+import struct
+from concurrent.futures import ThreadPoolExecutor
+from io import BytesIO
+from typing import BinaryIO
+
+from PIL import Image, ImageCms, ImageOps
+
+from framewalk.errors import ErrorCode, InvalidInputError
+
+
+class ImageSize(enum.StrEnum):
+    PIN = "pin"
+    CARD = "card"
+    FULL = "full"
+
+
+JPEG_SIGNATURE = b"\xff\xd8\xff"
+JPEG_QUALITY = 82
+MAX_PIXEL_COUNT = 25_000_000
+FULL_LONG_EDGE_PX = 1600
+# The app crops cards and pins to fill their frame, so the short edge sets their sharpness.
+CARD_SHORT_EDGE_PX = 480
+PIN_SHORT_EDGE_PX = 160
+
+# The worker count bounds the memory that decoded images take; other uploads wait in their spool.
+_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+
+
+async def create_variants(file: BinaryIO) -> dict[ImageSize, bytes]:
+    """Return upright sRGB JPEGs without metadata, or raise InvalidInputError."""
+    return await asyncio.get_running_loop().run_in_executor(_executor, _create_variants, file)
+
+
+def _create_variants(file: BinaryIO) -> dict[ImageSize, bytes]:
+    full_image = _convert_to_srgb(_decode_jpeg(file))
+    # Pillow would copy the comment from `info` into each saved file.
+    full_image.info.clear()
+    card_image = _reduce_short_edge(full_image, CARD_SHORT_EDGE_PX)
+    pin_image = _reduce_short_edge(card_image, PIN_SHORT_EDGE_PX)
+    return {
+        ImageSize.FULL: _encode_jpeg(full_image),
+        ImageSize.CARD: _encode_jpeg(card_image),
+        ImageSize.PIN: _encode_jpeg(pin_image),
+    }
+
+
+def _decode_jpeg(file: BinaryIO) -> Image.Image:
+    if file.read(len(JPEG_SIGNATURE)) != JPEG_SIGNATURE:
+        raise InvalidInputError(ErrorCode.IMAGE_FORMAT_UNSUPPORTED, "file is not a JPEG image")
+    file.seek(0)
+    try:
+        image = Image.open(file, formats=["JPEG"])
+        if image.width * image.height > MAX_PIXEL_COUNT:
+            raise Image.DecompressionBombError
+        image.thumbnail((FULL_LONG_EDGE_PX, FULL_LONG_EDGE_PX), reducing_gap=1)
+        image.load()
+        ImageOps.exif_transpose(image, in_place=True)
+    except Image.DecompressionBombError as error:
+        raise InvalidInputError(
+            ErrorCode.IMAGE_TOO_MANY_PIXELS, f"image has more than {MAX_PIXEL_COUNT:,} pixels"
+        ) from error
+    except (OSError, SyntaxError, TypeError, ValueError, struct.error) as error:
+        raise InvalidInputError(
+            ErrorCode.IMAGE_CORRUPT, "JPEG data is truncated or corrupt"
+        ) from error
+    return image
+
+
+def _convert_to_srgb(image: Image.Image) -> Image.Image:
+    if icc_profile := image.info.get("icc_profile"):
+        try:
+            transform = ImageCms.buildTransform(
+                BytesIO(icc_profile), ImageCms.createProfile("sRGB"), image.mode, "RGB"
+            )
+        except ImageCms.PyCMSError:
+            # Image viewers also ignore a profile that is invalid or does not fit the pixels.
+            return image.convert("RGB")
+        return transform.apply(image)
+    return image.convert("RGB")
+
+
+def _reduce_short_edge(image: Image.Image, short_edge_px: int) -> Image.Image:
+    if min(image.size) <= short_edge_px:
+        return image
+    return ImageOps.cover(image, (short_edge_px, short_edge_px))
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()

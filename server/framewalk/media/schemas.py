@@ -1,0 +1,5 @@
+from framewalk.schemas import ResponseModel
+
+
+class UploadedMedia(ResponseModel):
+    path: str
