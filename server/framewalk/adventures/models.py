@@ -35,6 +35,8 @@ class Adventure(Base):
     )
     stop_count: Mapped[int] = mapped_column(default=0)
     matched_count: Mapped[int] = mapped_column(default=0)
+    # The award of the first completion. It is kept after reopening, for the next completion.
+    completion_points: Mapped[int | None]
     started_at: Mapped[datetime | None]
     completed_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
@@ -53,6 +55,9 @@ class AdventureStop(Base):
     adventure_id: Mapped[UUID] = mapped_column(ForeignKey("adventure.id", ondelete="CASCADE"))
     framie_id: Mapped[UUID] = mapped_column(ForeignKey("framie.id"), index=True)
     position: Mapped[int]
+    # False while the framie is hidden, and frozen while the adventure is completed. Only available
+    # stops count in stop_count and matched_count.
+    is_available: Mapped[bool] = mapped_column(default=True)
     match_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("match.id", ondelete="SET NULL"), index=True
     )

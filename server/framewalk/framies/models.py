@@ -58,6 +58,8 @@ class Framie(Base):
     cover_credit: Mapped[str | None]
     match_count: Mapped[int] = mapped_column(default=0)
     status: Mapped[FramieStatus] = mapped_column(default=FramieStatus.VISIBLE)
+    # When the framie was hidden or deleted. None while it is visible.
+    unavailable_since: Mapped[datetime | None]
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
 

@@ -35,10 +35,39 @@ class PointEvent(Base):
     kind: Mapped[PointEventKind]
     points: Mapped[int]
     ref_id: Mapped[UUID]
+    # The title at the time of the event, because ref_id may be deleted later.
+    subject_title: Mapped[str]
     reversed_event_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("point_event.id", ondelete="CASCADE"), unique=True
     )
     created_at: Mapped[datetime]
+
+
+class AwardFramie(Base):
+    """A framie whose match counted towards a completion award or a collection award.
+
+    The row outlives the framie, the match, the adventure and the collection, so that deleting and
+    recreating any of them cannot earn the award twice.
+    """
+
+    __tablename__ = "award_framie"
+    __table_args__ = (Index(None, "user_id", "framie_id"),)
+
+    event_id: Mapped[UUID] = mapped_column(
+        ForeignKey("point_event.id", ondelete="CASCADE"), primary_key=True
+    )
+    framie_id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID]
+
+
+class CollectionPublication(Base):
+    """Records that a collection has been public at least once."""
+
+    __tablename__ = "collection_publication"
+
+    collection_id: Mapped[UUID] = mapped_column(
+        ForeignKey("collection.id", ondelete="CASCADE"), primary_key=True
+    )
 
 
 class Medal(Base):

@@ -67,6 +67,7 @@ def upgrade() -> None:
         sa.Column("copied_from_id", sa.Uuid(), nullable=True),
         sa.Column("stop_count", sa.Integer(), nullable=False),
         sa.Column("matched_count", sa.Integer(), nullable=False),
+        sa.Column("completion_points", sa.Integer(), nullable=True),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -271,6 +272,7 @@ def upgrade() -> None:
         ),
         sa.Column("points", sa.Integer(), nullable=False),
         sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("subject_title", sa.Text(), nullable=False),
         sa.Column("reversed_event_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
@@ -320,6 +322,25 @@ def upgrade() -> None:
         ["target_id", "reporter_id"],
         unique=True,
         postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_table(
+        "award_framie",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("framie_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["point_event.id"],
+            name=op.f("fk_award_framie_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("event_id", "framie_id", name=op.f("pk_award_framie")),
+    )
+    op.create_index(
+        op.f("ix_award_framie_user_id_framie_id"),
+        "award_framie",
+        ["user_id", "framie_id"],
+        unique=False,
     )
     op.create_table(
         "collection",
@@ -381,6 +402,7 @@ def upgrade() -> None:
         sa.Column(
             "status", sa.Enum("visible", "hidden", "deleted", name="framiestatus"), nullable=False
         ),
+        sa.Column("unavailable_since", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -415,6 +437,17 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'visible'"),
     )
     op.create_table(
+        "collection_publication",
+        sa.Column("collection_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["collection_id"],
+            ["collection.id"],
+            name=op.f("fk_collection_publication_collection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("collection_id", name=op.f("pk_collection_publication")),
+    )
+    op.create_table(
         "match",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -443,6 +476,7 @@ def upgrade() -> None:
         sa.Column("adventure_id", sa.Uuid(), nullable=False),
         sa.Column("framie_id", sa.Uuid(), nullable=False),
         sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("is_available", sa.Boolean(), nullable=False),
         sa.Column("match_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["adventure_id"],

@@ -1,0 +1,106 @@
+"""The only writer of point events and of a user's scores. Callers hold the user's row lock."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ColumnElement, exists, insert, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from framewalk.clock import compute_week_start
+from framewalk.live.events import LiveEventKind, publish_event
+from framewalk.points.models import AwardFramie, PointEvent, PointEventKind
+from framewalk.points.schemas import PointEventItem
+from framewalk.transaction import Transaction
+from framewalk.users.models import User
+
+_Reversal = aliased(PointEvent)
+IS_UNREVERSED_AWARD = (PointEvent.points > 0) & ~exists().where(
+    _Reversal.reversed_event_id == PointEvent.id
+)
+
+
+async def award_points(
+    transaction: Transaction,
+    user: User,
+    *,
+    kind: PointEventKind,
+    points: int,
+    ref_id: UUID,
+    subject_title: str,
+) -> PointEventItem:
+    event = PointEvent(kind=kind, points=points, ref_id=ref_id, subject_title=subject_title)
+    await _append_event(transaction, user, event, earned_at=transaction.now)
+    return PointEventItem.model_validate(event)
+
+
+async def find_unreversed_awards(
+    session: AsyncSession, user_id: UUID, condition: ColumnElement[bool]
+) -> Sequence[PointEvent]:
+    awards = await session.scalars(
+        select(PointEvent).where(PointEvent.user_id == user_id, IS_UNREVERSED_AWARD, condition)
+    )
+    return awards.all()
+
+
+async def reverse_awards(
+    transaction: Transaction, user: User, awards: Sequence[PointEvent]
+) -> None:
+    for award in awards:
+        reversal = PointEvent(
+            kind=award.kind,
+            points=-award.points,
+            ref_id=award.ref_id,
+            subject_title=award.subject_title,
+            reversed_event_id=award.id,
+        )
+        await _append_event(transaction, user, reversal, earned_at=award.created_at)
+
+
+async def record_award_framies(
+    session: AsyncSession, *, user_id: UUID, event_id: UUID, framie_ids: Collection[UUID]
+) -> None:
+    rows = [
+        {"user_id": user_id, "event_id": event_id, "framie_id": framie_id}
+        for framie_id in framie_ids
+    ]
+    await session.execute(insert(AwardFramie), rows)
+
+
+async def find_uncounted_framie_ids(
+    session: AsyncSession,
+    *,
+    user_id: UUID,
+    framie_ids: Collection[UUID],
+    award_condition: ColumnElement[bool],
+) -> set[UUID]:
+    """Return the `framie_ids` that counted towards no award that meets `award_condition`."""
+    counted_ids = await session.scalars(
+        select(AwardFramie.framie_id)
+        .join(PointEvent)
+        .where(AwardFramie.user_id == user_id, AwardFramie.framie_id.in_(framie_ids))
+        .where(award_condition)
+    )
+    return set(framie_ids) - set(counted_ids)
+
+
+async def _append_event(
+    transaction: Transaction, user: User, event: PointEvent, *, earned_at: datetime
+) -> None:
+    """The weekly score changes only when `earned_at` is in the current week."""
+    event.id = uuid4()
+    event.user_id = user.id
+    event.created_at = transaction.now
+    transaction.session.add(event)
+
+    current_week_start = compute_week_start(transaction.now)
+    if user.week_start < current_week_start:
+        user.week_start = current_week_start
+        user.points_week = 0
+    if compute_week_start(earned_at) == user.week_start:
+        user.points_week += event.points
+    user.points_total += event.points
+
+    await publish_event(transaction.session, LiveEventKind.POINTS_CHANGED, user_id=user.id)
+    await publish_event(transaction.session, LiveEventKind.RANKINGS_CHANGED, user_id=None)
