@@ -1,3 +1,5 @@
+import re
+from collections.abc import Callable
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from email.message import EmailMessage
@@ -11,12 +13,25 @@ from framewalk.notifications.schemas import PushMessage
 logger = structlog.get_logger()
 
 
+def read_plain_text(message: EmailMessage) -> str:
+    body = message.get_body(preferencelist=("plain",))
+    return body.get_content() if body else ""
+
+
+def find_link(message: EmailMessage) -> str | None:
+    match = re.search(r"https?://\S+", read_plain_text(message))
+    return match.group() if match else None
+
+
 @dataclass
 class FakeMailer:
     messages: list[EmailMessage] = field(default_factory=list)
+    on_send: Callable[[str], None] | None = None
 
     async def send_message(self, message: EmailMessage) -> None:
         self.messages.append(message)
+        if self.on_send:
+            self.on_send(f"Mail to {message['To']}: {find_link(message)}")
 
 
 @dataclass

@@ -87,3 +87,11 @@ class ServiceUnavailableError(ApiError):
 
     def __init__(self, message: str) -> None:
         super().__init__(ErrorCode.SERVICE_UNAVAILABLE, message)
+
+
+class RateLimitedError(ApiError):
+    status_code = HTTPStatus.TOO_MANY_REQUESTS
+
+    def __init__(self, message: str, *, retry_after_s: int) -> None:
+        super().__init__(ErrorCode.RATE_LIMITED, message)
+        self.headers["Retry-After"] = str(retry_after_s)

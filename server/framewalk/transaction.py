@@ -32,6 +32,11 @@ async def open_transaction(resources: Resources) -> AsyncIterator[Transaction]:
         await callback()
 
 
+async def release_connection(transaction: Transaction) -> None:
+    """Commit the work so far and return its connection to the pool, ahead of a slow step."""
+    await transaction.session.commit()
+
+
 async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[Transaction]:
     async with open_transaction(await get_resources(connection)) as transaction:
         yield transaction

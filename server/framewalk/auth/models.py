@@ -13,6 +13,8 @@ class AuthSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("app_user.id", ondelete="CASCADE"), index=True)
     expires_at: Mapped[datetime] = mapped_column(index=True)
+    # Until then, this session may replace the password without knowing it.
+    password_recovery_ends_at: Mapped[datetime]
     created_at: Mapped[datetime]
 
 

@@ -3,16 +3,18 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from framewalk.auth.models import AuthSession
 from framewalk.errors import ErrorCode, UnauthorizedError
+from framewalk.live.events import LiveEventKind, publish_event
 from framewalk.transaction import Transaction
 from framewalk.users.models import Role, User
 
 JWT_ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
+PASSWORD_RECOVERY_WINDOW = timedelta(hours=1)
 
 SELECT_SESSION = (
     select(AuthSession.user_id, AuthSession.expires_at, User.role)
@@ -28,10 +30,16 @@ class Caller:
     session_id: UUID
 
 
-async def create_session_token(transaction: Transaction, user_id: UUID) -> str:
+async def create_session_token(
+    transaction: Transaction, user_id: UUID, *, is_from_magic_link: bool = False
+) -> str:
     """The token has no expiry claim: its session row expires, and renews with use."""
+    recovery_window = PASSWORD_RECOVERY_WINDOW if is_from_magic_link else timedelta(0)
     auth_session = AuthSession(
-        user_id=user_id, expires_at=transaction.now + SESSION_LIFETIME, created_at=transaction.now
+        user_id=user_id,
+        expires_at=transaction.now + SESSION_LIFETIME,
+        password_recovery_ends_at=transaction.now + recovery_window,
+        created_at=transaction.now,
     )
     transaction.session.add(auth_session)
     await transaction.session.flush()
@@ -65,3 +73,22 @@ async def authenticate_token(transaction: Transaction, token: str) -> Caller:
             .values(expires_at=renewed_expiry)
         )
     return Caller(id=row.user_id, role=row.role, session_id=session_id)
+
+
+async def end_session(transaction: Transaction, caller: Caller) -> None:
+    await _delete_sessions(transaction, caller.id, AuthSession.id == caller.session_id)
+
+
+async def revoke_sessions(
+    transaction: Transaction, user_id: UUID, *, kept_session_id: UUID | None = None
+) -> None:
+    await _delete_sessions(transaction, user_id, AuthSession.id != kept_session_id)
+
+
+async def _delete_sessions(
+    transaction: Transaction, user_id: UUID, condition: ColumnElement[bool]
+) -> None:
+    await transaction.session.execute(
+        delete(AuthSession).where(AuthSession.user_id == user_id, condition)
+    )
+    await publish_event(transaction.session, LiveEventKind.SESSIONS_REVOKED, user_id=user_id)

@@ -25,7 +25,7 @@ class Notification(Base):
     actor_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("app_user.id", ondelete="CASCADE"), index=True
     )
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
 
 
 class MutedNotificationKind(Base):

@@ -53,6 +53,16 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_magic_link_email"), "magic_link", ["email"], unique=False)
     op.create_table(
+        "rate_limit_window",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_window")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_window_expires_at"), "rate_limit_window", ["expires_at"], unique=False
+    )
+    op.create_table(
         "adventure",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
@@ -105,6 +115,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("password_recovery_ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["app_user.id"], name=op.f("fk_auth_session_user_id"), ondelete="CASCADE"
@@ -249,6 +260,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notification")),
     )
     op.create_index(op.f("ix_notification_actor_id"), "notification", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notification_created_at"), "notification", ["created_at"], unique=False
+    )
     op.create_index(
         op.f("ix_notification_user_id_created_at_id"),
         "notification",

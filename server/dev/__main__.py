@@ -1,0 +1,98 @@
+"""The development server: `python -m dev --help`."""
+
+import asyncio
+import os
+import shutil
+from pathlib import Path
+from typing import Annotated
+
+import typer
+import uvicorn
+from asyncpg import PostgresError
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic import SecretStr
+from sqlalchemy import make_url
+from sqlalchemy.exc import DBAPIError
+
+from dev.databases import drop_database, get_database_url, prepare_database
+from dev.fakes import FakeMailer
+from dev.routes import create_dev_router
+from framewalk.app import create_app
+from framewalk.clock import get_system_time
+from framewalk.database import create_engine
+from framewalk.media.disk_storage import DiskMediaStorage
+from framewalk.notifications.stored_gateway import StoredPushGateway
+from framewalk.resources import Resources
+from framewalk.settings import Settings
+
+VAR_DIRECTORY = Path(__file__).parent.parent / "var"
+DEV_JWT_SECRET = "for-development-only-for-development-only"
+LOCALHOST_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
+
+
+def create_dev_settings(port: int) -> Settings:
+    database_url = get_database_url()
+    return Settings(
+        database_url=database_url,
+        jwt_secret=SecretStr(DEV_JWT_SECRET),
+        public_url=os.environ.get("PUBLIC_URL") or f"http://localhost:{port}",
+        media_directory=VAR_DIRECTORY / (make_url(database_url).database or "default"),
+    )
+
+
+def create_dev_resources(settings: Settings, mailer: FakeMailer) -> Resources:
+    return Resources(
+        settings=settings,
+        engine=create_engine(settings),
+        mailer=mailer,
+        media_storage=DiskMediaStorage(settings.media_directory),
+        push_gateway=StoredPushGateway(),
+        clock=get_system_time,
+    )
+
+
+def create_dev_app(settings: Settings) -> FastAPI:
+    mailer = FakeMailer(on_send=typer.echo)
+    app = create_app(create_dev_resources(settings, mailer))
+    app.include_router(create_dev_router(mailer, logins=[]))
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=LOCALHOST_ORIGIN_PATTERN,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Content-Disposition", "Retry-After"],
+    )
+    return app
+
+
+async def prepare_dev_data(settings: Settings, *, seed: bool, reset: bool) -> None:
+    try:
+        if reset:
+            await drop_database(settings.database_url)
+            shutil.rmtree(settings.media_directory, ignore_errors=True)
+        await prepare_database(settings.database_url)
+    except (OSError, PostgresError, DBAPIError) as error:
+        reason = str(getattr(error, "orig", error)).partition("\n")[0]
+        raise SystemExit(
+            f"Cannot use PostgreSQL at {make_url(settings.database_url)} ({reason}). "
+            "Start it, or set DATABASE_URL."
+        ) from None
+
+
+def run_server(
+    port: int = 8000,
+    host: Annotated[str, typer.Option(help="Use 0.0.0.0 to accept a phone.")] = "127.0.0.1",
+    seed: Annotated[bool, typer.Option(help="Fill an empty database with sample data.")] = True,
+    reset: Annotated[
+        bool, typer.Option("--reset", help="First drop the database and its media.")
+    ] = False,
+) -> None:
+    """Create and migrate the database at DATABASE_URL, then serve the API with a fake mailer."""
+    settings = create_dev_settings(port)
+    asyncio.run(prepare_dev_data(settings, seed=seed, reset=reset))
+    uvicorn.run(create_dev_app(settings), host=host, port=port, access_log=False)
+
+
+if __name__ == "__main__":
+    typer.run(run_server)

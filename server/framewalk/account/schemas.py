@@ -1,0 +1,57 @@
+import re
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints
+
+from framewalk.schemas import MediaPath, PrintableText, RequestModel, ResponseModel
+from framewalk.users.models import Role
+
+
+def normalize_handle(text: str) -> str:
+    handle = text.strip().lower()
+    if not re.fullmatch(r"[a-z0-9_]{3,20}", handle):
+        raise ValueError("handle must have 3 to 20 characters from a-z, 0-9 and _")
+    return handle
+
+
+Handle = Annotated[str, AfterValidator(normalize_handle)]
+DisplayName = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=50), PrintableText
+]
+Password = Annotated[str, StringConstraints(min_length=1, max_length=128)]
+NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128)]
+
+
+class CurrentUser(ResponseModel):
+    """The caller's own account. `handle` and `displayName` are null before profile setup."""
+
+    id: UUID
+    email: str
+    handle: str | None
+    display_name: str | None
+    avatar_path: str | None
+    role: Role
+    has_password: bool
+    requires_current_password: bool = Field(
+        description="False without a password, and for an hour after a magic link sign-in."
+    )
+    points_total: int
+    points_week: int
+    follower_count: int
+    following_count: int
+    created_at: datetime
+
+
+class ProfileUpdate(RequestModel):
+    """An omitted field keeps its value. A null `avatarPath` removes the avatar."""
+
+    handle: Handle | None = None
+    display_name: DisplayName | None = None
+    avatar_path: MediaPath | None = None
+
+
+class PasswordUpdate(RequestModel):
+    current_password: Password | None = None
+    new_password: NewPassword
