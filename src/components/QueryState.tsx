@@ -1,0 +1,30 @@
+import type { FetchStatus } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { ApiError } from '../api/ApiError';
+import { ErrorState, OfflineState } from './ErrorState';
+
+interface QueryStateProps<Data> {
+  /** The result of `useQuery` or `useInfiniteQuery`. */
+  query: { data: Data | undefined; error: unknown; fetchStatus: FetchStatus; refetch(): unknown };
+  skeleton: ReactNode;
+  children(data: Data): ReactNode;
+  /** Applied to the error and offline states. */
+  stateStyle?: StyleProp<ViewStyle>;
+}
+
+/** Cached data wins over a failed refetch, unless the server says that the resource is gone. */
+export function QueryState<Data>({ query, skeleton, children, stateStyle }: QueryStateProps<Data>) {
+  const isGone = query.error instanceof ApiError && query.error.status === 404;
+  if (query.data !== undefined && !isGone) {
+    return children(query.data);
+  }
+  if (query.fetchStatus === 'paused') {
+    return <OfflineState style={stateStyle} />;
+  }
+  if (query.error && query.fetchStatus === 'idle') {
+    return <ErrorState error={query.error} onRetry={() => query.refetch()} style={stateStyle} />;
+  }
+  return skeleton;
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, spacing } from '../theme';
+
+interface ScreenFooterProps {
+  children: ReactNode;
+  /** Puts the buttons side by side. Give the main one `flex: 1`. */
+  isRow?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The screen's main actions, above the home bar. */
+export function ScreenFooter({ children, isRow = false, style }: ScreenFooterProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, spacing.md);
+  return (
+    <View style={[styles.footer, isRow && styles.row, { paddingBottom }, style]}>{children}</View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  footer: { gap: 10, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  row: { flexDirection: 'row' },
+}));

@@ -1,0 +1,78 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { createStyles, durationsMs, spacing } from '../theme';
+import { Banner } from './Banner';
+import { PointsBadge } from './PointsBadge';
+import { hideToast, type Toast, useToastStore } from './toast';
+
+const DISPLAY_DURATION_MS = 4000;
+const ACTION_DISPLAY_DURATION_MS = 8000;
+const KIND_ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
+
+function ToastView({ toast }: { toast: Toast }) {
+  const { message, kind = 'success', points, action } = toast;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useAnnouncement(points ? `${message} ${t('points', { count: points })}` : message);
+
+  useEffect(() => {
+    const durationMs = toast.action ? ACTION_DISPLAY_DURATION_MS : DISPLAY_DURATION_MS;
+    const timeout = setTimeout(hideToast, durationMs);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  function runAction() {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <Animated.View
+      role="status"
+      entering={FadeInUp.duration(durationsMs.slow)}
+      style={[styles.container, !action && styles.passive, { top: insets.top + spacing.sm }]}
+    >
+      <Banner
+        message={message}
+        tone={kind === 'error' ? 'danger' : 'inverse'}
+        icon={KIND_ICONS[kind]}
+        trailing={points ? <PointsBadge points={points} isSigned size="small" /> : null}
+        action={action && { label: action.label, onPress: runAction }}
+        style={styles.banner}
+      />
+    </Animated.View>
+  );
+}
+
+export function ToastHost() {
+  const toast = useToastStore((state) => state.toast);
+  if (!toast) {
+    return null;
+  }
+  // iOS presents native-stack modals above the React root view.
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+        <ToastView toast={toast} />
+      </FullWindowOverlay>
+    );
+  }
+  return <ToastView toast={toast} />;
+}
+
+const useStyles = createStyles(({ shadows, sizes }) => ({
+  container: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  // The toast covers the header, whose buttons must stay pressable.
+  passive: { pointerEvents: 'none' },
+  banner: { minHeight: sizes.control, boxShadow: shadows.floating },
+}));

@@ -1,0 +1,3 @@
+export const CATEGORIES = ['landmark', 'nature', 'art', 'food', 'viewpoint', 'other'] as const;
+
+export type Category = (typeof CATEGORIES)[number];
