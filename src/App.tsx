@@ -1,12 +1,38 @@
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
 
+import { AppProviders } from './AppProviders';
+import { initializeApp } from './initializeApp';
+import { RootNavigator } from './navigation/RootNavigator';
+import { useReceiveLinks } from './navigation/useLinks';
 import type { Services } from './services';
-import { ServicesContext } from './services/ServicesContext';
+import { useServices } from './services/ServicesContext';
+import { useSessionStore } from './session/sessionStore';
+
+function AppContent() {
+  const services = useServices();
+  const userId = useSessionStore((state) => state.session?.user.id);
+  const [startup, setStartup] = useState<{ error?: unknown } | null>(null);
+  useReceiveLinks();
+
+  useEffect(() => {
+    initializeApp(services).then(
+      () => setStartup({}),
+      (error: unknown) => setStartup({ error }),
+    );
+  }, [services]);
+
+  if (startup?.error) {
+    // The error boundary's Retry mounts this component again.
+    throw startup.error;
+  }
+  // The key discards every screen's state when the account changes.
+  return startup && <RootNavigator key={userId} />;
+}
 
 export function App({ services }: { services: Services }) {
   return (
-    <ServicesContext value={services}>
-      <View />
-    </ServicesContext>
+    <AppProviders services={services}>
+      <AppContent />
+    </AppProviders>
   );
 }

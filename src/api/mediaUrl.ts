@@ -1,7 +1,6 @@
-/** Long edge: `pin` 160 px, `card` 480 px, `full` 1600 px. */
-export type MediaSize = 'pin' | 'card' | 'full';
+import type { ImageSize } from './generated';
 
-export function getMediaUrl(apiUrl: string, path: string, size: MediaSize): string {
+export function getMediaUrl(apiUrl: string, path: string, size: ImageSize): string {
   return `${apiUrl}/media/${path}?size=${size}`;
 }
 

@@ -1,9 +1,16 @@
-import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output>
-  extends Omit<TextFieldProps, 'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'> {
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur' | 'error' | 'ref'
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
 }

@@ -7,8 +7,10 @@ import { Icon, type IconComponent } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
 import { Text } from './Text';
 
-export interface ListRowProps
-  extends Pick<PressableScaleProps, 'role' | 'aria-checked' | 'aria-label'> {
+export interface ListRowProps extends Pick<
+  PressableScaleProps,
+  'role' | 'aria-checked' | 'aria-label'
+> {
   title: string;
   /** A monospace line of facts. */
   caption?: string;

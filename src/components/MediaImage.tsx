@@ -2,7 +2,8 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import { useMemo, useState } from 'react';
 import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { getAuthorizationHeaders, getMediaUrl, type MediaSize } from '../api/mediaUrl';
+import type { ImageSize } from '../api/generated';
+import { getAuthorizationHeaders, getMediaUrl } from '../api/mediaUrl';
 import { useIsOnline } from '../hooks/useIsOnline';
 import type { ImageSource } from '../services/images';
 import { useServices } from '../services/ServicesContext';
@@ -15,7 +16,7 @@ export interface MediaImageProps {
   path?: string | null;
   /** A file on the device. It takes precedence over `path`. */
   localUri?: string | null;
-  size?: MediaSize;
+  size?: ImageSize;
   /** The washed-out look of an unmatched cover. */
   isGreyscale?: boolean;
   contentFit?: 'cover' | 'contain';
@@ -51,7 +52,9 @@ export function MediaImage(props: MediaImageProps) {
   const isAvailable = source !== null && failedAttemptKey !== attemptKey;
   return (
     <View
-      {...(label ? { accessible: true, role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
       style={[styles.frame, contentFit === 'cover' && styles.placeholder, style]}
     >
       {isAvailable ? (

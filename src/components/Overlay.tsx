@@ -19,7 +19,12 @@ export function Overlay({ onRequestClose, children }: OverlayProps) {
     return <FullWindowOverlay>{content}</FullWindowOverlay>;
   }
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onRequestClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onRequestClose}
+    >
       {content}
     </Modal>
   );

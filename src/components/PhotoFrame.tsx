@@ -26,7 +26,11 @@ export function PhotoFrame({
     <View
       style={[
         styles.frame,
-        { padding: borderWidth, borderRadius: radius, transform: [{ rotate: `${tiltDegrees}deg` }] },
+        {
+          padding: borderWidth,
+          borderRadius: radius,
+          transform: [{ rotate: `${tiltDegrees}deg` }],
+        },
         style,
       ]}
     >

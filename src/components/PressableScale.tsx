@@ -6,8 +6,10 @@ import { timings } from '../theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface PressableScaleProps
-  extends Omit<PressableProps, 'children' | 'style' | 'onPressIn' | 'onPressOut'> {
+export interface PressableScaleProps extends Omit<
+  PressableProps,
+  'children' | 'style' | 'onPressIn' | 'onPressOut'
+> {
   /** `opacity` and `transform` are animated here, so set them on a child instead. */
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

@@ -92,7 +92,11 @@ function MountedSheet({
             role="dialog"
             aria-label={title}
             onAccessibilityEscape={onClose}
-            style={[styles.panel, { paddingBottom: Math.max(insets.bottom, spacing.lg) }, dragStyle]}
+            style={[
+              styles.panel,
+              { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+              dragStyle,
+            ]}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>

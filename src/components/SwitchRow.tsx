@@ -7,8 +7,10 @@ import { ListRow, type ListRowProps } from './ListRow';
 const THUMB_SIZE = 24;
 const THUMB_TRAVEL = 20;
 
-interface SwitchRowProps
-  extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'isDisabled' | 'style'> {
+interface SwitchRowProps extends Pick<
+  ListRowProps,
+  'title' | 'description' | 'icon' | 'isDisabled' | 'style'
+> {
   value: boolean;
   onChange(value: boolean): void;
 }
@@ -27,7 +29,9 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View style={[styles.track, value && styles.trackOn, rowProps.isDisabled && styles.disabled]}>
+        <View
+          style={[styles.track, value && styles.trackOn, rowProps.isDisabled && styles.disabled]}
+        >
           <Animated.View style={[styles.thumb, slideStyle]} />
         </View>
       }

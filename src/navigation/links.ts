@@ -1,0 +1,59 @@
+import { getStateFromPath, type PathConfigMap } from '@react-navigation/native';
+
+import type { RootStackParamList } from './types';
+
+export const APP_LINK_PREFIX = 'framewalk://';
+
+const MAGIC_LINK_ROUTE = 'MagicLink';
+
+const LINK_PATHS: PathConfigMap<RootStackParamList & { [MAGIC_LINK_ROUTE]: { token: string } }> = {
+  [MAGIC_LINK_ROUTE]: 'auth/magic',
+  AdventureDetail: 'a/:adventureId',
+  CollectionDetail: 'c/:shareSlug',
+  FramieDetail: 'f/:framieId',
+  Uploads: 'uploads',
+  UserProfile: 'u/:userId',
+};
+
+/** Paths for shared links (after `${apiUrl}/`) and notifications (after `APP_LINK_PREFIX`). */
+export const linkPaths = {
+  adventure: (adventureId: string) => `a/${adventureId}`,
+  collection: (shareSlug: string) => `c/${shareSlug}`,
+  framie: (framieId: string) => `f/${framieId}`,
+  uploads: () => 'uploads',
+  user: (userId: string) => `u/${userId}`,
+};
+
+export interface ScreenLink {
+  kind: 'screen';
+  name: string;
+  params?: object;
+}
+
+export type Link = ScreenLink | { kind: 'magic'; token: string };
+
+function parseRoute(path: string) {
+  try {
+    return getStateFromPath(path, { screens: LINK_PATHS })?.routes[0];
+  } catch {
+    // Malformed percent-encoding.
+    return undefined;
+  }
+}
+
+/** Returns null for a URL that the app does not handle. */
+export function parseLink(url: string, apiUrl: string): Link | null {
+  const prefix = [APP_LINK_PREFIX, `${apiUrl}/`].find((candidate) => url.startsWith(candidate));
+  if (!prefix) {
+    return null;
+  }
+  const route = parseRoute(url.slice(prefix.length).replace(/#.*/, ''));
+  if (!route) {
+    return null;
+  }
+  if (route.name !== MAGIC_LINK_ROUTE) {
+    return { kind: 'screen', name: route.name, params: route.params };
+  }
+  const token = route.params && 'token' in route.params ? route.params.token : null;
+  return typeof token === 'string' ? { kind: 'magic', token } : null;
+}

@@ -1,0 +1,58 @@
+import { StackActions } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
+
+import { useServices } from '../services/ServicesContext';
+import { parseLink, type ScreenLink } from './links';
+import { navigationRef } from './navigationRef';
+
+interface PendingLinks {
+  /** Waits here until a user with a profile is signed in. */
+  screenLink: ScreenLink | null;
+  magicToken: string | null;
+}
+
+export const usePendingLinkStore = create<PendingLinks>(() => ({
+  screenLink: null,
+  magicToken: null,
+}));
+
+/** Collects the links and notification taps that launch or reach the app. */
+export function useReceiveLinks(): void {
+  const { apiUrl, linking, notifications } = useServices();
+
+  useEffect(() => {
+    function receiveUrl(url: string | null) {
+      const link = url === null ? null : parseLink(url, apiUrl);
+      if (link?.kind === 'magic') {
+        usePendingLinkStore.setState({ magicToken: link.token });
+      } else if (link) {
+        usePendingLinkStore.setState({ screenLink: link });
+      }
+    }
+
+    linking.getInitialUrl().then(receiveUrl);
+    notifications.getInitialUrl().then(receiveUrl);
+    const subscriptions = [
+      linking.subscribe(receiveUrl),
+      notifications.subscribeToPresses(receiveUrl),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [apiUrl, linking, notifications]);
+}
+
+export function useOpenPendingLink(canNavigate: boolean): void {
+  const link = usePendingLinkStore((state) => state.screenLink);
+
+  useEffect(() => {
+    if (!canNavigate || !link) {
+      return;
+    }
+    usePendingLinkStore.setState({ screenLink: null });
+    const currentRoute = navigationRef.getCurrentRoute();
+    if (currentRoute?.name !== link.name || !shallow(currentRoute.params, link.params)) {
+      navigationRef.dispatch(StackActions.push(link.name, link.params));
+    }
+  }, [canNavigate, link]);
+}

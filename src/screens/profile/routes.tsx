@@ -1,0 +1,3 @@
+import { Stack } from '../../navigation/Stack';
+
+export const profileRoutes = <Stack.Group>{null}</Stack.Group>;
