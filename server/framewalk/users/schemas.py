@@ -10,3 +10,10 @@ class UserSummary(ResponseModel):
     handle: str | None
     display_name: str | None
     avatar_path: str | None
+
+
+class UserListItem(UserSummary):
+    """`is_following` is true when the viewer follows this user."""
+
+    points_total: int
+    is_following: bool

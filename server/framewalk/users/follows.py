@@ -1,0 +1,125 @@
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select, tuple_, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from framewalk.errors import ErrorCode, ForbiddenError, InvalidInputError, UnauthorizedError
+from framewalk.live.events import LiveEventKind, publish_event
+from framewalk.notifications.models import NotificationKind
+from framewalk.notifications.service import notify_user
+from framewalk.pagination import Page, PageParameters, fetch_page_rows
+from framewalk.transaction import Transaction
+from framewalk.users.locking import lock_users
+from framewalk.users.models import Block, Follow, User
+from framewalk.users.queries import build_user_not_found_error, require_user, select_user_list_items
+from framewalk.users.schemas import UserListItem
+from framewalk.users.visibility import build_not_blocked_filter
+
+
+async def lock_user_pair(
+    session: AsyncSession, *, caller_id: UUID, target_id: UUID
+) -> tuple[User, User]:
+    """Serialise this transaction with every other follow or block between the two users."""
+    if caller_id == target_id:
+        raise InvalidInputError(ErrorCode.SELF_TARGET, f"user_id={target_id} is the caller")
+    users = await lock_users(session, [caller_id, target_id])
+    if caller_id not in users:
+        raise UnauthorizedError(ErrorCode.UNAUTHENTICATED, f"user_id={caller_id} was deleted")
+    if target_id not in users:
+        raise build_user_not_found_error(target_id)
+    return users[caller_id], users[target_id]
+
+
+async def create_follow(transaction: Transaction, *, follower: User, followee: User) -> None:
+    """Both rows must be locked. Following a user again changes nothing."""
+    session = transaction.session
+    pairs = [(follower.id, followee.id), (followee.id, follower.id)]
+    is_blocked = exists().where(tuple_(Block.blocker_id, Block.blocked_id).in_(pairs))
+    if await session.scalar(select(is_blocked)):
+        raise ForbiddenError(ErrorCode.USER_BLOCKED, f"a block separates user_id={followee.id}")
+
+    inserted_id = await session.scalar(
+        insert(Follow)
+        .values(follower_id=follower.id, followee_id=followee.id, created_at=transaction.now)
+        .on_conflict_do_nothing()
+        .returning(Follow.followee_id)
+    )
+    if inserted_id is None:
+        return
+    await _record_follow_change(session, follower=follower, followee=followee, delta=1)
+    await notify_user(
+        transaction,
+        recipient_id=followee.id,
+        actor_id=follower.id,
+        kind=NotificationKind.NEW_FOLLOWER,
+        subject_id=follower.id,
+    )
+
+
+async def delete_follow(session: AsyncSession, *, follower: User, followee: User) -> None:
+    """Both rows must be locked. A missing follow changes nothing."""
+    deleted_id = await session.scalar(
+        delete(Follow)
+        .where(Follow.follower_id == follower.id, Follow.followee_id == followee.id)
+        .returning(Follow.followee_id)
+    )
+    if deleted_id is not None:
+        await _record_follow_change(session, follower=follower, followee=followee, delta=-1)
+
+
+async def _record_follow_change(
+    session: AsyncSession, *, follower: User, followee: User, delta: int
+) -> None:
+    follower.following_count += delta
+    followee.follower_count += delta
+    for user in (follower, followee):
+        await publish_event(session, LiveEventKind.FOLLOWS_CHANGED, user_id=user.id)
+
+
+async def list_follow_peer_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:
+    """Return the users whose counters `delete_user_follows` changes."""
+    followee_ids = select(Follow.followee_id).where(Follow.follower_id == user_id)
+    follower_ids = select(Follow.follower_id).where(Follow.followee_id == user_id)
+    return list(await session.scalars(followee_ids.union(follower_ids)))
+
+
+async def delete_user_follows(session: AsyncSession, user_id: UUID) -> None:
+    """Delete every follow of a locked user, and correct the other users' counters."""
+    for user_column, peer_column, counter in (
+        (Follow.follower_id, Follow.followee_id, User.follower_count),
+        (Follow.followee_id, Follow.follower_id, User.following_count),
+    ):
+        deleted = delete(Follow).where(user_column == user_id).returning(peer_column).cte()
+        await session.execute(
+            update(User)
+            .where(User.id.in_(select(deleted)))
+            .values({counter: counter - 1})
+            .execution_options(synchronize_session=False)
+        )
+
+
+async def fetch_follow_page(
+    session: AsyncSession,
+    page: PageParameters,
+    *,
+    viewer_id: UUID,
+    user_id: UUID,
+    user_column: InstrumentedAttribute[UUID],
+    listed_column: InstrumentedAttribute[UUID],
+) -> Page[UserListItem]:
+    """List the users in `listed_column` of the follows whose `user_column` is `user_id`."""
+    await require_user(session, user_id)
+    statement = (
+        select_user_list_items(viewer_id)
+        .join_from(Follow, User, User.id == listed_column)
+        .where(
+            user_column == user_id,
+            build_not_blocked_filter(viewer_id=viewer_id, author_id=listed_column),
+        )
+    )
+    rows, next_cursor = await fetch_page_rows(
+        session, statement, page, timestamp_column=Follow.created_at, id_column=listed_column
+    )
+    return Page(items=[UserListItem.model_validate(row) for row in rows], next_cursor=next_cursor)
