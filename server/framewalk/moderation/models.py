@@ -40,3 +40,14 @@ class Report(Base):
     reason: Mapped[str]
     state: Mapped[ReportState] = mapped_column(default=ReportState.OPEN)
     created_at: Mapped[datetime]
+
+
+class HiddenTarget(Base):
+    """One row for each hidden framie or collection, which orders the moderators' hidden list."""
+
+    __tablename__ = "hidden_target"
+    __table_args__ = (Index(None, "hidden_at", "target_id"),)
+
+    target_id: Mapped[UUID] = mapped_column(primary_key=True)
+    target_type: Mapped[ReportTargetType]
+    hidden_at: Mapped[datetime]

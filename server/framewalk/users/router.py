@@ -8,9 +8,17 @@ from framewalk.pagination import Page, PageQuery
 from framewalk.transaction import RequestTransaction
 from framewalk.users import blocks, follows
 from framewalk.users.models import Follow
-from framewalk.users.schemas import UserListItem, UserSummary
+from framewalk.users.profiles import fetch_profile
+from framewalk.users.schemas import UserListItem, UserProfile, UserSummary
 
 router = APIRouter(tags=["users"])
+
+
+@router.get("/users/{user_id}")
+async def get_user_profile(
+    user_id: UUID, caller: SignedInCaller, transaction: RequestTransaction
+) -> UserProfile:
+    return await fetch_profile(transaction, viewer_id=caller.id, user_id=user_id)
 
 
 @router.put("/users/{user_id}/follow", status_code=HTTPStatus.NO_CONTENT)

@@ -1,5 +1,7 @@
+from datetime import datetime
 from uuid import UUID
 
+from framewalk.points.models import MedalCode
 from framewalk.schemas import ResponseModel
 
 
@@ -17,3 +19,29 @@ class UserListItem(UserSummary):
 
     points_total: int
     is_following: bool
+
+
+class ProfileMedal(ResponseModel):
+    """`progress` and `awarded_at` derive from the logbook, so they are None for other viewers."""
+
+    code: MedalCode
+    is_awarded: bool
+    target: int
+    progress: int | None
+    awarded_at: datetime | None
+
+
+class UserProfile(UserListItem):
+    """`adventure_count` and `collection_count` are the sizes of the lists on the profile.
+
+    `is_blocked` is true when the viewer has blocked this user.
+    """
+
+    points_week: int
+    follower_count: int
+    following_count: int
+    adventure_count: int
+    collection_count: int
+    is_blocked: bool
+    created_at: datetime
+    medals: list[ProfileMedal]
