@@ -2,8 +2,10 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
 
 from framewalk.error_handlers import register_error_handlers
+from framewalk.pages.rendering import STATIC_DIRECTORY
 from framewalk.resources import Resources
 from framewalk.routes import router
 
@@ -21,4 +23,5 @@ def create_app(resources: Resources) -> FastAPI:
     app.state.resources = resources
     register_error_handlers(app)
     app.include_router(router)
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     return app

@@ -2,7 +2,7 @@ import enum
 from datetime import datetime
 from typing import Any, ClassVar
 
-from sqlalchemy import URL, DateTime, Double, Enum, Index, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Double, Enum, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -25,17 +25,6 @@ class Base(DeclarativeBase):
         str: Text,
         enum.Enum: Enum(enum.Enum, values_callable=lambda members: [m.value for m in members]),
     }
-
-
-def build_trigram_index(name: str, **options: Any) -> Index:  # noqa: ANN401
-    """Return a substring index on the table's `search_text` column."""
-    return Index(
-        name,
-        "search_text",
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-        **options,
-    )
 
 
 def build_asyncpg_url(database_url: str) -> URL:

@@ -3,9 +3,13 @@ from fastapi import APIRouter
 from framewalk import health
 from framewalk.account.router import router as account_router
 from framewalk.auth.router import router as auth_router
+from framewalk.collections.router import router as collections_router
 from framewalk.error_handlers import ErrorResponse
 from framewalk.media.router import router as media_router
 from framewalk.notifications.router import router as notifications_router
+from framewalk.pages.router import router as pages_router
+from framewalk.rankings.router import router as rankings_router
+from framewalk.users.router import router as users_router
 
 router = APIRouter(
     responses={"default": {"model": ErrorResponse, "description": "A refusal or a failure"}},
@@ -17,3 +21,7 @@ router.include_router(auth_router)
 router.include_router(account_router)
 router.include_router(notifications_router)
 router.include_router(media_router)
+router.include_router(users_router)
+router.include_router(collections_router)
+router.include_router(rankings_router)
+router.include_router(pages_router)

@@ -2,12 +2,15 @@ import enum
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
-from framewalk.database import Base, build_trigram_index
+from framewalk.database import Base
 from framewalk.schemas import Visibility
+from framewalk.search.indexes import build_search_indexes
 from framewalk.text import normalize_search_text
+
+PUBLIC_ADVENTURE_PREDICATE = "adventure.visibility = 'public'"
 
 
 class AdventureStatus(enum.StrEnum):
@@ -21,13 +24,15 @@ class Adventure(Base):
     __table_args__ = (
         CheckConstraint("matched_count BETWEEN 0 AND stop_count", name="counts"),
         Index(None, "owner_id", "created_at", "id"),
-        build_trigram_index("ix_adventure_search_trigrams"),
+        *build_search_indexes(
+            "adventure", predicate=PUBLIC_ADVENTURE_PREDICATE, included_column="owner_id"
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("app_user.id"))
     title: Mapped[str]
-    search_text: Mapped[str]
+    search_text: Mapped[str] = mapped_column(Text(collation="C"))
     status: Mapped[AdventureStatus] = mapped_column(default=AdventureStatus.DRAFT)
     visibility: Mapped[Visibility] = mapped_column(default=Visibility.PRIVATE)
     copied_from_id: Mapped[UUID | None] = mapped_column(

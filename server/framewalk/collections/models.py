@@ -2,12 +2,15 @@ import enum
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, Text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
-from framewalk.database import Base, build_trigram_index
+from framewalk.database import Base
 from framewalk.schemas import Visibility
+from framewalk.search.indexes import build_search_indexes
 from framewalk.text import normalize_search_text
+
+PUBLIC_COLLECTION_PREDICATE = "collection.visibility = 'public' AND collection.status = 'visible'"
 
 
 class CollectionStatus(enum.StrEnum):
@@ -19,13 +22,15 @@ class Collection(Base):
     __tablename__ = "collection"
     __table_args__ = (
         Index(None, "owner_id", "created_at", "id"),
-        build_trigram_index("ix_collection_search_trigrams"),
+        *build_search_indexes(
+            "collection", predicate=PUBLIC_COLLECTION_PREDICATE, included_column="owner_id"
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("app_user.id"))
     title: Mapped[str]
-    search_text: Mapped[str]
+    search_text: Mapped[str] = mapped_column(Text(collation="C"))
     visibility: Mapped[Visibility]
     adventure_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("adventure.id", ondelete="SET NULL"), index=True

@@ -2,12 +2,15 @@ import enum
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
-from framewalk.database import Base, build_trigram_index
+from framewalk.database import Base
 from framewalk.geo import Position
+from framewalk.search.indexes import build_search_indexes
 from framewalk.text import normalize_search_text
+
+VISIBLE_FRAMIE_PREDICATE = "framie.status = 'visible'"
 
 
 class Category(enum.StrEnum):
@@ -40,13 +43,15 @@ class Framie(Base):
             postgresql_where=text("status = 'visible'"),
         ),
         Index(None, "creator_id", "created_at", "id"),
-        build_trigram_index("ix_framie_search_trigrams"),
+        *build_search_indexes(
+            "framie", predicate=VISIBLE_FRAMIE_PREDICATE, included_column="creator_id"
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     creator_id: Mapped[UUID | None] = mapped_column(ForeignKey("app_user.id"))
     title: Mapped[str]
-    search_text: Mapped[str]
+    search_text: Mapped[str] = mapped_column(Text(collation="C"))
     description: Mapped[str]
     category: Mapped[Category]
     lat: Mapped[float]

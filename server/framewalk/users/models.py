@@ -2,10 +2,17 @@ import enum
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from framewalk.database import Base, build_trigram_index
+from framewalk.database import Base
+from framewalk.search.indexes import build_search_indexes
+
+# These are SQL text, because a bound parameter keeps a prepared statement off a partial index.
+HAS_PROFILE = "app_user.handle IS NOT NULL"
+HAS_POINTS_TOTAL = f"{HAS_PROFILE} AND app_user.points_total > 0"
+HAS_POINTS_WEEK = f"{HAS_PROFILE} AND app_user.points_week > 0"
+USER_SEARCH_DOCUMENT = "(handle || ' '::text) || search_text"
 
 
 class Role(enum.StrEnum):
@@ -18,7 +25,14 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("handle ~ '^[a-z0-9_]{3,20}$'", name="handle_format"),
         CheckConstraint("follower_count >= 0 AND following_count >= 0", name="follow_counts"),
-        build_trigram_index("ix_app_user_search_trigrams"),
+        Index(None, "points_total", postgresql_where=text(HAS_POINTS_TOTAL)),
+        Index(None, "week_start", "points_week", postgresql_where=text(HAS_POINTS_WEEK)),
+        *build_search_indexes(
+            "app_user",
+            predicate=HAS_PROFILE,
+            included_column="handle",
+            document=USER_SEARCH_DOCUMENT,
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -28,7 +42,7 @@ class User(Base):
     handle: Mapped[str | None] = mapped_column(Text(collation="C"), unique=True)
     display_name: Mapped[str | None]
     # normalize_search_text(display_name)
-    search_text: Mapped[str] = mapped_column(default="")
+    search_text: Mapped[str] = mapped_column(Text(collation="C"), default="")
     # No foreign key, because media.owner_id references this table and would close a cycle.
     avatar_path: Mapped[str | None] = mapped_column(index=True)
     role: Mapped[Role] = mapped_column(default=Role.TRAVELLER)

@@ -17,7 +17,7 @@ def upgrade() -> None:
         sa.Column("password_hash", sa.Text(), nullable=True),
         sa.Column("handle", sa.Text(collation="C"), nullable=True),
         sa.Column("display_name", sa.Text(), nullable=True),
-        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(collation="C"), nullable=False),
         sa.Column("avatar_path", sa.Text(), nullable=True),
         sa.Column("role", sa.Enum("traveller", "moderator", name="role"), nullable=False),
         sa.Column("points_total", sa.Integer(), nullable=False),
@@ -37,12 +37,56 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_app_user_avatar_path"), "app_user", ["avatar_path"], unique=False)
     op.create_index(
+        op.f("ix_app_user_points_total"),
+        "app_user",
+        ["points_total"],
+        unique=False,
+        postgresql_where=sa.text("app_user.handle IS NOT NULL AND app_user.points_total > 0"),
+    )
+    op.create_index(
+        "ix_app_user_search_prefix",
+        "app_user",
+        ["search_text", "id"],
+        unique=False,
+        postgresql_where=sa.text("app_user.handle IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_app_user_search_scan",
+        "app_user",
+        ["id"],
+        unique=False,
+        postgresql_include=["search_text", "handle"],
+        postgresql_where=sa.text("app_user.handle IS NOT NULL"),
+    )
+    op.create_index(
         "ix_app_user_search_trigrams",
         "app_user",
-        ["search_text"],
+        [sa.literal_column("extract_trigrams((handle || ' '::text) || search_text)")],
         unique=False,
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("app_user.handle IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_app_user_week_start_points_week"),
+        "app_user",
+        ["week_start", "points_week"],
+        unique=False,
+        postgresql_where=sa.text("app_user.handle IS NOT NULL AND app_user.points_week > 0"),
+    )
+    op.create_table(
+        "hidden_target",
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type", sa.Enum("framie", "collection", name="reporttargettype"), nullable=False
+        ),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("target_id", name=op.f("pk_hidden_target")),
+    )
+    op.create_index(
+        op.f("ix_hidden_target_hidden_at_target_id"),
+        "hidden_target",
+        ["hidden_at", "target_id"],
+        unique=False,
     )
     op.create_table(
         "magic_link",
@@ -67,7 +111,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(collation="C"), nullable=False),
         sa.Column(
             "status",
             sa.Enum("draft", "active", "completed", name="adventurestatus"),
@@ -103,12 +147,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_adventure_search_prefix",
+        "adventure",
+        ["search_text", "id"],
+        unique=False,
+        postgresql_where=sa.text("adventure.visibility = 'public'"),
+    )
+    op.create_index(
+        "ix_adventure_search_scan",
+        "adventure",
+        ["id"],
+        unique=False,
+        postgresql_include=["search_text", "owner_id"],
+        postgresql_where=sa.text("adventure.visibility = 'public'"),
+    )
+    op.create_index(
         "ix_adventure_search_trigrams",
         "adventure",
-        ["search_text"],
+        [sa.literal_column("extract_trigrams(search_text)")],
         unique=False,
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("adventure.visibility = 'public'"),
     )
     op.create_table(
         "auth_session",
@@ -361,7 +420,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(collation="C"), nullable=False),
         sa.Column("visibility", sa.Enum("private", "public", name="visibility"), nullable=False),
         sa.Column("adventure_id", sa.Uuid(), nullable=True),
         sa.Column("share_slug", sa.Text(), nullable=False),
@@ -387,19 +446,40 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_collection_search_prefix",
+        "collection",
+        ["search_text", "id"],
+        unique=False,
+        postgresql_where=sa.text(
+            "collection.visibility = 'public' AND collection.status = 'visible'"
+        ),
+    )
+    op.create_index(
+        "ix_collection_search_scan",
+        "collection",
+        ["id"],
+        unique=False,
+        postgresql_include=["search_text", "owner_id"],
+        postgresql_where=sa.text(
+            "collection.visibility = 'public' AND collection.status = 'visible'"
+        ),
+    )
+    op.create_index(
         "ix_collection_search_trigrams",
         "collection",
-        ["search_text"],
+        [sa.literal_column("extract_trigrams(search_text)")],
         unique=False,
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where=sa.text(
+            "collection.visibility = 'public' AND collection.status = 'visible'"
+        ),
     )
     op.create_table(
         "framie",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("creator_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(collation="C"), nullable=False),
         sa.Column("description", sa.Text(), nullable=False),
         sa.Column(
             "category",
@@ -435,12 +515,27 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        "ix_framie_search_prefix",
+        "framie",
+        ["search_text", "id"],
+        unique=False,
+        postgresql_where=sa.text("framie.status = 'visible'"),
+    )
+    op.create_index(
+        "ix_framie_search_scan",
+        "framie",
+        ["id"],
+        unique=False,
+        postgresql_include=["search_text", "creator_id"],
+        postgresql_where=sa.text("framie.status = 'visible'"),
+    )
+    op.create_index(
         "ix_framie_search_trigrams",
         "framie",
-        ["search_text"],
+        [sa.literal_column("extract_trigrams(search_text)")],
         unique=False,
         postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("framie.status = 'visible'"),
     )
     op.create_index(
         "ix_framie_viewport",
