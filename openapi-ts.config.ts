@@ -8,5 +8,7 @@ export default defineConfig({
     '@hey-api/typescript',
     '@hey-api/sdk',
     '@tanstack/react-query',
+    // Request bodies only: forms take their limits from these schemas.
+    { name: 'zod', definitions: true, requests: false, responses: false },
   ],
 });

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { unwrapBounds } from '../../src/lib/mapBounds';
 import type {
   MapCamera,
   MapHandle,
@@ -26,7 +27,7 @@ function computeRegion(camera: MapCamera): MapRegion {
       ],
     };
   }
-  const [west, south, east, north] = camera.bounds;
+  const [west, south, east, north] = unwrapBounds(camera.bounds);
   const center = { lat: (south + north) / 2, lng: (west + east) / 2 };
   const span = Math.max(east - west, north - south);
   return { center, zoom: Math.log2(360 / span), bounds: camera.bounds };

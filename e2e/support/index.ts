@@ -1,0 +1,7 @@
+export { Device } from './Device';
+export { API_URL } from './environment';
+export { test } from './fixtures';
+export { waitForMailLink } from './mail';
+export { offsetPosition } from './positions';
+export { createCredentials, TestUser } from './TestUser';
+export { expect } from '@playwright/test';
