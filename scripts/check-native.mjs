@@ -52,15 +52,22 @@ function checkAutolinking(platform, nativeDependencies) {
 function checkCodegen(platform, nativeDependencies) {
   const outputDirectory = path.join(CODEGEN_DIRECTORY, platform);
   rmSync(outputDirectory, { recursive: true, force: true });
-  const scriptPath = 'node_modules/react-native/scripts/generate-codegen-artifacts.js';
-  runNode(scriptPath, '--path', '.', '--targetPlatform', platform, '--outputPath', outputDirectory);
+  runNode(
+    'node_modules/react-native/scripts/generate-codegen-artifacts.js',
+    '--path=.',
+    `--targetPlatform=${platform}`,
+    `--outputPath=${outputDirectory}`,
+    '--forceOutputPath',
+  );
 
   const specNames = nativeDependencies
     .map((name) => readJson(path.join('node_modules', name, 'package.json')).codegenConfig)
     .filter((config) => config && !config.includesGeneratedCode)
     .map((config) => config.name);
   const generatedPaths = listFiles(outputDirectory, /\.h$/);
-  const missingNames = specNames.filter((name) => !generatedPaths.some((p) => p.includes(name)));
+  const missingNames = specNames.filter(
+    (name) => !generatedPaths.some((filePath) => filePath.includes(name)),
+  );
   assert.deepEqual(missingNames, [], `Codegen for ${platform} misses: ${missingNames}`);
   console.log(`${platform}: codegen writes ${specNames.length} library specs`);
 }
