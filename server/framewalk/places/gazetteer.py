@@ -5,8 +5,7 @@ from functools import cache
 import numpy as np
 from numpy.typing import NDArray
 
-from framewalk.geo import Position
-from framewalk.places.countries import DATA_DIRECTORY
+from framewalk.places.countries import DATA_DIRECTORY, load_border_index
 from framewalk.text import normalize_search_text
 
 GAZETTEER_PATH = DATA_DIRECTORY / "gazetteer.npz"
@@ -15,7 +14,7 @@ WORD_EXPANSIONS = {"st": "saint", "ste": "sainte", "mt": "mount", "ft": "fort"}
 
 @dataclass(frozen=True)
 class Gazetteer:
-    """One array per column, sorted by latitude. As objects, the rows would load 20 times slower."""
+    """One array per column, sorted by latitude. Arrays load faster than objects."""
 
     names: NDArray[np.bytes_]
     search_keys: NDArray[np.bytes_]
@@ -34,9 +33,6 @@ class Gazetteer:
     def get_region_name(self, index: int) -> str | None:
         return str(self.region_names[self.region_indexes[index]]) or None
 
-    def get_position(self, index: int) -> Position:
-        return Position(float(self.lats[index]), float(self.lngs[index]))
-
 
 def build_search_key(text: str) -> bytes:
     """Start each normalised word with a space, so that a substring match is a word prefix match."""
@@ -49,3 +45,9 @@ def build_search_key(text: str) -> bytes:
 def load_gazetteer() -> Gazetteer:
     with np.load(GAZETTEER_PATH) as arrays:
         return Gazetteer(**arrays)
+
+
+def load_place_data() -> None:
+    """Call at start-up, so that no request blocks the event loop while the files load."""
+    load_border_index()
+    load_gazetteer()

@@ -19,7 +19,7 @@ class PlaceLabel(NamedTuple):
 
 
 def find_place_label(position: Position) -> PlaceLabel:
-    """Return the locality, else the country's name. Both fields are None on the high seas.
+    """Return "locality, country", else the country's name. Both fields are None at sea.
 
     A lookup is brief enough to run on the event loop.
     """
@@ -27,7 +27,10 @@ def find_place_label(position: Position) -> PlaceLabel:
     if country_code is None:
         return PlaceLabel(None, None)
     locality_name = _find_locality_name(position, country_code)
-    return PlaceLabel(locality_name or COUNTRY_NAMES[country_code], country_code)
+    country_name = COUNTRY_NAMES[country_code]
+    if locality_name in (None, country_name):
+        return PlaceLabel(country_name, country_code)
+    return PlaceLabel(f"{locality_name}, {country_name}", country_code)
 
 
 def _find_locality_name(position: Position, country_code: str) -> str | None:

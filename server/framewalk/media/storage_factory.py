@@ -1,0 +1,12 @@
+from framewalk.media.disk_storage import DiskMediaStorage
+from framewalk.media.storage import MediaStorage
+from framewalk.settings import Settings
+
+
+def create_media_storage(settings: Settings) -> MediaStorage:
+    if settings.s3 is None:
+        return DiskMediaStorage(settings.media_directory)
+    # Importing boto3 costs start-up time and memory that a disk deployment does not need.
+    from framewalk.media.s3_storage import S3MediaStorage
+
+    return S3MediaStorage(settings.s3)
