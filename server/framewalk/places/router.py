@@ -2,23 +2,15 @@ import asyncio
 
 from fastapi import APIRouter, Depends
 
-from framewalk.auth.dependencies import BearerCredentials, require_caller
+from framewalk.auth.dependencies import require_caller
 from framewalk.geo import Position
 from framewalk.places.labels import find_place_label
 from framewalk.places.schemas import PlaceLabelResult, PlaceList
 from framewalk.places.search import find_places
-from framewalk.resources import AppResources
 from framewalk.schemas import Latitude, Longitude, SearchText
-from framewalk.transaction import open_transaction
+from framewalk.transaction import RequestTransaction, release_connection
 
-
-async def require_session(resources: AppResources, credentials: BearerCredentials) -> None:
-    """Unlike SignedInCaller, this releases its connection before the route runs."""
-    async with open_transaction(resources) as transaction:
-        await require_caller(transaction, credentials)
-
-
-router = APIRouter(tags=["places"], dependencies=[Depends(require_session)])
+router = APIRouter(tags=["places"], dependencies=[Depends(require_caller)])
 
 
 @router.get("/places/label")
@@ -27,6 +19,7 @@ async def get_place_label(lat: Latitude, lng: Longitude) -> PlaceLabelResult:
 
 
 @router.get("/search/places")
-async def search_places(q: SearchText) -> PlaceList:
+async def search_places(transaction: RequestTransaction, q: SearchText) -> PlaceList:
     """Return at most 10 towns and cities. A region or country may follow the name."""
+    await release_connection(transaction)
     return PlaceList(items=await asyncio.to_thread(find_places, q))
