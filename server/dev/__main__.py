@@ -27,6 +27,7 @@ from framewalk.resources import Resources
 from framewalk.settings import Settings
 
 VAR_DIRECTORY = Path(__file__).parent.parent / "var"
+MONACO_TILES_PATH = Path(__file__).parents[2] / "assets/map/monaco.pmtiles"
 DEV_JWT_SECRET = "for-development-only-for-development-only"
 LOCALHOST_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 
@@ -38,6 +39,7 @@ def create_dev_settings(port: int) -> Settings:
         jwt_secret=SecretStr(DEV_JWT_SECRET),
         public_url=os.environ.get("PUBLIC_URL") or f"http://localhost:{port}",
         media_directory=VAR_DIRECTORY / (make_url(database_url).database or "default"),
+        tiles_path=Path(os.environ.get("TILES_PATH") or MONACO_TILES_PATH),
     )
 
 

@@ -8,7 +8,9 @@ from framewalk.error_handlers import ErrorResponse
 from framewalk.media.router import router as media_router
 from framewalk.notifications.router import router as notifications_router
 from framewalk.pages.router import router as pages_router
+from framewalk.places.router import router as places_router
 from framewalk.rankings.router import router as rankings_router
+from framewalk.tiles.router import router as tiles_router
 from framewalk.users.router import router as users_router
 
 router = APIRouter(
@@ -21,6 +23,8 @@ router.include_router(auth_router)
 router.include_router(account_router)
 router.include_router(notifications_router)
 router.include_router(media_router)
+router.include_router(places_router)
+router.include_router(tiles_router)
 router.include_router(users_router)
 router.include_router(collections_router)
 router.include_router(rankings_router)

@@ -34,7 +34,7 @@ async def test_search_requires_a_session(anonymous_client):
         ("lodz", ("Łódź", "PL")),
         ("  Xi’an ", ("Xi’an", "CN")),
         ("xian", ("Xi’an", "CN")),
-        ("monte carlo", ("Monte-Carlo", "MC")),
+        ("aix en provence", ("Aix-en-Provence", "FR")),
         ("st tropez", ("Saint-Tropez", "FR")),
         ("saint louis", ("St. Louis", "US")),
     ],
