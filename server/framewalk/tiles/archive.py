@@ -1,5 +1,8 @@
 """Reads the operator's PMTiles file."""
 
+# The pmtiles reader has no type annotations.
+# mypy: allow-untyped-calls
+
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
