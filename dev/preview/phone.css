@@ -48,7 +48,7 @@ body > [style*='safe-area-inset-top'] {
   position: fixed;
   z-index: 10000;
   pointer-events: none;
-  backdrop-filter: blur(40px) grayscale(1) invert(1) contrast(50);
+  backdrop-filter: grayscale(1) invert(1) contrast(50);
 }
 
 .clock,

@@ -1,8 +1,8 @@
 import { i18n } from '../i18n';
 import type { Preferences } from '../preferences/preferencesStore';
 
-const METRES_PER_FOOT = 0.3048;
-const METRES_PER_MILE = 1609.344;
+export const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_MILE = 1609.344;
 
 const integerFormat = new Intl.NumberFormat(i18n.language, { maximumFractionDigits: 0 });
 const decimalFormat = new Intl.NumberFormat(i18n.language, { maximumFractionDigits: 1 });

@@ -6,6 +6,7 @@ export { errors } from './errors';
 export { explore } from './explore';
 export { framie } from './framie';
 export { logbook } from './logbook';
+export { map } from './map';
 export { match } from './match';
 export { moderation } from './moderation';
 export { notifications } from './notifications';
