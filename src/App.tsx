@@ -6,11 +6,11 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { useReceiveLinks } from './navigation/useLinks';
 import type { Services } from './services';
 import { useServices } from './services/ServicesContext';
-import { useSessionStore } from './session/sessionStore';
+import { useSessionStatus } from './session/sessionStore';
 
 function AppContent() {
   const services = useServices();
-  const userId = useSessionStore((state) => state.session?.user.id);
+  const status = useSessionStatus();
   const [startup, setStartup] = useState<{ error?: unknown } | null>(null);
   useReceiveLinks();
 
@@ -25,8 +25,7 @@ function AppContent() {
     // The error boundary's Retry mounts this component again.
     throw startup.error;
   }
-  // The key discards every screen's state when the account changes.
-  return startup && <RootNavigator key={userId} />;
+  return startup && <RootNavigator key={status} status={status} />;
 }
 
 export function App({ services }: { services: Services }) {

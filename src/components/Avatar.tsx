@@ -1,3 +1,4 @@
+import User from 'lucide-react-native/icons/user';
 import { type StyleProp, Text, View, type ViewStyle } from 'react-native';
 
 import { avatarColors, createStyles, sizes } from '../theme';
@@ -34,12 +35,12 @@ export function Avatar({ user, localUri, size = sizes.touchTarget, style }: Avat
   const { background, text } = getAvatarColors(handle);
   return (
     <View aria-hidden style={[circleStyle, { backgroundColor: background }]}>
-      <Text
+      {handle === '' ? <User size={size * 0.42} color={text} strokeWidth={sizes.iconStroke} /> : <Text
         allowFontScaling={false}
         style={[styles.initials, { color: text, fontSize: size * 0.36 }]}
       >
         {handle.slice(0, 2).toUpperCase()}
-      </Text>
+      </Text>}
     </View>
   );
 }

@@ -11,6 +11,10 @@ import { moderationRoutes } from '../screens/moderation/routes';
 import { profileRoutes } from '../screens/profile/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { uploadsRoutes } from '../screens/uploads/routes';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
+import { useDeclineMagicLink } from '../screens/auth/useMagicLink';
+import type { SessionStatus } from '../session/sessionStore';
 import { SignedInEffects } from '../session/SignedInEffects';
 import { useTheme } from '../theme';
 import { navigationRef } from './navigationRef';
@@ -26,26 +30,33 @@ function useNavigationTheme(): ReactNavigation.Theme {
   }, [colors, scheme]);
 }
 
-export function RootNavigator() {
+/** Mount it anew for each `status`, so that no screen outlives the session that it was opened in. */
+export function RootNavigator({ status }: { status: SessionStatus }) {
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
-  useOpenPendingLink(isReady);
+  const canNavigate = isReady && status === 'signedIn';
+  useOpenPendingLink(canNavigate);
+  useDeclineMagicLink();
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {status === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {status === 'needsProfile' && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
+        {status === 'signedIn' && (<>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        {adventureRoutes}
-        {collectionRoutes}
-        {framieRoutes}
-        {logbookRoutes}
-        {matchRoutes}
-        {moderationRoutes}
-        {profileRoutes}
-        {settingsRoutes}
-        {uploadsRoutes}
-        {authRoutes}
+{adventureRoutes}
+{collectionRoutes}
+{framieRoutes}
+{logbookRoutes}
+{matchRoutes}
+{moderationRoutes}
+{profileRoutes}
+{settingsRoutes}
+{uploadsRoutes}
+{authRoutes}
+</>)}
       </Stack.Navigator>
-      {isReady && <SignedInEffects />}
+      {canNavigate && <SignedInEffects />}
     </NavigationContainer>
   );
 }

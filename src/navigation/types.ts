@@ -21,7 +21,7 @@ export interface ViewerPhoto {
 export type RootStackParamList = {
   SignIn: undefined;
   ProfileSetup: undefined;
-  /** `isRecovery` follows a magic link that left the account without a password. */
+  /** `isRecovery` follows a magic link, and lets the user skip the screen. */
   SetPassword: { isRecovery?: boolean } | undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

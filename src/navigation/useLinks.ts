@@ -11,11 +11,14 @@ interface PendingLinks {
   /** Waits here until a user with a profile is signed in. */
   screenLink: ScreenLink | null;
   magicToken: string | null;
+  /** Opens Set password, above `screenLink` when there is one. */
+  shouldOfferPassword: boolean;
 }
 
 export const usePendingLinkStore = create<PendingLinks>(() => ({
   screenLink: null,
   magicToken: null,
+  shouldOfferPassword: false,
 }));
 
 /** Collects the links and notification taps that launch or reach the app. */
@@ -44,6 +47,7 @@ export function useReceiveLinks(): void {
 
 export function useOpenPendingLink(canNavigate: boolean): void {
   const link = usePendingLinkStore((state) => state.screenLink);
+  const shouldOfferPassword = usePendingLinkStore((state) => state.shouldOfferPassword);
 
   useEffect(() => {
     if (!canNavigate || !link) {
@@ -55,4 +59,11 @@ export function useOpenPendingLink(canNavigate: boolean): void {
       navigationRef.dispatch(StackActions.push(link.name, link.params));
     }
   }, [canNavigate, link]);
+
+  useEffect(() => {
+    if (canNavigate && shouldOfferPassword) {
+      usePendingLinkStore.setState({ shouldOfferPassword: false });
+      navigationRef.navigate('SetPassword', { isRecovery: true });
+    }
+  }, [canNavigate, shouldOfferPassword]);
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { createFakeServices, type FakeServices } from '../../dev/fakes';
 import type { DeviceSettingsUpdate } from '../../dev/fakes/deviceState';
+import type { CurrentUser } from '../api/generated';
 import { client } from '../api/generated/client.gen';
 import { queryClient } from '../api/queryClient';
 import { App } from '../App';
@@ -17,7 +18,7 @@ import { useLocationStore } from '../location/locationStore';
 import { navigationRef } from '../navigation/navigationRef';
 import type { RootStackParamList } from '../navigation/types';
 import { usePendingLinkStore } from '../navigation/useLinks';
-import { saveSession, type SessionUser } from '../session/sessionStore';
+import { saveSession } from '../session/sessionStore';
 import { type ApiStubs, FakeApi } from './FakeApi';
 import { createMe, TEST_TOKEN } from './sessionFactories';
 
@@ -35,7 +36,7 @@ export interface TestOptions {
   api?: ApiStubs;
   device?: DeviceSettingsUpdate;
   /** The signed-in user, or null to start signed out. */
-  user?: SessionUser | null;
+  user?: CurrentUser | null;
   /** Fills storage or sets `device.initialUrl` before the app starts. */
   prepare?(services: FakeServices): unknown;
 }

@@ -1,3 +1,4 @@
 import { Stack } from '../../navigation/Stack';
+import { SetPasswordScreen } from './SetPasswordScreen';
 
-export const authRoutes = <Stack.Group>{null}</Stack.Group>;
+export const authRoutes = <Stack.Screen name="SetPassword" component={SetPasswordScreen} />;
