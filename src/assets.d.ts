@@ -1,4 +1,4 @@
 declare module '*.jpg' {
-  const source: import('react-native').ImageRequireSource;
-  export default source;
+  const assetId: number;
+  export default assetId;
 }

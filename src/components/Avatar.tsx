@@ -35,12 +35,16 @@ export function Avatar({ user, localUri, size = sizes.touchTarget, style }: Avat
   const { background, text } = getAvatarColors(handle);
   return (
     <View aria-hidden style={[circleStyle, { backgroundColor: background }]}>
-      {handle === '' ? <User size={size * 0.42} color={text} strokeWidth={sizes.iconStroke} /> : <Text
-        allowFontScaling={false}
-        style={[styles.initials, { color: text, fontSize: size * 0.36 }]}
-      >
-        {handle.slice(0, 2).toUpperCase()}
-      </Text>}
+      {handle === '' ? (
+        <User size={size * 0.42} color={text} strokeWidth={sizes.iconStroke} />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          style={[styles.initials, { color: text, fontSize: size * 0.36 }]}
+        >
+          {handle.slice(0, 2).toUpperCase()}
+        </Text>
+      )}
     </View>
   );
 }

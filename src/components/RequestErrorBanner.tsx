@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '../api/ApiError';
 import { getErrorMessage } from '../api/errorMessages';
-import { Banner } from './Banner';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Banner } from './Banner';
 
 interface RequestErrorBannerProps {
   /** Nothing renders without an error. */

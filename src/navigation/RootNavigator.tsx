@@ -2,7 +2,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo, useState } from 'react';
 
 import { adventureRoutes } from '../screens/adventure/routes';
+import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { authRoutes } from '../screens/auth/routes';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { useDeclineMagicLink } from '../screens/auth/useMagicLink';
 import { collectionRoutes } from '../screens/collection/routes';
 import { framieRoutes } from '../screens/framie/routes';
 import { logbookRoutes } from '../screens/logbook/routes';
@@ -11,9 +14,6 @@ import { moderationRoutes } from '../screens/moderation/routes';
 import { profileRoutes } from '../screens/profile/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { uploadsRoutes } from '../screens/uploads/routes';
-import { SignInScreen } from '../screens/auth/SignInScreen';
-import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
-import { useDeclineMagicLink } from '../screens/auth/useMagicLink';
 import type { SessionStatus } from '../session/sessionStore';
 import { SignedInEffects } from '../session/SignedInEffects';
 import { useTheme } from '../theme';
@@ -41,20 +41,24 @@ export function RootNavigator({ status }: { status: SessionStatus }) {
     <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {status === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
-        {status === 'needsProfile' && <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />}
-        {status === 'signedIn' && (<>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-{adventureRoutes}
-{collectionRoutes}
-{framieRoutes}
-{logbookRoutes}
-{matchRoutes}
-{moderationRoutes}
-{profileRoutes}
-{settingsRoutes}
-{uploadsRoutes}
-{authRoutes}
-</>)}
+        {status === 'needsProfile' && (
+          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        )}
+        {status === 'signedIn' && (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {adventureRoutes}
+            {collectionRoutes}
+            {framieRoutes}
+            {logbookRoutes}
+            {matchRoutes}
+            {moderationRoutes}
+            {profileRoutes}
+            {settingsRoutes}
+            {uploadsRoutes}
+            {authRoutes}
+          </>
+        )}
       </Stack.Navigator>
       {canNavigate && <SignedInEffects />}
     </NavigationContainer>

@@ -29,7 +29,10 @@ export async function loadSession(storage: KeyValueStorage): Promise<void> {
   useSessionStore.setState({ session });
 }
 
-export async function saveSession(storage: KeyValueStorage, session: Session | null): Promise<void> {
+export async function saveSession(
+  storage: KeyValueStorage,
+  session: Session | null,
+): Promise<void> {
   useSessionStore.setState({ session });
   if (session) {
     await storage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));

@@ -8,15 +8,19 @@ from pydantic import AfterValidator, Field, StringConstraints
 from framewalk.schemas import MediaPath, PrintableText, RequestModel, ResponseModel
 from framewalk.users.models import Role
 
+HANDLE_PATTERN = r"^[a-z0-9_]{3,20}$"
+
 
 def normalize_handle(text: str) -> str:
     handle = text.strip().lower()
-    if not re.fullmatch(r"[a-z0-9_]{3,20}", handle):
+    if not re.fullmatch(HANDLE_PATTERN, handle):
         raise ValueError("handle must have 3 to 20 characters from a-z, 0-9 and _")
     return handle
 
 
-Handle = Annotated[str, AfterValidator(normalize_handle)]
+Handle = Annotated[
+    str, AfterValidator(normalize_handle), Field(json_schema_extra={"pattern": HANDLE_PATTERN})
+]
 DisplayName = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=50), PrintableText
 ]

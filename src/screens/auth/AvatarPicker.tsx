@@ -20,7 +20,13 @@ interface AvatarPickerProps {
   onRemove(): void;
 }
 
-export function AvatarPicker({ handle, avatarPath, avatarUri, onPick, onRemove }: AvatarPickerProps) {
+export function AvatarPicker({
+  handle,
+  avatarPath,
+  avatarUri,
+  onPick,
+  onRemove,
+}: AvatarPickerProps) {
   const { t } = useTranslation('auth');
   const styles = useStyles();
   const { photos } = useServices();
@@ -50,7 +56,9 @@ export function AvatarPicker({ handle, avatarPath, avatarUri, onPick, onRemove }
           size="small"
           onPress={pickPhoto}
         />
-        {hasPhoto && <IconButton icon={Trash} label={t('profile.removePhoto')} onPress={onRemove} />}
+        {hasPhoto && (
+          <IconButton icon={Trash} label={t('profile.removePhoto')} onPress={onRemove} />
+        )}
       </View>
     </View>
   );

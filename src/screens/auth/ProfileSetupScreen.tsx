@@ -16,7 +16,12 @@ export function ProfileSetupScreen() {
         title={t('profile.title')}
         backButton="none"
         trailing={
-          <Button label={t('profile.signOut')} variant="outline" size="small" onPress={signOut.mutate} />
+          <Button
+            label={t('profile.signOut')}
+            variant="outline"
+            size="small"
+            onPress={signOut.mutate}
+          />
         }
       />
       <ProfileForm

@@ -67,7 +67,11 @@ export function SetPasswordScreen({ navigation, route }: RootScreenProps<'SetPas
               onPress={savePassword}
             />
             {isRecovery && (
-              <Button label={t('common:actions.notNow')} variant="text" onPress={navigation.goBack} />
+              <Button
+                label={t('common:actions.notNow')}
+                variant="text"
+                onPress={navigation.goBack}
+              />
             )}
           </>
         }

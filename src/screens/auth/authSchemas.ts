@@ -2,15 +2,15 @@ import { z } from 'zod';
 
 import { zProfileUpdate, zSignInRequest, zSignUpRequest } from '../../api/generated/zod.gen';
 import { i18n } from '../../i18n';
-import { isAcceptedBy } from '../../lib/validation';
+import { getLengthLimits, isAcceptedBy } from '../../lib/validation';
 
 const t = i18n.getFixedT(null, 'auth');
 
 const apiNewPassword = zSignUpRequest.shape.password;
 const apiDisplayName = zProfileUpdate.shape.displayName.unwrap().unwrap();
 
-export const PASSWORD_LIMITS = { min: apiNewPassword.minLength, max: apiNewPassword.maxLength };
-export const DISPLAY_NAME_MAX_LENGTH = apiDisplayName.maxLength ?? undefined;
+export const PASSWORD_LIMITS = getLengthLimits(apiNewPassword);
+export const DISPLAY_NAME_MAX_LENGTH = getLengthLimits(apiDisplayName).max;
 
 /** Zod's default pattern refuses international addresses, which the server accepts. */
 export const emailSchema = z
