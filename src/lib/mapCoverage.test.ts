@@ -1,4 +1,4 @@
-import { isMissingStreetDetail, type StreetTiles } from './mapCoverage';
+import { isMissingStreetDetail } from './mapCoverage';
 
 const MONACO = { lat: 43.736, lng: 7.422 };
 const PARIS = { lat: 48.858, lng: 2.294 };
@@ -16,7 +16,7 @@ test('has detail in Monaco without the server', () => {
 });
 
 test("has detail within the server's tiles", () => {
-  const tiles: StreetTiles = { tileUrl: '', bounds: [2, 48, 3, 49], minZoom: 0, maxZoom: 15 };
-
-  expect(isMissingStreetDetail({ center: PARIS, zoom: 15 }, tiles)).toBe(false);
+  expect(isMissingStreetDetail({ center: PARIS, zoom: 15 }, { bounds: [2, 48, 3, 49] })).toBe(
+    false,
+  );
 });

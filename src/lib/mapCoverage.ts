@@ -1,3 +1,4 @@
+import type { StreetTiles } from '../api/generated';
 import type { MapRegion } from '../services/map';
 import type { Bounds } from './geo';
 import { containsPosition } from './mapBounds';
@@ -8,18 +9,9 @@ const MONACO_STREET_BOUNDS: Bounds = [7.4, 43.715, 7.45, 43.76];
 /** The bundled world map draws no roads or borders from this zoom on. */
 export const WORLD_DETAIL_MAX_ZOOM = 11;
 
-/** Street tiles that the server offers. */
-export interface StreetTiles {
-  /** A z/x/y URL template. */
-  tileUrl: string;
-  bounds: Bounds;
-  minZoom: number;
-  maxZoom: number;
-}
-
 export function isMissingStreetDetail(
   { center, zoom }: Pick<MapRegion, 'center' | 'zoom'>,
-  streetTiles: StreetTiles | null,
+  streetTiles: Pick<StreetTiles, 'bounds'> | null,
 ): boolean {
   const hasServerTiles = streetTiles !== null && containsPosition(streetTiles.bounds, center);
   const hasBundledTiles = containsPosition(MONACO_STREET_BOUNDS, center);

@@ -10,6 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useStreetTiles } from '../../api/tiles';
 import type { Position } from '../../lib/geo';
 import { normalizeBounds, wrapLongitude } from '../../lib/mapBounds';
 import { isMissingStreetDetail } from '../../lib/mapCoverage';
@@ -81,7 +82,7 @@ export function BaseMap({
   const { scheme } = useTheme();
   const { MapView } = useServices().map;
   const { sources, hasFailed, loadSources } = useBundledSources();
-  const streetTiles = null;
+  const streetTiles = useStreetTiles();
   const { mapViewRef, requestedCamera, moveCamera } = useMapCamera();
   const [region, setRegion] = useState<MapRegion | null>(null);
   const isDetailMissing = region !== null && isMissingStreetDetail(region, streetTiles);

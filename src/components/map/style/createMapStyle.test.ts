@@ -1,6 +1,6 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 
-import type { StreetTiles } from '../../../lib/mapCoverage';
+import type { StreetTiles } from '../../../api/generated';
 import { createMapStyle } from './createMapStyle';
 
 const BUNDLED_SOURCES = {
@@ -11,6 +11,7 @@ const BUNDLED_SOURCES = {
 
 const STREET_TILES: StreetTiles = {
   tileUrl: 'https://api.framewalk.test/tiles/{z}/{x}/{y}',
+  styleUrl: 'https://api.framewalk.test/tiles/style.json',
   bounds: [2, 48, 3, 49],
   minZoom: 0,
   maxZoom: 15,

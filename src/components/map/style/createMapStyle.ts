@@ -1,6 +1,7 @@
 import type { SourceSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 
-import { type StreetTiles, WORLD_DETAIL_MAX_ZOOM } from '../../../lib/mapCoverage';
+import type { StreetTiles } from '../../../api/generated';
+import { WORLD_DETAIL_MAX_ZOOM } from '../../../lib/mapCoverage';
 import type { BundledMapSources } from '../../../services/map';
 import type { ColorScheme } from '../../../theme';
 import { mapPalettes } from './palettes';

@@ -224,7 +224,6 @@ export function createStreetLabelLayers(source: string, palette: MapPalette): La
         'text-transform': 'uppercase',
         'text-letter-spacing': 0.12,
         'text-max-width': 9,
-        'text-variable-anchor': ['center', 'top', 'bottom'],
       },
     }),
     createLabelLayer(source, {
