@@ -1,8 +1,24 @@
 import enum
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Any, ClassVar
+from uuid import UUID
 
-from sqlalchemy import URL, DateTime, Double, Enum, MetaData, Text, make_url
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    DateTime,
+    Double,
+    Enum,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    literal,
+    make_url,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -25,6 +41,11 @@ class Base(DeclarativeBase):
         str: Text,
         enum.Enum: Enum(enum.Enum, values_callable=lambda members: [m.value for m in members]),
     }
+
+
+def build_id_filter(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, with one array parameter: a statement takes at most 32,767."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def build_asyncpg_url(database_url: str) -> URL:

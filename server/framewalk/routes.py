@@ -2,13 +2,17 @@ from fastapi import APIRouter
 
 from framewalk import health
 from framewalk.account.router import router as account_router
+from framewalk.adventures.router import router as adventures_router
 from framewalk.auth.router import router as auth_router
 from framewalk.collections.router import router as collections_router
 from framewalk.error_handlers import ErrorResponse
+from framewalk.framies.router import router as framies_router
+from framewalk.matches.router import router as matches_router
 from framewalk.media.router import router as media_router
 from framewalk.notifications.router import router as notifications_router
 from framewalk.pages.router import router as pages_router
 from framewalk.places.router import router as places_router
+from framewalk.points.router import router as points_router
 from framewalk.rankings.router import router as rankings_router
 from framewalk.tiles.router import router as tiles_router
 from framewalk.users.router import router as users_router
@@ -25,6 +29,10 @@ router.include_router(notifications_router)
 router.include_router(media_router)
 router.include_router(places_router)
 router.include_router(tiles_router)
+router.include_router(framies_router)
+router.include_router(adventures_router)
+router.include_router(matches_router)
+router.include_router(points_router)
 router.include_router(users_router)
 router.include_router(collections_router)
 router.include_router(rankings_router)

@@ -1,12 +1,16 @@
 import enum
+from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import ARRAY, Text, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from framewalk.schemas import ResponseModel
 
 EVENT_CHANNEL = "framewalk_events"
+NOTIFY_PAYLOADS = select(
+    func.pg_notify(EVENT_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
 
 
 class LiveEventKind(enum.StrEnum):
@@ -28,5 +32,11 @@ async def publish_event(
     session: AsyncSession, kind: LiveEventKind, *, user_id: UUID | None
 ) -> None:
     """Deliver an event after the commit to the sockets of `user_id`, or to all when it is None."""
-    payload = LiveEvent(kind=kind, user_id=user_id).model_dump_json()
-    await session.execute(select(func.pg_notify(EVENT_CHANNEL, payload)))
+    await publish_events(session, [(kind, user_id)])
+
+
+async def publish_events(
+    session: AsyncSession, events: Iterable[tuple[LiveEventKind, UUID | None]]
+) -> None:
+    payloads = [LiveEvent(kind=kind, user_id=user_id).model_dump_json() for kind, user_id in events]
+    await session.execute(NOTIFY_PAYLOADS, {"payloads": payloads})

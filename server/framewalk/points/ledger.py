@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from framewalk.clock import compute_week_start
-from framewalk.live.events import LiveEventKind, publish_event
+from framewalk.live.events import LiveEventKind, publish_events
 from framewalk.points.models import AwardFramie, PointEvent, PointEventKind
 from framewalk.points.schemas import PointEventItem
 from framewalk.transaction import Transaction
@@ -102,5 +102,7 @@ async def _append_event(
         user.points_week += event.points
     user.points_total += event.points
 
-    await publish_event(transaction.session, LiveEventKind.POINTS_CHANGED, user_id=user.id)
-    await publish_event(transaction.session, LiveEventKind.RANKINGS_CHANGED, user_id=None)
+    await publish_events(
+        transaction.session,
+        [(LiveEventKind.POINTS_CHANGED, user.id), (LiveEventKind.RANKINGS_CHANGED, None)],
+    )

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from framewalk.database import build_id_filter
 from framewalk.errors import ErrorCode, UnauthorizedError
 from framewalk.users.models import User
 
@@ -12,7 +13,7 @@ async def lock_users(session: AsyncSession, user_ids: Iterable[UUID]) -> dict[UU
     """Lock the existing rows of `user_ids` in id order, so that two callers cannot deadlock."""
     users = await session.scalars(
         select(User)
-        .where(User.id.in_(list(user_ids)))
+        .where(build_id_filter(User.id, user_ids))
         .order_by(User.id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Select, case, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle, aliased
 
+from framewalk.bundles import NullableBundle
 from framewalk.clock import compute_week_start
 from framewalk.errors import ErrorCode, NotFoundError
 from framewalk.users.models import Follow, User
@@ -15,7 +16,7 @@ USER_SUMMARY_COLUMNS = (User.id, User.handle, User.display_name, User.avatar_pat
 
 def build_user_bundle(name: str) -> Bundle[Any]:
     """Return a nested row that validates as UserSummary."""
-    return Bundle(name, *USER_SUMMARY_COLUMNS)
+    return NullableBundle(name, *USER_SUMMARY_COLUMNS)
 
 
 def build_user_not_found_error(user_id: UUID) -> NotFoundError:
