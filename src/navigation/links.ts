@@ -6,7 +6,7 @@ export const APP_LINK_PREFIX = 'framewalk://';
 
 const MAGIC_LINK_ROUTE = 'MagicLink';
 
-const LINK_PATHS: PathConfigMap<RootStackParamList & { [MAGIC_LINK_ROUTE]: { token: string } }> = {
+const LINK_PATHS: PathConfigMap<RootStackParamList & { [MAGIC_LINK_ROUTE]: undefined }> = {
   [MAGIC_LINK_ROUTE]: 'auth/magic',
   AdventureDetail: 'a/:adventureId',
   CollectionDetail: 'c/:shareSlug',
@@ -47,13 +47,15 @@ export function parseLink(url: string, apiUrl: string): Link | null {
   if (!prefix) {
     return null;
   }
-  const route = parseRoute(url.slice(prefix.length).replace(/#.*/, ''));
+  const [, path = '', query] = /^([^?#]*)\??([^#]*)/.exec(url.slice(prefix.length)) ?? [];
+  // The query is left out, or it would become route params.
+  const route = parseRoute(path);
   if (!route) {
     return null;
   }
   if (route.name !== MAGIC_LINK_ROUTE) {
     return { kind: 'screen', name: route.name, params: route.params };
   }
-  const token = route.params && 'token' in route.params ? route.params.token : null;
-  return typeof token === 'string' ? { kind: 'magic', token } : null;
+  const token = new URLSearchParams(query).get('token');
+  return token ? { kind: 'magic', token } : null;
 }

@@ -1,0 +1,63 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createErrorResponse } from '../../testing/FakeApi';
+import { getCurrentRoute, renderScreen } from '../../testing/render';
+import { createMe } from '../../testing/sessionFactories';
+
+async function fillPasswords() {
+  await userEvent.paste(screen.getByLabelText('Current password'), 'old password');
+  await userEvent.paste(screen.getByLabelText('New password'), 'new password');
+}
+
+function pressButton(name: string) {
+  return userEvent.press(screen.getByRole('button', { name }));
+}
+
+test('leaves without a question after saving', async () => {
+  await renderScreen('SetPassword', undefined, { api: { 'PUT /me/password': createMe() } });
+  await fillPasswords();
+
+  await pressButton('Save password');
+
+  await screen.findByText('Password saved.');
+  expect(getCurrentRoute().name).toBe('Explore');
+});
+
+test('shows a wrong current password inline', async () => {
+  await renderScreen('SetPassword', undefined, {
+    api: { 'PUT /me/password': createErrorResponse(403, 'wrong_password') },
+  });
+  await fillPasswords();
+
+  await pressButton('Save password');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('That isn’t your current password.');
+});
+
+test('omits the current password when the account needs none', async () => {
+  await renderScreen('SetPassword', undefined, {
+    user: createMe({ requiresCurrentPassword: false }),
+  });
+
+  expect(screen.queryByLabelText('Current password')).toBeNull();
+});
+
+test('keeps typed text when the user declines to discard it', async () => {
+  await renderScreen('SetPassword');
+  await fillPasswords();
+  await pressButton('Back');
+
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('New password')).toHaveDisplayValue('new password');
+});
+
+test('leaves when the user discards typed text', async () => {
+  await renderScreen('SetPassword');
+  await fillPasswords();
+  await pressButton('Back');
+
+  await pressButton('Discard');
+
+  expect(getCurrentRoute().name).toBe('Explore');
+});
