@@ -6,6 +6,7 @@ import shutil
 from pathlib import Path
 from typing import Annotated
 
+import email_validator
 import typer
 import uvicorn
 from asyncpg import PostgresError
@@ -18,6 +19,9 @@ from sqlalchemy.exc import DBAPIError
 from dev.databases import drop_database, get_database_url, prepare_database
 from dev.fakes import FakeMailer
 from dev.routes import create_dev_router
+from dev.seed.logins import FEATURED_LOGINS
+from dev.seed.seeder import seed_database
+from dev.seed.state import is_database_empty, is_seed_incomplete
 from framewalk.app import create_app
 from framewalk.clock import get_system_time
 from framewalk.database import create_engine
@@ -57,7 +61,7 @@ def create_dev_resources(settings: Settings, mailer: FakeMailer) -> Resources:
 def create_dev_app(settings: Settings) -> FastAPI:
     mailer = FakeMailer(on_send=typer.echo)
     app = create_app(create_dev_resources(settings, mailer))
-    app.include_router(create_dev_router(mailer, logins=[]))
+    app.include_router(create_dev_router(mailer, logins=FEATURED_LOGINS))
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=LOCALHOST_ORIGIN_PATTERN,
@@ -69,11 +73,30 @@ def create_dev_app(settings: Settings) -> FastAPI:
 
 
 async def prepare_dev_data(settings: Settings, *, seed: bool, reset: bool) -> None:
+    resources = create_dev_resources(settings, FakeMailer())
     try:
-        if reset:
-            await drop_database(settings.database_url)
-            shutil.rmtree(settings.media_directory, ignore_errors=True)
-        await prepare_database(settings.database_url)
+        await prepare_dev_database(resources, reset=reset)
+        if seed and await is_database_empty(resources.engine):
+            typer.echo("Creating the sample data...")
+            await seed_database(resources)
+    finally:
+        await resources.engine.dispose()
+
+
+async def reset_dev_database(resources: Resources) -> None:
+    await resources.engine.dispose()
+    await drop_database(resources.settings.database_url)
+    shutil.rmtree(resources.settings.media_directory, ignore_errors=True)
+    await prepare_database(resources.settings.database_url)
+
+
+async def prepare_dev_database(resources: Resources, *, reset: bool) -> None:
+    settings = resources.settings
+    try:
+        if not reset:
+            await prepare_database(settings.database_url)
+        if reset or await is_seed_incomplete(resources.engine):
+            await reset_dev_database(resources)
     except (OSError, PostgresError, DBAPIError) as error:
         reason = str(getattr(error, "orig", error)).partition("\n")[0]
         raise SystemExit(
@@ -91,6 +114,8 @@ def run_server(
     ] = False,
 ) -> None:
     """Create and migrate the database at DATABASE_URL, then serve the API with a fake mailer."""
+    # The test logins are on a .test domain, which email validation otherwise refuses.
+    email_validator.TEST_ENVIRONMENT = True
     settings = create_dev_settings(port)
     asyncio.run(prepare_dev_data(settings, seed=seed, reset=reset))
     uvicorn.run(create_dev_app(settings), host=host, port=port, access_log=False)

@@ -15,8 +15,8 @@ from framewalk.transaction import Transaction
 from framewalk.users.models import User
 
 
-async def attach_media(transaction: Transaction, *, owner_id: UUID, path: str) -> None:
-    """Call before storing a reference to `path`, which `owner_id` must have uploaded."""
+async def attach_media(transaction: Transaction, *, owner_id: UUID | None, path: str) -> None:
+    """Call before storing a reference to `path`, which `owner_id` (None: an import) stored."""
     attached_path = await transaction.session.scalar(
         update(Media)
         .where(Media.path == path, Media.owner_id == owner_id)

@@ -4,21 +4,20 @@ from sqlalchemy import ColumnElement, Select, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from framewalk.auth.sessions import Caller
-from framewalk.collections.models import Collection, CollectionItem, CollectionStatus
+from framewalk.collections.models import Collection, CollectionItem
+from framewalk.collections.visibility import IS_PUBLIC, IS_UNDER_MODERATION
 from framewalk.framies.models import Framie, FramieStatus
 from framewalk.matches.models import Match
 from framewalk.media.models import Media
-from framewalk.moderation.models import Report, ReportState, ReportTargetType
-from framewalk.schemas import Visibility
 from framewalk.users.models import Role, User
 
 
-def _build_collection_filter(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+def _build_collection_filter(condition: ColumnElement[bool]) -> ColumnElement[bool]:
     return exists().where(
         Match.photo_path == Media.path,
         CollectionItem.match_id == Match.id,
         Collection.id == CollectionItem.collection_id,
-        *conditions,
+        condition,
     )
 
 
@@ -30,16 +29,7 @@ def _build_query(*grants: ColumnElement[bool]) -> Select[str]:
     return select(Media.path).where(Media.path == bindparam("path"), or_(*grants))
 
 
-IS_REPORTED = exists().where(
-    Report.target_type == ReportTargetType.COLLECTION,
-    Report.target_id == Collection.id,
-    Report.state == ReportState.OPEN,
-)
-ANONYMOUS_GRANTS = [
-    _build_collection_filter(
-        Collection.visibility == Visibility.PUBLIC, Collection.status == CollectionStatus.VISIBLE
-    )
-]
+ANONYMOUS_GRANTS = [_build_collection_filter(IS_PUBLIC)]
 TRAVELLER_GRANTS = [
     Media.owner_id == bindparam("caller_id"),
     _build_cover_filter(FramieStatus.VISIBLE),
@@ -49,7 +39,7 @@ TRAVELLER_GRANTS = [
 MODERATOR_GRANTS = [
     *TRAVELLER_GRANTS,
     _build_cover_filter(FramieStatus.HIDDEN),
-    _build_collection_filter((Collection.status == CollectionStatus.HIDDEN) | IS_REPORTED),
+    _build_collection_filter(IS_UNDER_MODERATION),
 ]
 ANONYMOUS_QUERY = _build_query(*ANONYMOUS_GRANTS)
 QUERIES_BY_ROLE = {

@@ -14,7 +14,7 @@ class Media(Base):
     )
 
     path: Mapped[str] = mapped_column(primary_key=True)
-    # None while the files are being written or await deletion.
+    # None for an imported cover, and while the files are being written or await deletion.
     owner_id: Mapped[UUID | None] = mapped_column(ForeignKey("app_user.id"), index=True)
     # None while an avatar, a cover or a match references the path.
     unattached_since: Mapped[datetime | None]

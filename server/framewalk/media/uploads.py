@@ -8,35 +8,43 @@ from framewalk.media.images import create_variants
 from framewalk.media.models import Media
 from framewalk.media.storage import build_file_key
 from framewalk.resources import Resources
-from framewalk.transaction import open_transaction
+from framewalk.transaction import Transaction, open_transaction
 from framewalk.users.locking import lock_caller
 
 
 async def store_photo(resources: Resources, *, owner_id: UUID, file: BinaryIO) -> str:
-    """Store the variants of a JPEG and return its media path. Call it outside a transaction.
+    """Store a user's JPEG and return its media path. Call it outside a transaction."""
+    path = await store_ownerless_photo(resources, file)
+    async with open_transaction(resources) as transaction:
+        await lock_caller(transaction.session, owner_id)
+        await transaction.session.execute(
+            update(Media).where(Media.path == path).values(owner_id=owner_id)
+        )
+    return path
 
-    The row is committed before the files and gets its owner after them. Whichever step is
-    interrupted, every file has a row by which `delete_expired_media` finds it.
+
+async def store_ownerless_photo(resources: Resources, file: BinaryIO) -> str:
+    """Store a JPEG that `delete_expired_media` deletes unless it gets an owner or is attached.
+
+    The row is committed before the files are written, so that no interruption leaves a file
+    without a row.
     """
     variants = await create_variants(file)
-    path = f"{uuid4().hex}.jpg"
-
     async with open_transaction(resources) as transaction:
-        now = transaction.now
-        await transaction.session.execute(
-            insert(Media).values(path=path, unattached_since=now, created_at=now)
-        )
-
+        path = await insert_media(transaction)
     await asyncio.gather(
         *(
             resources.media_storage.write_file(build_file_key(path, size), content)
             for size, content in variants.items()
         )
     )
+    return path
 
-    async with open_transaction(resources) as transaction:
-        await lock_caller(transaction.session, owner_id)
-        await transaction.session.execute(
-            update(Media).where(Media.path == path).values(owner_id=owner_id)
-        )
+
+async def insert_media(transaction: Transaction) -> str:
+    path = f"{uuid4().hex}.jpg"
+    now = transaction.now
+    await transaction.session.execute(
+        insert(Media).values(path=path, unattached_since=now, created_at=now)
+    )
     return path
