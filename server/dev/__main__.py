@@ -7,6 +7,7 @@ from pathlib import Path
 from typing import Annotated
 
 import email_validator
+import structlog
 import typer
 import uvicorn
 from asyncpg import PostgresError
@@ -32,7 +33,8 @@ from framewalk.settings import Settings
 
 VAR_DIRECTORY = Path(__file__).parent.parent / "var"
 MONACO_TILES_PATH = Path(__file__).parents[2] / "assets/map/monaco.pmtiles"
-DEV_JWT_SECRET = "for-development-only-for-development-only"
+# Repetitive on purpose: the production entry point refuses it.
+DEV_JWT_SECRET = "dev-" * 8
 LOCALHOST_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 
 
@@ -40,6 +42,7 @@ def create_dev_settings(port: int) -> Settings:
     database_url = get_database_url()
     return Settings(
         database_url=database_url,
+        live_broadcast_interval_s=1,
         jwt_secret=SecretStr(DEV_JWT_SECRET),
         public_url=os.environ.get("PUBLIC_URL") or f"http://localhost:{port}",
         media_directory=VAR_DIRECTORY / (make_url(database_url).database or "default"),
@@ -117,6 +120,7 @@ def run_server(
     # The test logins are on a .test domain, which email validation otherwise refuses.
     email_validator.TEST_ENVIRONMENT = True
     settings = create_dev_settings(port)
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     asyncio.run(prepare_dev_data(settings, seed=seed, reset=reset))
     uvicorn.run(create_dev_app(settings), host=host, port=port, access_log=False)
 

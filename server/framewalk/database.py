@@ -19,10 +19,15 @@ from sqlalchemy import (
     literal,
     make_url,
 )
+from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
 from framewalk.settings import DatabaseSettings
+
+# Connection failure, rolled-back transaction, lack of resources and operator intervention.
+TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 
 
 class Base(DeclarativeBase):
@@ -49,7 +54,10 @@ def build_id_filter(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> C
 
 
 def build_asyncpg_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+asyncpg")
+    url = make_url(database_url)
+    # SQLAlchemy passes the query as keyword arguments, and asyncpg names this one differently.
+    query = {"ssl" if name == "sslmode" else name: value for name, value in url.query.items()}
+    return url.set(drivername="postgresql+asyncpg", query=query)
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
@@ -57,6 +65,19 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         build_asyncpg_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_timeout=settings.database_timeout_s,
+        connect_args={
+            "timeout": settings.database_timeout_s,
+            "command_timeout": settings.database_query_timeout_s,
+        },
         # Parameters hold emails and coordinates, which must stay out of logged exceptions.
         hide_parameters=True,
     )
+
+
+def is_transient_error(error: Exception) -> bool:
+    """Return whether the same request can succeed once the database or the network recovers."""
+    if isinstance(error, DBAPIError):
+        sqlstate = getattr(error.orig, "sqlstate", None) or ""
+        return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
+    return isinstance(error, OSError | PoolTimeoutError)

@@ -1,18 +1,16 @@
 from collections.abc import Mapping
 from http import HTTPStatus
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import BaseModel
 from starlette.exceptions import HTTPException
 
-from framewalk.errors import ApiError, ErrorCode
+from framewalk.errors import ApiError, ErrorCode, ServiceUnavailableError
 
-ERROR_CODES_BY_STATUS: dict[int, ErrorCode] = {
-    HTTPStatus.NOT_FOUND: ErrorCode.NOT_FOUND,
-    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: ErrorCode.PAYLOAD_TOO_LARGE,
-}
+logger = structlog.get_logger()
 
 
 class ErrorResponse(BaseModel):
@@ -30,6 +28,8 @@ def render_error(
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(ApiError)
     async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
+        if isinstance(error, ServiceUnavailableError):
+            logger.warning("service_unavailable", reason=error.message)
         body = ErrorResponse(code=error.code, message=error.message)
         return render_error(error.status_code, body, error.headers)
 
@@ -45,6 +45,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_exception(_: Request, error: HTTPException) -> JSONResponse:
-        code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.INVALID_REQUEST)
+        is_not_found = error.status_code == HTTPStatus.NOT_FOUND
+        code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.INVALID_REQUEST
         body = ErrorResponse(code=code, message=error.detail)
         return render_error(error.status_code, body, error.headers)

@@ -1,12 +1,13 @@
 from fastapi import APIRouter
 
-from framewalk import health
+from framewalk import app_links, health
 from framewalk.account.router import router as account_router
 from framewalk.adventures.router import router as adventures_router
 from framewalk.auth.router import router as auth_router
 from framewalk.collections.router import router as collections_router
 from framewalk.error_handlers import ErrorResponse
 from framewalk.framies.router import router as framies_router
+from framewalk.live.router import router as live_router
 from framewalk.matches.router import router as matches_router
 from framewalk.media.router import router as media_router
 from framewalk.notifications.router import router as notifications_router
@@ -23,6 +24,8 @@ router = APIRouter(
 )
 
 router.include_router(health.router)
+router.include_router(app_links.router)
+router.include_router(live_router)
 router.include_router(auth_router)
 router.include_router(account_router)
 router.include_router(notifications_router)

@@ -1,8 +1,23 @@
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated, Literal, TypeVar
 
-from pydantic import AfterValidator, BaseModel, Field, FilePath, SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    Field,
+    FilePath,
+    SecretStr,
+    ValidationError,
+    field_validator,
+)
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+
+
+def split_list(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
 class EnvironmentSettings(BaseSettings):
@@ -30,7 +45,10 @@ class S3Settings(BaseModel):
 
 class DatabaseSettings(EnvironmentSettings):
     database_url: str
-    database_pool_size: int = Field(default=10, ge=1)
+    # Each of the three scheduled jobs keeps a connection for its lock, and needs one more.
+    database_pool_size: int = Field(default=10, ge=4)
+    database_timeout_s: float = Field(default=10, gt=0)
+    database_query_timeout_s: float = Field(default=60, gt=0)
 
 
 class Settings(DatabaseSettings):
@@ -38,9 +56,44 @@ class Settings(DatabaseSettings):
     model_config = SettingsConfigDict(env_nested_delimiter="_", env_nested_max_split=1)
 
     jwt_secret: SecretStr = Field(min_length=32)
-    public_url: Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
+    public_url: Annotated[
+        str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
+    ]
     mail_from: str = "Framewalk <no-reply@localhost>"
+    live_broadcast_interval_s: float = Field(default=15, gt=0)
+    apple_app_id: str | None = None
+    android_package_name: str = "app.framewalk"
+    android_certificate_fingerprints: Annotated[
+        list[str], NoDecode, BeforeValidator(split_list)
+    ] = []
     media_directory: Path = Path("var/media")
     # Replaces media_directory when set.
     s3: S3Settings | None = None
     tiles_path: FilePath | None = None
+
+
+class ProductionSettings(Settings, SmtpSettings):
+    mail_from: str
+    log_level: Literal["info", "warning", "error"] = "info"
+
+    @field_validator("jwt_secret")
+    @classmethod
+    def reject_weak_secret(cls, secret: SecretStr) -> SecretStr:
+        if len(set(secret.get_secret_value())) < MIN_SECRET_DISTINCT_CHARACTERS:
+            raise ValueError("too repetitive; generate one with `openssl rand -hex 32`")
+        return secret
+
+
+SettingsType = TypeVar("SettingsType", bound=EnvironmentSettings)
+
+
+def load_settings(settings_type: type[SettingsType]) -> SettingsType:
+    """Exit with one line for each environment variable that is missing or invalid."""
+    try:
+        return settings_type()
+    except ValidationError as error:
+        lines = [
+            f"{'_'.join(map(str, issue['loc'])).upper()}: {issue['msg']}"
+            for issue in error.errors()
+        ]
+        raise SystemExit("\n".join(["Invalid settings", *lines])) from None

@@ -8,6 +8,8 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from framewalk.database import is_transient_error
+from framewalk.errors import ServiceUnavailableError
 from framewalk.resources import Resources, get_resources
 
 
@@ -24,10 +26,16 @@ class Transaction:
 @asynccontextmanager
 async def open_transaction(resources: Resources) -> AsyncIterator[Transaction]:
     """Commit on a normal exit and then run `commit_callbacks`; roll back on an exception."""
-    async with AsyncSession(resources.engine, expire_on_commit=False) as session:
-        transaction = Transaction(session, resources.clock(), resources)
-        yield transaction
-        await session.commit()
+    try:
+        async with AsyncSession(resources.engine, expire_on_commit=False) as session:
+            transaction = Transaction(session, resources.clock(), resources)
+            yield transaction
+            await session.commit()
+    except Exception as error:
+        if is_transient_error(error):
+            message = f"transaction failed with {type(error).__name__}"
+            raise ServiceUnavailableError(message) from error
+        raise
     for callback in transaction.commit_callbacks:
         await callback()
 

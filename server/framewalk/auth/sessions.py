@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from framewalk.auth.models import AuthSession
 from framewalk.errors import ErrorCode, UnauthorizedError
 from framewalk.live.events import LiveEventKind, publish_event
-from framewalk.transaction import Transaction
+from framewalk.transaction import Transaction, release_connection
 from framewalk.users.models import Role, User
 
 JWT_ALGORITHM = "HS256"
@@ -61,17 +61,13 @@ async def authenticate_token(transaction: Transaction, token: str) -> Caller:
 
     renewed_expiry = transaction.now + SESSION_LIFETIME
     if renewed_expiry - row.expires_at >= RENEWAL_INTERVAL:
-        # SKIP LOCKED keeps a session's parallel requests from waiting for the one that renews it.
-        unlocked_id = (
-            select(AuthSession.id)
-            .where(AuthSession.id == session_id)
-            .with_for_update(skip_locked=True)
-        )
         await transaction.session.execute(
             update(AuthSession)
-            .where(AuthSession.id.in_(unlocked_id))
+            .where(AuthSession.id == session_id)
             .values(expires_at=renewed_expiry)
         )
+        # Holding this row while the request locks the user could deadlock with a revocation.
+        await release_connection(transaction)
     return Caller(id=row.user_id, role=row.role, session_id=session_id)
 
 

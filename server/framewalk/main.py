@@ -1,0 +1,30 @@
+"""The production entry point: `uvicorn --factory framewalk.main:create_production_app`."""
+
+from fastapi import FastAPI
+
+from framewalk.app import create_app
+from framewalk.auth.smtp_mailer import SmtpMailer
+from framewalk.clock import get_system_time
+from framewalk.database import create_engine
+from framewalk.logs import configure_logging
+from framewalk.media.storage_factory import create_media_storage
+from framewalk.notifications.stored_gateway import StoredPushGateway
+from framewalk.resources import Resources
+from framewalk.settings import ProductionSettings, load_settings
+
+
+def create_production_resources(settings: ProductionSettings) -> Resources:
+    return Resources(
+        settings=settings,
+        engine=create_engine(settings),
+        mailer=SmtpMailer(settings),
+        media_storage=create_media_storage(settings),
+        push_gateway=StoredPushGateway(),
+        clock=get_system_time,
+    )
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings(ProductionSettings)
+    configure_logging(settings.log_level)
+    return create_app(create_production_resources(settings))
