@@ -30,9 +30,8 @@ def create_app(resources: Resources) -> FastAPI:
         title=API_TITLE,
         version=API_VERSION,
         lifespan=manage_lifespan,
-        # These pages load their scripts from a third party.
-        docs_url=None,
-        redoc_url=None,
+        # The default documentation pages load their scripts from a third party.
+        docs=None,
         middleware=[
             Middleware(RequestLogMiddleware),
             Middleware(ErrorBodyMiddleware),

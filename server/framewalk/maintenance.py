@@ -3,7 +3,7 @@
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Delete, Update, delete, select, update
+from sqlalchemy import ColumnElement, Delete, Update, delete, select, text, update
 from sqlalchemy.orm import InstrumentedAttribute
 
 from framewalk.auth.models import AuthSession, MagicLink
@@ -13,7 +13,7 @@ from framewalk.notifications.models import Notification
 from framewalk.rate_limits.models import RateLimitWindow
 from framewalk.resources import Resources
 from framewalk.transaction import open_transaction
-from framewalk.users.models import User
+from framewalk.users.models import HAS_POINTS_WEEK, User
 
 BATCH_SIZE = 1000
 NOTIFICATION_LIFETIME = timedelta(days=30)
@@ -25,7 +25,7 @@ async def reset_weekly_points(resources: Resources) -> None:
         resources,
         update(User).values(points_week=0, week_start=week_start),
         key=User.id,
-        condition=(User.week_start < week_start) & (User.points_week > 0),
+        condition=(User.week_start < week_start) & text(HAS_POINTS_WEEK),
     )
     async with open_transaction(resources) as transaction:
         await publish_event(transaction.session, LiveEventKind.RANKINGS_CHANGED, user_id=None)

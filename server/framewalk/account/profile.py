@@ -1,22 +1,21 @@
-from sqlalchemy import case, select
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
 from framewalk.account.schemas import CurrentUser, ProfileUpdate
 from framewalk.auth.models import AuthSession
 from framewalk.auth.sessions import Caller
-from framewalk.clock import compute_week_start
 from framewalk.errors import ConflictError, ErrorCode, UnauthorizedError
 from framewalk.media.attachments import attach_media, release_media
 from framewalk.text import normalize_search_text
 from framewalk.transaction import Transaction
 from framewalk.users.locking import lock_caller
 from framewalk.users.models import User
+from framewalk.users.queries import build_points_week_column
 
 
 async def fetch_current_user(transaction: Transaction, caller: Caller) -> CurrentUser:
     has_password = User.password_hash.is_not(None)
     is_recovery_over = AuthSession.password_recovery_ends_at <= transaction.now
-    is_current_week = User.week_start == compute_week_start(transaction.now)
     result = await transaction.session.execute(
         select(
             User.id,
@@ -28,7 +27,7 @@ async def fetch_current_user(transaction: Transaction, caller: Caller) -> Curren
             has_password.label("has_password"),
             (has_password & is_recovery_over).label("requires_current_password"),
             User.points_total,
-            case((is_current_week, User.points_week), else_=0).label("points_week"),
+            build_points_week_column(transaction.now).label("points_week"),
             User.follower_count,
             User.following_count,
             User.created_at,

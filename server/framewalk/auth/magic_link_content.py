@@ -5,8 +5,10 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from urllib.parse import urlencode
 
+from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
+from framewalk.pages.rendering import render_link_page
 from framewalk.settings import Settings
 
 _TEMPLATES = Environment(
@@ -20,7 +22,7 @@ def build_magic_link_message(
     settings: Settings, *, email: str, token: str, lifetime: timedelta
 ) -> EmailMessage:
     context = {
-        "url": f"{settings.public_url}/auth/magic?{urlencode({'token': token})}",
+        "url": f"{settings.public_url}/{_build_link_path(token)}",
         "lifetime_minutes": lifetime // timedelta(minutes=1),
     }
     _, sender_address = parseaddr(settings.mail_from)
@@ -35,6 +37,13 @@ def build_magic_link_message(
     return message
 
 
-def render_magic_link_page(token: str) -> str:
-    app_url = f"framewalk://auth/magic?{urlencode({'token': token})}"
-    return _TEMPLATES.get_template("page.html").render(app_url=app_url)
+def render_magic_link_page(token: str) -> HTMLResponse:
+    return render_link_page(
+        title="One tap to sign in",
+        message="Finish signing in inside the app. On a computer? Open this email on your phone.",
+        app_path=_build_link_path(token),
+    )
+
+
+def _build_link_path(token: str) -> str:
+    return f"auth/magic?{urlencode({'token': token})}"

@@ -27,13 +27,6 @@ from framewalk.transaction import RequestTransaction
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
-# The page's URL and body both hold the token.
-MAGIC_LINK_PAGE_HEADERS = {
-    "Cache-Control": "no-store",
-    "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
-    "Referrer-Policy": "no-referrer",
-}
-
 
 @router.post(
     "/signup", status_code=HTTPStatus.CREATED, dependencies=[limit_by_address(SIGN_UPS_PER_ADDRESS)]
@@ -64,7 +57,7 @@ async def request_magic_link(body: MagicLinkRequest, transaction: RequestTransac
 @router.api_route("/magic", methods=["GET", "HEAD"], include_in_schema=False)
 async def get_magic_link_page(token: MagicToken) -> HTMLResponse:
     """Mail scanners request this page, so it must not redeem the token."""
-    return HTMLResponse(render_magic_link_page(token), headers=MAGIC_LINK_PAGE_HEADERS)
+    return render_magic_link_page(token)
 
 
 @router.post("/magic/verify", dependencies=[limit_by_address(SIGN_INS_PER_ADDRESS)])

@@ -1,11 +1,15 @@
 from typing import Annotated
 
-from pydantic import AfterValidator, EmailStr, Field, StringConstraints
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, StringConstraints
 
 from framewalk.account.schemas import CurrentUser, NewPassword, Password
 from framewalk.schemas import RequestModel, ResponseModel
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[
+    EmailStr,
+    BeforeValidator(lambda value: value.strip() if isinstance(value, str) else value),
+    AfterValidator(str.lower),
+]
 MagicToken = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=200)]
 
 

@@ -1,8 +1,10 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from framewalk.auth.models import AuthSession
@@ -30,6 +32,11 @@ class Caller:
     session_id: UUID
 
 
+@cache
+def _load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), JWT_ALGORITHM)
+
+
 async def create_session_token(
     transaction: Transaction, user_id: UUID, *, is_from_magic_link: bool = False
 ) -> str:
@@ -43,14 +50,14 @@ async def create_session_token(
     )
     transaction.session.add(auth_session)
     await transaction.session.flush()
-    secret = transaction.resources.settings.jwt_secret.get_secret_value()
-    return jwt.encode({"sid": str(auth_session.id)}, secret, JWT_ALGORITHM)
+    key = _load_signing_key(transaction.resources.settings.jwt_secret)
+    return jwt.encode({"sid": str(auth_session.id)}, key, JWT_ALGORITHM)
 
 
 async def authenticate_token(transaction: Transaction, token: str) -> Caller:
-    secret = transaction.resources.settings.jwt_secret.get_secret_value()
+    key = _load_signing_key(transaction.resources.settings.jwt_secret)
     try:
-        claims = jwt.decode(token, secret, [JWT_ALGORITHM], options={"require": ["sid"]})
+        claims = jwt.decode(token, key, [JWT_ALGORITHM], options={"require": ["sid"]})
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError(ErrorCode.UNAUTHENTICATED, "token is not valid") from error
 

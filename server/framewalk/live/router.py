@@ -18,15 +18,9 @@ UNAUTHENTICATED_CLOSE_CODE = 4401
 router = APIRouter(tags=["live"])
 
 
-@router.get(
-    "/live",
-    status_code=HTTPStatus.UPGRADE_REQUIRED,
-    responses={
-        HTTPStatus.SWITCHING_PROTOCOLS: {"model": LiveMessage, "description": "Each message"}
-    },
-)
-async def describe_live_socket() -> None:
-    """A WebSocket, which OpenAPI cannot declare.
+@router.get("/live")
+async def describe_live_socket() -> LiveMessage:
+    """A WebSocket, which OpenAPI cannot declare. The response schema is that of each message.
 
     Send the session token as the first text message. Close code 4401 means that the session has
     ended; reconnect after any other.
