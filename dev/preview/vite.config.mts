@@ -16,6 +16,8 @@ export default defineConfig({
     rnw({ babel: { plugins: [['react-native-worklets/plugin', { disableSourceMaps: true }]] } }),
   ],
   optimizeDeps: {
+    // Imported by the excluded packages, where Vite does not discover dependencies.
+    include: ['react-native-gesture-handler', 'react-native-reanimated', 'react-native-svg'],
     exclude: [
       // Its worklets need the Babel plugin, which does not run on pre-bundled dependencies.
       'react-native-sortables',
