@@ -21,13 +21,20 @@ function getUnitLengthM(maxDistanceM: number, units: Preferences['distanceUnits'
   return maxDistanceM < MAX_FEET * METRES_PER_FOOT ? METRES_PER_FOOT : METRES_PER_MILE;
 }
 
+export function computeMetresPerPoint({
+  center,
+  zoom,
+}: Pick<MapRegion, 'center' | 'zoom'>): number {
+  const parallelLengthM = EQUATOR_LENGTH_M * Math.cos((center.lat * Math.PI) / 180);
+  return parallelLengthM / (TILE_SIZE * 2 ** zoom);
+}
+
 /** A round distance and its width on screen, in points, at the centre of the map. */
 export function computeScaleBar(
-  { center, zoom }: Pick<MapRegion, 'center' | 'zoom'>,
+  region: Pick<MapRegion, 'center' | 'zoom'>,
   units: Preferences['distanceUnits'],
 ): { distanceM: number; width: number } {
-  const parallelLengthM = EQUATOR_LENGTH_M * Math.cos((center.lat * Math.PI) / 180);
-  const metresPerPoint = parallelLengthM / (TILE_SIZE * 2 ** zoom);
+  const metresPerPoint = computeMetresPerPoint(region);
   const maxDistanceM = metresPerPoint * MAX_BAR_WIDTH;
   const unitLengthM = getUnitLengthM(maxDistanceM, units);
   const distanceM = roundDownToScaleStep(maxDistanceM / unitLengthM) * unitLengthM;

@@ -14,7 +14,6 @@ import { useStreetTiles } from '../../api/tiles';
 import type { Position } from '../../lib/geo';
 import { normalizeBounds, wrapLongitude } from '../../lib/mapBounds';
 import { isMissingStreetDetail } from '../../lib/mapCoverage';
-import { createGridGeometry } from '../../lib/mapGeometry';
 import type { MapCamera, MapMarker, MapOverlay, MapRegion } from '../../services/map';
 import { useServices } from '../../services/ServicesContext';
 import { createStyles, useTheme } from '../../theme';
@@ -23,6 +22,7 @@ import { Text } from '../Text';
 import { MapAttribution, MapLegend } from './MapLegend';
 import { createMapStyle } from './style/createMapStyle';
 import { mapPalettes } from './style/palettes';
+import { useBaseOverlays } from './useBaseOverlays';
 import { useBundledSources } from './useBundledSources';
 import { useMapCamera } from './useMapCamera';
 import { createUserPositionMarker } from './UserPositionDot';
@@ -109,14 +109,8 @@ export function BaseMap({
     [scheme, sources, streetTiles],
   );
 
-  // Without streets the ground is one flat colour; a grid shows panning and distance.
-  const allOverlays = useMemo(() => {
-    if (!isDetailMissing) {
-      return overlays;
-    }
-    const line = { color: mapPalettes[scheme].grid, width: 1 };
-    return [{ id: 'grid', data: createGridGeometry(region), line }, ...overlays];
-  }, [isDetailMissing, overlays, region, scheme]);
+  const baseOverlays = useBaseOverlays(region, isDetailMissing, userPosition);
+  const allOverlays = useMemo(() => [...baseOverlays, ...overlays], [baseOverlays, overlays]);
 
   return (
     <View style={[styles.frame, style]}>
