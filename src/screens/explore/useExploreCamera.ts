@@ -1,0 +1,69 @@
+import { useEffect, useRef, useState } from 'react';
+
+import type { BaseMapHandle } from '../../components/map';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLocationStore } from '../../location/locationStore';
+import type { MapCamera, MapRegion } from '../../services/map';
+import { useServices } from '../../services/ServicesContext';
+import { chooseInitialCamera, createFixCamera, hasCameraMoved } from './cameraRules';
+import { type ExploreHistory, saveLastCamera } from './exploreHistory';
+
+const WORLD_MAX_ZOOM = 3;
+const FIRST_FIX_TIMEOUT_MS = 5000;
+
+/** The camera moves by itself at most once: to the first fix, if nothing has moved it before. */
+export function useExploreCamera(history: ExploreHistory, hasLocationAccess: boolean) {
+  const { keyValueStorage } = useServices();
+  const isOnline = useIsOnline();
+  const hasFix = useLocationStore(({ fix }) => fix !== null);
+  const mapRef = useRef<BaseMapHandle>(null);
+  const [initialCamera] = useState(() =>
+    chooseInitialCamera(history, { hasLocationAccess, isOnline }),
+  );
+  const shouldCenterOnFix = useRef(isOnline || history.lastCamera === null);
+  const [region, setRegion] = useState<MapRegion | null>(null);
+  const [hasFixTimedOut, setHasFixTimedOut] = useState(false);
+
+  useEffect(() => {
+    const { fix } = useLocationStore.getState();
+    if (fix && shouldCenterOnFix.current) {
+      shouldCenterOnFix.current = false;
+      mapRef.current?.moveCamera(createFixCamera(fix), { isAnimated: false });
+    }
+  }, [hasFix]);
+
+  useEffect(() => {
+    const timeout = setTimeout(() => setHasFixTimedOut(true), FIRST_FIX_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+
+  function cancelCentering() {
+    shouldCenterOnFix.current = false;
+  }
+
+  function moveCamera(camera: MapCamera) {
+    cancelCentering();
+    mapRef.current?.moveCamera(camera);
+  }
+
+  function handleRegionChange(nextRegion: MapRegion) {
+    // In the world view, a resize makes the map adjust its own centre and zoom.
+    if (region && nextRegion.zoom > WORLD_MAX_ZOOM && hasCameraMoved(region, nextRegion)) {
+      cancelCentering();
+    }
+    setRegion(nextRegion);
+    void saveLastCamera(keyValueStorage, nextRegion);
+  }
+
+  const isWorldView = region !== null && region.zoom <= WORLD_MAX_ZOOM;
+  return {
+    mapRef,
+    initialCamera,
+    region,
+    /** The world view is about to be replaced, so its pins are not worth downloading. */
+    isLocating: isWorldView && hasLocationAccess && !hasFixTimedOut,
+    moveCamera,
+    cancelCentering,
+    handleRegionChange,
+  };
+}

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { showToast } from '../../components/toast';
+import type { Permission } from '../../hooks/usePermission';
+import { useLocationStore } from '../../location/locationStore';
+import type { MapCamera } from '../../services/map';
+import { createFixCamera } from './cameraRules';
+
+/** Returns the handler of a "show my location" button, which explains a missing fix. */
+export function useLocateAction(permission: Permission, moveCamera: (camera: MapCamera) => void) {
+  const { t } = useTranslation(['explore', 'common']);
+
+  return async function locateUser() {
+    const { fix, errorCode } = useLocationStore.getState();
+    if (fix) {
+      moveCamera(createFixCamera(fix));
+      return;
+    }
+    const status =
+      permission.status === 'requestable' ? await permission.requestPermission() : permission.status;
+    if (hasLocationAccess(status) && errorCode !== 'services_disabled') {
+      showToast({ kind: 'info', message: t('location.waiting') });
+    } else {
+      const action = { label: t('common:actions.openSettings'), onPress: permission.openSettings };
+      showToast({ kind: 'info', message: t('location.unavailable'), action });
+    }
+  };
+}
+
+export function hasLocationAccess(status: Permission['status']): boolean {
+  return status === 'granted' || status === 'approximate';
+}
