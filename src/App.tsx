@@ -12,7 +12,6 @@ function AppContent() {
   const services = useServices();
   const status = useSessionStatus();
   const [startup, setStartup] = useState<{ error?: unknown } | null>(null);
-  useReceiveLinks();
 
   useEffect(() => {
     initializeApp(services).then(
@@ -29,6 +28,8 @@ function AppContent() {
 }
 
 export function App({ services }: { services: Services }) {
+  // Outside the error boundary, so that Retry does not open the launch link again.
+  useReceiveLinks(services);
   return (
     <AppProviders services={services}>
       <AppContent />

@@ -9,7 +9,7 @@ import { Text } from './Text';
 
 export interface ListRowProps extends Pick<
   PressableScaleProps,
-  'role' | 'aria-checked' | 'aria-label'
+  'role' | 'aria-checked' | 'aria-label' | 'accessibilityHint'
 > {
   title: string;
   /** A monospace line of facts. */

@@ -77,7 +77,7 @@ export function SkeletonRows({ rowCount = 6, leading = 'thumbnail', style }: Ske
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  block: { backgroundColor: colors.border },
+  block: { backgroundColor: colors.skeleton },
   group: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },

@@ -26,6 +26,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps) {
       {...rowProps}
       role="switch"
       aria-label={rowProps.title}
+      accessibilityHint={rowProps.description}
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={

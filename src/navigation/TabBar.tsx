@@ -96,7 +96,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
+const useStyles = createStyles(({ colors, radii, scheme, shadows, sizes }) => ({
   bar: {
     position: 'absolute',
     height: sizes.tabBar,
@@ -105,7 +105,9 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
     padding: BAR_PADDING,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    // A shadow alone does not separate the bar from dark cards.
+    boxShadow:
+      scheme === 'dark' ? `0 0 0 1px ${colors.border}, ${shadows.floating}` : shadows.floating,
   },
   pill: {
     position: 'absolute',

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { useServices } from '../services/ServicesContext';
+import type { Services } from '../services';
 import { parseLink, type ScreenLink } from './links';
 import { navigationRef } from './navigationRef';
 
@@ -22,9 +22,7 @@ export const usePendingLinkStore = create<PendingLinks>(() => ({
 }));
 
 /** Collects the links and notification taps that launch or reach the app. */
-export function useReceiveLinks(): void {
-  const { apiUrl, linking, notifications } = useServices();
-
+export function useReceiveLinks({ apiUrl, linking, notifications }: Services): void {
   useEffect(() => {
     function receiveUrl(url: string | null) {
       const link = url === null ? null : parseLink(url, apiUrl);
