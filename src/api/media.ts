@@ -25,11 +25,7 @@ export async function uploadPhoto(
     url: '/media',
     body,
     bodySerializer: null,
-    // React Native appends the boundary. Without the header, axios declares a URL-encoded form.
-    headers: {
-      'Content-Type': 'multipart/form-data',
-      ...(token && getAuthorizationHeaders(token)),
-    },
+    headers: token ? getAuthorizationHeaders(token) : undefined,
     signal,
     timeout: UPLOAD_TIMEOUT_MS,
     onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),

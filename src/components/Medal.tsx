@@ -8,9 +8,11 @@ import { useId } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Polygon, Stop } from 'react-native-svg';
 
+import type { MedalCode } from '../api/generated';
 import { createStyles, medalColors, sizes, useTheme } from '../theme';
+import type { IconComponent } from './Icon';
 
-const MEDAL_ICONS = {
+const MEDAL_ICONS: Record<MedalCode, IconComponent> = {
   first_match: Camera,
   explorer_10: Compass,
   explorer_50: Mountain,
@@ -30,7 +32,7 @@ const ROSETTE_POINTS = Array.from({ length: VERTEX_COUNT }, (_, index) => {
 }).join(' ');
 
 interface MedalProps {
-  code: keyof typeof MEDAL_ICONS;
+  code: MedalCode;
   size?: number;
   isLocked?: boolean;
   style?: StyleProp<ViewStyle>;

@@ -1,3 +1,5 @@
-export const CATEGORIES = ['landmark', 'nature', 'art', 'food', 'viewpoint', 'other'] as const;
+import { zCategory } from '../api/generated/zod.gen';
 
-export type Category = (typeof CATEGORIES)[number];
+export type { Category } from '../api/generated';
+
+export const CATEGORIES = zCategory.options;

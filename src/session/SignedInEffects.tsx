@@ -1,4 +1,8 @@
+import { useMe } from '../api/me';
+
 /** Mounted while a user with a profile is signed in and navigation is ready. */
 export function SignedInEffects() {
+  // Refreshes the user on launch and resume, which also detects a revoked session.
+  useMe();
   return null;
 }
