@@ -3,11 +3,19 @@ import { openAsBlob } from 'node:fs';
 import path from 'node:path';
 
 import {
+  type Category,
+  createAdventure,
+  type CreatedFramie,
+  type CreatedMatch,
+  createFramie,
+  createMatch,
   getCurrentUser,
+  type OwnAdventure,
   signIn,
   type SignInRequest,
   type SignInResult,
   signUp,
+  startAdventure,
   updateCurrentUser,
   uploadMedia,
 } from '../../src/api/generated';
@@ -20,14 +28,9 @@ const PHOTO_DIRECTORY = path.join(ROOT_DIRECTORY, 'server/dev/seed/photos');
 interface FramieFields extends Position {
   title?: string;
   description?: string;
-  category?: string;
+  category?: Category;
   /** File name of a seed photo. */
   cover?: string;
-}
-
-interface Framie extends Position {
-  id: string;
-  title: string;
 }
 
 function createApiClient(token?: string): Client {
@@ -93,50 +96,52 @@ export class TestUser {
     return data.path;
   }
 
-  async createFramie({ cover, ...fields }: FramieFields): Promise<Framie> {
-    const body = {
-      id: randomUUID(),
-      title: `Framie ${createUniqueSuffix()}`,
-      description: '',
-      category: 'landmark',
-      coverPath: await this.uploadPhoto(cover),
-      ...fields,
-    };
-    await this.post('/framies', body);
-    return body;
+  async createFramie({ cover, ...fields }: FramieFields): Promise<CreatedFramie> {
+    const { data } = await createFramie({
+      client: this.client,
+      body: {
+        id: randomUUID(),
+        title: `Framie ${createUniqueSuffix()}`,
+        category: 'landmark',
+        coverPath: await this.uploadPhoto(cover),
+        ...fields,
+      },
+    });
+    return data;
   }
 
+  /** Returns the adventure as it was created, before any start. */
   async createAdventure(
     framies: { id: string }[],
     { title = `Adventure ${createUniqueSuffix()}`, isStarted = false } = {},
-  ) {
-    const id = randomUUID();
-    await this.post('/adventures', { id, title, framieIds: framies.map((framie) => framie.id) });
+  ): Promise<OwnAdventure> {
+    const { data } = await createAdventure({
+      client: this.client,
+      body: { id: randomUUID(), title, framieIds: framies.map(({ id }) => id) },
+    });
     if (isStarted) {
-      await this.post(`/adventures/${id}/start`);
+      await startAdventure({ client: this.client, path: { adventure_id: data.id } });
     }
-    return { id, title };
+    return data;
   }
 
   /** Matches `framie` from its own position. `photo` is the file name of a seed photo. */
   async createMatch(
     framie: Position & { id: string },
     { photo = 'rocamadour.jpg', takenAt = new Date().toISOString() } = {},
-  ) {
-    const id = randomUUID();
-    await this.post('/matches', {
-      id,
-      framieId: framie.id,
-      photoPath: await this.uploadPhoto(photo),
-      takenLat: framie.lat,
-      takenLng: framie.lng,
-      accuracyM: 10,
-      takenAt,
+  ): Promise<CreatedMatch> {
+    const { data } = await createMatch({
+      client: this.client,
+      body: {
+        id: randomUUID(),
+        framieId: framie.id,
+        photoPath: await this.uploadPhoto(photo),
+        takenLat: framie.lat,
+        takenLng: framie.lng,
+        accuracyM: 10,
+        takenAt,
+      },
     });
-    return { id };
-  }
-
-  private async post(url: string, body?: object): Promise<void> {
-    await this.client.post({ url, body, security: [{ scheme: 'bearer', type: 'http' }] });
+    return data;
   }
 }

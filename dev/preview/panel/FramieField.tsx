@@ -1,25 +1,23 @@
 import { useState } from 'react';
 
-import { computeDistanceM, type Position } from '../../../src/lib/geo';
+import { type FramieSummary, listFramies } from '../../../src/api/generated';
+import { computeDistanceM } from '../../../src/lib/geo';
 import type { FakeDevice } from '../../fakes/FakeDevice';
 import { SESSION_KEY } from '../storageKeys';
 
-interface Framie extends Position {
-  id: string;
-  title: string;
-}
-
-async function fetchFramies(): Promise<Framie[]> {
-  const { token } = JSON.parse(localStorage.getItem(SESSION_KEY) ?? '{}');
-  const response = await fetch(`${PREVIEW_API_URL}/framies?bbox=-180,-90,180,90`, {
-    headers: { Authorization: `Bearer ${token}` },
+async function fetchFramies(): Promise<FramieSummary[]> {
+  const { data } = await listFramies({
+    baseURL: PREVIEW_API_URL,
+    auth: JSON.parse(localStorage.getItem(SESSION_KEY) ?? '{}').token,
+    query: { bbox: '-180,-90,180,90' },
+    throwOnError: false,
   });
-  return response.ok ? (await response.json()).items : [];
+  return data?.items ?? [];
 }
 
 /** Moves the device to a framie. Lists the framies that the signed-in user sees, nearest first. */
 export function FramieField({ device }: { device: FakeDevice }) {
-  const [framies, setFramies] = useState<Framie[]>([]);
+  const [framies, setFramies] = useState<FramieSummary[]>([]);
 
   async function loadFramies(): Promise<void> {
     const { position } = device.settings.getState();

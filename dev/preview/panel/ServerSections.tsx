@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { signIn } from '../../../src/api/generated';
 import { type DevLogin, extractLink, fetchCapturedMail, fetchDevLogins } from '../../devServer';
 import type { FakeDevice } from '../../fakes/FakeDevice';
-import { SESSION_KEY } from '../storageKeys';
+import { DATABASE_KEY, SESSION_KEY } from '../storageKeys';
 
 const POLL_INTERVAL_MS = 2000;
 
@@ -18,8 +18,12 @@ function usePolledList<Item>(fetchItems: (apiUrl: string) => Promise<Item[]>): I
   return items;
 }
 
+/** Skips the app's sign-out, so it deletes the previous account's database itself. */
 async function relaunchAs({ email, password }: DevLogin): Promise<void> {
   const { data } = await signIn({ baseURL: PREVIEW_API_URL, body: { email, password } });
+  // The app saves its database as it unloads, which must happen first.
+  document.querySelector('iframe')?.remove();
+  localStorage.removeItem(DATABASE_KEY);
   localStorage.setItem(SESSION_KEY, JSON.stringify(data));
   location.assign('/');
 }
