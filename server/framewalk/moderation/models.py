@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from framewalk.database import Base
 
+IS_OPEN_REPORT = "report.state = 'open'"
+
 
 class ReportTargetType(enum.StrEnum):
     FRAMIE = "framie"
@@ -27,8 +29,9 @@ class Report(Base):
             "target_id",
             "reporter_id",
             unique=True,
-            postgresql_where=text("state = 'open'"),
+            postgresql_where=text(IS_OPEN_REPORT),
         ),
+        Index(None, "created_at", "id", postgresql_where=text(IS_OPEN_REPORT)),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -7,6 +7,8 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 APP_URL_PREFIX = "framewalk://"
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 
+# Link previewers send HEAD before GET.
+PAGE_METHODS = ["GET", "HEAD"]
 PAGE_HEADERS = {
     # A page's URL can hold a token or a share slug, and its content can become private.
     "Cache-Control": "no-store",

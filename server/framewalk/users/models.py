@@ -12,6 +12,7 @@ from framewalk.search.indexes import build_search_indexes
 HAS_PROFILE = "app_user.handle IS NOT NULL"
 HAS_POINTS_TOTAL = f"{HAS_PROFILE} AND app_user.points_total > 0"
 HAS_POINTS_WEEK = f"{HAS_PROFILE} AND app_user.points_week > 0"
+IS_MODERATOR = "app_user.role = 'moderator'"
 USER_SEARCH_DOCUMENT = "(handle || ' '::text) || search_text"
 
 
@@ -25,6 +26,7 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("handle ~ '^[a-z0-9_]{3,20}$'", name="handle_format"),
         CheckConstraint("follower_count >= 0 AND following_count >= 0", name="follow_counts"),
+        Index(None, "role", postgresql_where=text(IS_MODERATOR)),
         Index(None, "points_total", postgresql_where=text(HAS_POINTS_TOTAL)),
         Index(None, "week_start", "points_week", postgresql_where=text(HAS_POINTS_WEEK)),
         *build_search_indexes(

@@ -1,16 +1,13 @@
-"""Web pages for shared links that are opened outside the app."""
+"""Pages for links opened outside the app. They read no record, and so reveal nothing."""
 
 from uuid import UUID
 
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
-from framewalk.pages.rendering import render_link_page
+from framewalk.pages.rendering import PAGE_METHODS, render_link_page
 
 router = APIRouter(include_in_schema=False)
-
-# Link previewers send HEAD before GET.
-PAGE_METHODS = ["GET", "HEAD"]
 
 
 @router.api_route("/f/{framie_id}", methods=PAGE_METHODS)
