@@ -10,11 +10,14 @@ from framewalk.framies.router import router as framies_router
 from framewalk.live.router import router as live_router
 from framewalk.matches.router import router as matches_router
 from framewalk.media.router import router as media_router
+from framewalk.moderation.router import router as moderation_router
 from framewalk.notifications.router import router as notifications_router
-from framewalk.pages.router import router as pages_router
+from framewalk.pages.collection_router import router as collection_pages_router
+from framewalk.pages.link_router import router as link_pages_router
 from framewalk.places.router import router as places_router
 from framewalk.points.router import router as points_router
 from framewalk.rankings.router import router as rankings_router
+from framewalk.search.router import router as search_router
 from framewalk.tiles.router import router as tiles_router
 from framewalk.users.router import router as users_router
 
@@ -39,4 +42,7 @@ router.include_router(points_router)
 router.include_router(users_router)
 router.include_router(collections_router)
 router.include_router(rankings_router)
-router.include_router(pages_router)
+router.include_router(search_router)
+router.include_router(moderation_router)
+router.include_router(collection_pages_router)
+router.include_router(link_pages_router)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, text
+from sqlalchemy import Boolean, ColumnElement, exists, literal_column, or_
 
 from framewalk.auth.sessions import Caller
 from framewalk.collections.models import PUBLIC_COLLECTION_PREDICATE, Collection, CollectionStatus
@@ -10,7 +10,7 @@ from framewalk.moderation.models import Report, ReportState, ReportTargetType
 from framewalk.users.models import Role
 from framewalk.users.visibility import build_not_blocked_filter
 
-IS_PUBLIC = and_(text(PUBLIC_COLLECTION_PREDICATE))
+IS_PUBLIC = literal_column(f"({PUBLIC_COLLECTION_PREDICATE})", Boolean)
 IS_UNDER_MODERATION = (Collection.status == CollectionStatus.HIDDEN) | exists().where(
     Report.target_type == ReportTargetType.COLLECTION,
     Report.target_id == Collection.id,

@@ -9,7 +9,8 @@ from framewalk.collections.visibility import IS_PUBLIC
 from framewalk.errors import ErrorCode, InvalidInputError, NotFoundError
 from framewalk.framies.models import Framie, FramieStatus
 from framewalk.idempotency import create_once
-from framewalk.live.events import LiveEventKind, publish_event
+from framewalk.live.events import LiveEventKind, publish_events
+from framewalk.locking import lock_framies
 from framewalk.moderation.models import Report, ReportState, ReportTargetType
 from framewalk.moderation.schemas import ReportCreate, ReportDetail
 from framewalk.transaction import Transaction
@@ -22,9 +23,8 @@ async def create_report(
 ) -> ReportDetail:
     """Store a report, or return the reporter's open report on the same target."""
     session = transaction.session
-    # The lock order is framies, users, then other rows.
     if fields.target_type is ReportTargetType.FRAMIE:
-        await _lock_target_owner_id(session, fields)
+        await lock_framies(session, [fields.target_id], is_shared=True)
     await lock_caller(session, reporter_id)
     return await create_once(
         transaction,
@@ -85,5 +85,6 @@ def build_target_not_found_error(target_type: ReportTargetType) -> NotFoundError
 
 async def publish_queue_change(session: AsyncSession) -> None:
     moderator_ids = await session.scalars(select(User.id).where(text(IS_MODERATOR)))
-    for moderator_id in moderator_ids:
-        await publish_event(session, LiveEventKind.MODERATION_CHANGED, user_id=moderator_id)
+    await publish_events(
+        session, [(LiveEventKind.MODERATION_CHANGED, user_id) for user_id in moderator_ids]
+    )

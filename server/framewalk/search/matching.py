@@ -12,6 +12,7 @@ from pydantic import Field, TypeAdapter
 from sqlalchemy import (
     ColumnElement,
     FromClause,
+    Select,
     SQLColumnExpression,
     Text,
     and_,
@@ -123,7 +124,7 @@ class _TierSearch:
             *(func.strpos(searched_text, term) > 0 for term in terms),
             *(~condition for condition in self.earlier_conditions),
         )
-        candidates = select(
+        candidates: Select[UUID, UUID, bool] = select(
             self.source.id_column.label("id"),
             self.source.author_id_column.label("author_id"),
             is_match.label("is_match"),
@@ -137,7 +138,9 @@ class _TierSearch:
             return hits
         document = literal_column(self.source.document, Text)
         trigram_query = cast(literal(build_trigram_query(terms)), TSQUERY)
-        indexed_rows = candidates.where(func.extract_trigrams(document).bool_op("@@")(trigram_query))
+        indexed_rows = candidates.where(
+            func.extract_trigrams(document).bool_op("@@")(trigram_query)
+        )
         # MATERIALIZED keeps the planner from walking the id index to avoid the sort.
         return await self._fetch_hits(indexed_rows.cte().prefix_with("MATERIALIZED"))
 

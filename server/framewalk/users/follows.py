@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from framewalk.errors import ErrorCode, ForbiddenError, InvalidInputError, UnauthorizedError
-from framewalk.live.events import LiveEventKind, publish_event
+from framewalk.live.events import LiveEventKind, publish_events
 from framewalk.notifications.models import NotificationKind
 from framewalk.notifications.service import notify_user
 from framewalk.pagination import Page, PageParameters, fetch_page_rows
@@ -74,8 +74,9 @@ async def _record_follow_change(
 ) -> None:
     follower.following_count += delta
     followee.follower_count += delta
-    for user in (follower, followee):
-        await publish_event(session, LiveEventKind.FOLLOWS_CHANGED, user_id=user.id)
+    await publish_events(
+        session, [(LiveEventKind.FOLLOWS_CHANGED, user.id) for user in (follower, followee)]
+    )
 
 
 async def list_follow_peer_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:

@@ -44,6 +44,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("app_user.handle IS NOT NULL AND app_user.points_total > 0"),
     )
     op.create_index(
+        op.f("ix_app_user_role"),
+        "app_user",
+        ["role"],
+        unique=False,
+        postgresql_where=sa.text("app_user.role = 'moderator'"),
+    )
+    op.create_index(
         "ix_app_user_search_prefix",
         "app_user",
         ["search_text", "id"],
@@ -387,6 +394,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_report")),
     )
+    op.create_index(
+        op.f("ix_report_created_at_id"),
+        "report",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("report.state = 'open'"),
+    )
     op.create_index(op.f("ix_report_reporter_id"), "report", ["reporter_id"], unique=False)
     op.create_index(op.f("ix_report_target_id"), "report", ["target_id"], unique=False)
     op.create_index(
@@ -394,7 +408,7 @@ def upgrade() -> None:
         "report",
         ["target_id", "reporter_id"],
         unique=True,
-        postgresql_where=sa.text("state = 'open'"),
+        postgresql_where=sa.text("report.state = 'open'"),
     )
     op.create_table(
         "award_framie",
