@@ -4,6 +4,7 @@ import asyncio
 import enum
 import struct
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
 from io import BytesIO
 from typing import BinaryIO
 
@@ -72,14 +73,14 @@ def _decode_jpeg(file: BinaryIO) -> Image.Image:
 
 def _convert_to_srgb(image: Image.Image) -> Image.Image:
     if icc_profile := image.info.get("icc_profile"):
-        try:
-            transform = ImageCms.buildTransform(
-                BytesIO(icc_profile), ImageCms.createProfile("sRGB"), image.mode, "RGB"
-            )
-        except ImageCms.PyCMSError:
-            # Image viewers also ignore a profile that is invalid or does not fit the pixels.
-            return image.convert("RGB")
-        return transform.apply(image)
+        # Image viewers also ignore a profile that is invalid or does not fit the pixels.
+        with suppress(ImageCms.PyCMSError):
+            # The conversion takes longer than all the other steps, and most profiles are sRGB.
+            if "sRGB" not in ImageCms.getProfileDescription(BytesIO(icc_profile)):
+                transform = ImageCms.buildTransform(
+                    BytesIO(icc_profile), ImageCms.createProfile("sRGB"), image.mode, "RGB"
+                )
+                return transform.apply(image)
     return image.convert("RGB")
 
 
