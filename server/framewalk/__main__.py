@@ -10,12 +10,14 @@ from fastapi import FastAPI
 from framewalk.account.roles import set_role
 from framewalk.app import API_TITLE, API_VERSION
 from framewalk.database import create_engine
+from framewalk.importer.command import import_framies
 from framewalk.migration import upgrade_database
 from framewalk.routes import router
 from framewalk.settings import DatabaseSettings, load_settings
 from framewalk.users.models import Role
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.command()(import_framies)
 
 
 @cli.command("migrate")

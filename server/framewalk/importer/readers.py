@@ -4,7 +4,6 @@ import csv
 import json
 from collections.abc import Iterator
 from dataclasses import dataclass, field
-from io import StringIO
 from pathlib import Path
 from typing import Any
 
@@ -19,6 +18,7 @@ COLUMNS_BY_HEADER = {
 }
 REQUIRED_COLUMNS = ["title", "lat", "lng", "cover", "credit"]
 CSV_DELIMITERS = ",;\t|"
+MAX_HEADER_LINE_NUMBER = 50
 GEOJSON_SUFFIXES = {".geojson", ".json"}
 
 
@@ -51,28 +51,44 @@ def _find_column(header: str) -> str | None:
 
 
 def _read_csv(text: str) -> list[SourceRow]:
-    """The header is the first line that names every required column; it fixes the delimiter."""
-    for delimiter in CSV_DELIMITERS:
-        records = _read_csv_records(text, delimiter)
-        for _, cells in records:
-            columns = [_find_column(cell) for cell in cells]
-            if set(REQUIRED_COLUMNS) <= set(columns):
-                _reject_repeated_columns(columns)
-                return [_build_csv_row(number, columns, cells) for number, cells in records]
+    lines = text.split("\n")
+    header_index, delimiter = _find_header(lines)
+    records = _read_csv_records(lines, header_index, delimiter)
+    _, headers = next(records)
+    columns = [_find_column(header) for header in headers]
+    _reject_repeated_columns(columns)
+    return [_build_csv_row(line_number, columns, cells) for line_number, cells in records]
+
+
+def _find_header(lines: list[str]) -> tuple[int, str]:
+    """Return the index and the delimiter of the first line that names every required column."""
+    for index, line in enumerate(lines[:MAX_HEADER_LINE_NUMBER]):
+        for delimiter in CSV_DELIMITERS:
+            columns = {_find_column(cell.strip(' "')) for cell in line.split(delimiter)}
+            if columns.issuperset(REQUIRED_COLUMNS):
+                return index, delimiter
     raise ImportFileError(f"no header line has the columns {', '.join(REQUIRED_COLUMNS)}")
 
 
-def _read_csv_records(text: str, delimiter: str) -> Iterator[tuple[int, list[str]]]:
+def _read_csv_records(
+    lines: list[str], start_index: int, delimiter: str
+) -> Iterator[tuple[int, list[str]]]:
     """Yield the first line number and the cells of each record that is not empty."""
-    reader = csv.reader(StringIO(text), delimiter=delimiter, skipinitialspace=True)
-    line_number = 1
+    reader = csv.reader(
+        (line + "\n" for line in lines[start_index:]),
+        delimiter=delimiter,
+        skipinitialspace=True,
+        # Otherwise an unclosed quote would swallow the following rows.
+        strict=True,
+    )
+    line_number = start_index + 1
     try:
         for cells in reader:
             if any(cell.strip() for cell in cells):
                 yield line_number, cells
-            line_number = reader.line_num + 1
+            line_number = start_index + reader.line_num + 1
     except csv.Error as error:
-        raise ImportFileError(f"line {line_number}: {error}") from error
+        raise ImportFileError(f"line {line_number}: check the quotes ({error})") from error
 
 
 def _reject_repeated_columns(columns: list[str | None]) -> None:

@@ -75,7 +75,7 @@ async def _process_row(source: SourceRow, covers: CoverDirectory, insert: RowIns
 
     try:
         duplicate_title = await insert(row, covers.find_path(row.cover))
-    except (InvalidInputError, OSError) as error:
+    except (InvalidInputError, PermissionError) as error:
         return build_result(Outcome.FAILED, f"cover={row.cover!r}: {error}")
     except ConflictError:
         # A concurrent run inserted the same row.

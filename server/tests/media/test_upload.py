@@ -85,7 +85,9 @@ async def test_colours_are_converted_from_the_embedded_profile(client):
     swapped_profile = (
         srgb_profile.replace(b"rXYZ", b"temp").replace(b"bXYZ", b"rXYZ").replace(b"temp", b"bXYZ")
     )
-    renamed_profile = swapped_profile.replace("sRGB".encode("utf-16-be"), "sBGR".encode("utf-16-be"))
+    renamed_profile = swapped_profile.replace(
+        "sRGB".encode("utf-16-be"), "sBGR".encode("utf-16-be")
+    )
     content = encode_image(Image.new("RGB", (8, 8), "blue"), icc_profile=renamed_profile)
 
     image = await upload_and_open(client, content)
