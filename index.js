@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './src/App';
-import { createNativeServices } from './src/services/native';
+import { runBackgroundSync } from './src/offline/backgroundSync';
+import { createNativeServices, registerHeadlessTask } from './src/services/native';
 
 const services = createNativeServices();
 
@@ -10,3 +11,4 @@ function Root() {
 }
 
 registerRootComponent(Root);
+registerHeadlessTask(() => runBackgroundSync(services));

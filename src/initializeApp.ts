@@ -1,5 +1,6 @@
 import { configureApiClient } from './api/apiClient';
 import { connectQueryManagers } from './api/queryClient';
+import { startOfflineRuntime } from './offline/runtime';
 import { loadPreferences } from './preferences/preferencesStore';
 import type { Services } from './services';
 import { loadSession } from './session/sessionStore';
@@ -12,4 +13,5 @@ export async function initializeApp(services: Services): Promise<void> {
     loadPreferences(services.keyValueStorage),
     loadSession(services.keyValueStorage),
   ]);
+  startOfflineRuntime(services);
 }

@@ -12,6 +12,7 @@ interface ApiErrorDetails {
   message?: string;
   status?: number;
   fields?: ErrorResponse['fields'];
+  retryAfterMs?: number;
 }
 
 /** What every failed request rejects with. Show `getErrorMessage(error)`, never `message`. */
@@ -20,13 +21,16 @@ export class ApiError extends Error {
   /** Undefined when no response arrived. */
   readonly status: number | undefined;
   readonly fields: Record<string, string>;
+  /** From the `Retry-After` header. */
+  readonly retryAfterMs: number | undefined;
 
-  constructor({ code, message, status, fields }: ApiErrorDetails) {
+  constructor({ code, message, status, fields, retryAfterMs }: ApiErrorDetails) {
     super(message ?? `Request failed with code=${code}`);
     this.name = 'ApiError';
     this.code = code;
     this.status = status;
     this.fields = fields ?? {};
+    this.retryAfterMs = retryAfterMs;
   }
 
   /** The same request can succeed later. */
@@ -44,11 +48,12 @@ export function toApiError(error: AxiosError<Partial<ErrorResponse> | undefined>
     const isTimeout = error.code === AxiosError.ETIMEDOUT || error.code === AxiosError.ECONNABORTED;
     return new ApiError({ code: isTimeout ? 'timeout' : 'unreachable', message: error.message });
   }
-  const { data, status } = error.response;
+  const { data, headers, status } = error.response;
   return new ApiError({
     code: data?.code ?? 'unknown',
     message: data?.message ?? error.message,
     status,
     fields: data?.fields,
+    retryAfterMs: Number(headers['retry-after']) * 1000 || undefined,
   });
 }

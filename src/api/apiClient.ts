@@ -1,5 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
-import { type AxiosError, type InternalAxiosRequestConfig, isAxiosError, isCancel } from 'axios';
+import {
+  type AxiosError,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+  isAxiosError,
+  isCancel,
+} from 'axios';
 
 import { showErrorToast } from '../components/toast';
 import type { Services } from '../services';
@@ -23,6 +29,14 @@ function prepareRequest(config: InternalAxiosRequestConfig): InternalAxiosReques
   return config;
 }
 
+/** A captive portal answers any request with status 200 and its own page. */
+function rejectHtmlResponse(response: AxiosResponse): AxiosResponse {
+  if (String(response.headers['content-type']).startsWith('text/html')) {
+    throw new ApiError({ code: 'unreachable', message: 'The response is an HTML page' });
+  }
+  return response;
+}
+
 function hasCurrentToken({ config }: AxiosError): boolean {
   const session = getSession();
   return (
@@ -38,7 +52,7 @@ export function configureApiClient(services: Services): void {
   request.clear();
   request.use(prepareRequest);
   response.clear();
-  response.use(undefined, async (error: unknown) => {
+  response.use(rejectHtmlResponse, async (error: unknown) => {
     if (isCancel(error) || !isAxiosError(error)) {
       throw error;
     }

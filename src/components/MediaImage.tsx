@@ -5,6 +5,7 @@ import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'reac
 import type { ImageSize } from '../api/generated';
 import { getAuthorizationHeaders, getMediaUrl } from '../api/mediaUrl';
 import { useIsOnline } from '../hooks/useIsOnline';
+import { useStoredMediaUri } from '../offline/storedMedia';
 import type { ImageSource } from '../services/images';
 import { useServices } from '../services/ServicesContext';
 import { useSessionStore } from '../session/sessionStore';
@@ -29,16 +30,18 @@ export interface MediaImageProps {
 function useImageSource({ path, localUri, size = 'card' }: MediaImageProps): ImageSource | null {
   const { apiUrl } = useServices();
   const token = useSessionStore((state) => state.session?.token);
+  const storedUri = useStoredMediaUri(path);
+  const fileUri = localUri || storedUri;
   return useMemo(() => {
-    if (localUri) {
-      return { uri: localUri };
+    if (fileUri) {
+      return { uri: fileUri };
     }
     if (!path) {
       return null;
     }
     const headers = token ? getAuthorizationHeaders(token) : undefined;
     return { uri: getMediaUrl(apiUrl, path, size), headers };
-  }, [apiUrl, localUri, path, size, token]);
+  }, [apiUrl, fileUri, path, size, token]);
 }
 
 export function MediaImage(props: MediaImageProps) {

@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { Rewards } from '../api/generated';
 import type { Position } from '../lib/geo';
 
 export type TabParamList = {
@@ -37,7 +38,8 @@ export type RootStackParamList = {
   PlanWalk: { origin?: Position } | undefined;
 
   MatchCamera: { framieId: string; adventureId?: string };
-  Completion: { adventureId: string };
+  /** `rewards` are those of the match or start that completed the adventure. */
+  Completion: { adventureId: string; rewards?: Rewards };
   Uploads: undefined;
 
   /** Edits `collectionId`, or creates a collection pre-filled from `adventureId`. */

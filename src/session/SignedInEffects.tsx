@@ -1,8 +1,10 @@
 import { useMe } from '../api/me';
+import { useOfflineEffects } from '../offline/useOfflineEffects';
 
 /** Mounted while a user with a profile is signed in and navigation is ready. */
 export function SignedInEffects() {
   // Refreshes the user on launch and resume, which also detects a revoked session.
   useMe();
+  useOfflineEffects();
   return null;
 }

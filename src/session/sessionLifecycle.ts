@@ -1,11 +1,12 @@
 import { queryClient } from '../api/queryClient';
+import { clearOfflineData } from '../offline/clearOfflineData';
 import type { Services } from '../services';
 import { saveSession, type Session } from './sessionStore';
 
 /** Deletes everything cached for an account. Pending uploads are not a cache and stay. */
 async function clearCachedData(services: Services): Promise<void> {
   queryClient.clear();
-  await services.images.clearCache();
+  await Promise.all([clearOfflineData(services), services.images.clearCache()]);
 }
 
 export async function startSession(services: Services, session: Session): Promise<void> {

@@ -18,12 +18,15 @@ import { useLocationStore } from '../location/locationStore';
 import { navigationRef } from '../navigation/navigationRef';
 import type { RootStackParamList } from '../navigation/types';
 import { usePendingLinkStore } from '../navigation/useLinks';
+import { migrateDatabase } from '../offline/migrations';
+import { stopOfflineRuntime } from '../offline/runtime';
 import { saveSession } from '../session/sessionStore';
 import { type ApiStubs, FakeApi } from './FakeApi';
 import { createMe, TEST_TOKEN } from './sessionFactories';
 
 configure({ asyncUtilTimeout: 15_000 });
 notifyManager.setNotifyFunction(act);
+afterEach(() => act(stopOfflineRuntime));
 
 const { queries, mutations } = queryClient.getDefaultOptions();
 // A finite gcTime leaves timers that keep Jest from exiting.
@@ -47,6 +50,7 @@ export interface TestContext {
 }
 
 function resetGlobalState(): void {
+  stopOfflineRuntime();
   queryClient.clear();
   useLocationStore.setState(useLocationStore.getInitialState(), true);
   usePendingLinkStore.setState(usePendingLinkStore.getInitialState(), true);
@@ -63,6 +67,7 @@ export async function createTestContext(options: TestOptions = {}): Promise<Test
   api.stub({ ...(user && { 'GET /me': user }), ...options.api });
   client.setConfig({ adapter: api.adapter });
   await saveSession(services.keyValueStorage, user && { token: TEST_TOKEN, user });
+  migrateDatabase(services.database);
   await options.prepare?.(services);
   await initializeApp(services);
   return { api, services };

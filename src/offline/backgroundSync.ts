@@ -1,0 +1,9 @@
+import { initializeApp } from '../initializeApp';
+import type { Services } from '../services';
+import { getOfflineRuntime } from './runtime';
+
+/** The work of one background fetch. It can run without a UI, or beside the foreground app. */
+export async function runBackgroundSync(services: Services): Promise<void> {
+  await initializeApp(services);
+  await getOfflineRuntime().synchronize();
+}

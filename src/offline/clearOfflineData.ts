@@ -1,0 +1,14 @@
+import type { Services } from '../services';
+import { clearStoredMedia } from './storedMedia';
+
+/** Deletes every cache. Pending uploads and completions belong to their account and stay. */
+export async function clearOfflineData(services: Services): Promise<void> {
+  services.database.executeScript(`
+    DELETE FROM cached_query;
+    DELETE FROM cached_framie;
+    DELETE FROM viewed_area;
+    DELETE FROM adventure_download;
+    DELETE FROM download_resource;
+  `);
+  await clearStoredMedia(services);
+}

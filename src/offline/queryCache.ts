@@ -1,0 +1,128 @@
+import type { InfiniteData, Query } from '@tanstack/react-query';
+
+import { ApiError } from '../api/ApiError';
+import { queryClient } from '../api/queryClient';
+import type { SqlExecutor } from '../services/storage';
+import type { Unsubscribe } from '../services/subscription';
+import { getSession } from '../session/sessionStore';
+
+/** Queries of downloaded adventures are kept in addition. */
+export const MAX_QUERY_COUNT = 200;
+const MAX_PAGE_COUNT = 10;
+const MAX_JSON_LENGTH = 500_000;
+
+/** Operations that follow typing or panning. Their results would evict everything else. */
+const UNSTORED_OPERATION_PATTERN = /^(search|listFramies$|listDuplicateFramies$|getPlaceLabel$)/;
+
+/** The first element of a generated query key. */
+interface OperationKey {
+  _id?: string;
+  _infinite?: boolean;
+}
+
+function getOperationKey(query: Query): OperationKey {
+  return (query.queryKey[0] as OperationKey | undefined) ?? {};
+}
+
+export function getQueryOperation(query: Query): string | undefined {
+  return getOperationKey(query)._id;
+}
+
+function serializeData(query: Query): string {
+  if (!getOperationKey(query)._infinite) {
+    return JSON.stringify(query.state.data);
+  }
+  const { pages, pageParams } = query.state.data as InfiniteData<unknown>;
+  return JSON.stringify({
+    pages: pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: pageParams.slice(0, MAX_PAGE_COUNT),
+  });
+}
+
+function deleteQuery(database: SqlExecutor, query: Query): void {
+  database.execute('DELETE FROM cached_query WHERE hash = ?', [query.queryHash]);
+}
+
+function storeQuery(database: SqlExecutor, userId: string, operation: string, query: Query): void {
+  const json = serializeData(query);
+  if (json.length > MAX_JSON_LENGTH) {
+    deleteQuery(database, query);
+    return;
+  }
+  database.execute(
+    `INSERT OR REPLACE INTO cached_query (hash, user_id, operation, updated_at_ms, data)
+     VALUES (?, ?, ?, ?, ?)`,
+    [query.queryHash, userId, operation, query.state.dataUpdatedAt, json],
+  );
+  database.execute(
+    `DELETE FROM cached_query WHERE hash IN (
+       SELECT hash FROM cached_query
+       WHERE hash NOT IN (SELECT resource_key FROM download_resource)
+       ORDER BY updated_at_ms DESC, rowid DESC LIMIT -1 OFFSET ?
+     )`,
+    [MAX_QUERY_COUNT],
+  );
+}
+
+function restoreQuery(database: SqlExecutor, userId: string, query: Query): void {
+  const [row] = database.selectRows<{ data: string; updatedAtMs: number }>(
+    'SELECT data, updated_at_ms AS updatedAtMs FROM cached_query WHERE hash = ? AND user_id = ?',
+    [query.queryHash, userId],
+  );
+  if (row && query.state.data === undefined) {
+    // An invalidation does not reach a query that is only on disk, so each one counts as stale.
+    query.setState({
+      status: 'success',
+      data: JSON.parse(row.data),
+      dataUpdatedAt: row.updatedAtMs,
+      isInvalidated: true,
+    });
+  }
+}
+
+function isGone(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}
+
+/**
+ * Stores each query in its own row when it succeeds, and reads that row when the query is next
+ * created. Start-up therefore reads nothing, and the first render already has its data.
+ */
+export function persistQueryCache(database: SqlExecutor): Unsubscribe {
+  const queryCache = queryClient.getQueryCache();
+  return queryCache.subscribe((event) => {
+    const query = event.query as Query;
+    const userId = getSession()?.user.id;
+    const operation = getQueryOperation(query);
+    if (!userId || !operation || UNSTORED_OPERATION_PATTERN.test(operation)) {
+      return;
+    }
+    // A query that was cleared at sign-out can still receive its response.
+    const action =
+      event.type === 'updated' && queryCache.get(query.queryHash) === query && event.action;
+    try {
+      if (event.type === 'added') {
+        restoreQuery(database, userId, query);
+      } else if (action && action.type === 'success') {
+        storeQuery(database, userId, operation, query);
+      } else if (action && action.type === 'error' && isGone(action.error)) {
+        deleteQuery(database, query);
+      }
+    } catch (error) {
+      // A full disk must not fail the query itself.
+      console.warn(`Cannot access the stored query of operation=${operation}`, error);
+    }
+  });
+}
+
+/** The `id` of each stored result of `operation` that contains one of `searchedIds`. */
+export function listCachedIdsMentioning(
+  database: SqlExecutor,
+  operation: string,
+  searchedIds: string[],
+): string[] {
+  return database
+    .selectRows<{ data: string }>('SELECT data FROM cached_query WHERE operation = ?', [operation])
+    .filter(({ data }) => searchedIds.some((id) => data.includes(id)))
+    .map(({ data }) => JSON.parse(data).id);
+}

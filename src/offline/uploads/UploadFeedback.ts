@@ -1,0 +1,112 @@
+import { focusManager } from '@tanstack/react-query';
+
+import { getErrorCodeMessage } from '../../api/errorMessages';
+import type { Rewards } from '../../api/generated';
+import { showToast } from '../../components/toast';
+import { i18n } from '../../i18n';
+import { APP_LINK_PREFIX, linkPaths } from '../../navigation/links';
+import { navigationRef } from '../../navigation/navigationRef';
+import type { Services } from '../../services';
+import type { LocalNotification } from '../../services/notifications';
+import { getSession } from '../../session/sessionStore';
+import type { PendingUpload, UploadErrorCode } from './types';
+
+export function getUploadErrorMessage(errorCode: UploadErrorCode): string {
+  return errorCode === 'photo_missing'
+    ? i18n.t('uploads:photoMissing')
+    : getErrorCodeMessage(errorCode);
+}
+
+function showRewardToast({ kind, title }: PendingUpload, rewards: Rewards): void {
+  const points = rewards.pointEvents.reduce((sum, event) => sum + event.points, 0);
+  const messageKey = kind === 'match' && points === 0 ? 'replacement' : kind;
+  const message = i18n.t(`uploads:accepted.${messageKey}`, { title });
+  const medals = rewards.newMedals.map((code) => i18n.t(`medals.${code}.name`));
+  const medalMessage = i18n.t('uploads:newMedals', {
+    count: medals.length,
+    names: medals.join(', '),
+  });
+  showToast({ message: medals.length > 0 ? `${message} ${medalMessage}` : message, points });
+}
+
+function showFailureToast({ title }: PendingUpload): void {
+  showToast({
+    message: i18n.t('uploads:failed', { title }),
+    kind: 'error',
+    action: { label: i18n.t('actions.view'), onPress: () => navigationRef.navigate('Uploads') },
+  });
+}
+
+/** Tells the user what became of each upload: a toast, and a notification if the photo waited. */
+export class UploadFeedback {
+  /** Uploads that were enqueued since the queue was last idle. */
+  private readonly newUploadIds = new Set<string>();
+  private acceptedAfterWaiting: PendingUpload[] = [];
+
+  constructor(private readonly services: Services) {}
+
+  trackNewUpload(uploadId: string): void {
+    this.newUploadIds.add(uploadId);
+  }
+
+  reportAccepted(upload: PendingUpload, rewards: Rewards): void {
+    if (upload.userId !== getSession()?.user.id) {
+      return;
+    }
+    if (this.hasWaited(upload)) {
+      this.acceptedAfterWaiting.push(upload);
+    }
+    // The Completion screen lists the rewards of the match that completes an adventure.
+    if (focusManager.isFocused() && rewards.completedAdventures.length === 0) {
+      showRewardToast(upload, rewards);
+    }
+  }
+
+  reportFailed(upload: PendingUpload, errorCode: UploadErrorCode): void {
+    if (upload.userId !== getSession()?.user.id) {
+      return;
+    }
+    if (focusManager.isFocused()) {
+      showFailureToast(upload);
+    }
+    if (this.hasWaited(upload)) {
+      void this.displayNotification({
+        id: 'upload-failed',
+        title: i18n.t('uploads:failed', { title: upload.title }),
+        body: getUploadErrorMessage(errorCode),
+        url: APP_LINK_PREFIX + linkPaths.uploads(),
+      });
+    }
+  }
+
+  /** One notification covers a whole batch, so thirty photos do not ring thirty times. */
+  async reportIdle(): Promise<void> {
+    const uploads = this.acceptedAfterWaiting;
+    this.acceptedAfterWaiting = [];
+    this.newUploadIds.clear();
+    const lastUpload = uploads.at(-1);
+    if (lastUpload) {
+      await this.displayNotification({
+        id: 'upload-accepted',
+        title: i18n.t('uploads:acceptedNotification', { count: uploads.length }),
+        body: uploads.map(({ title }) => title).join(', '),
+        url: APP_LINK_PREFIX + linkPaths.framie(lastUpload.framieId),
+      });
+    }
+  }
+
+  private hasWaited(upload: PendingUpload): boolean {
+    return !this.newUploadIds.has(upload.id) || !focusManager.isFocused();
+  }
+
+  private async displayNotification(notification: LocalNotification): Promise<void> {
+    const { notifications, permissions } = this.services;
+    try {
+      if ((await permissions.checkPermission('notifications')) === 'granted') {
+        await notifications.displayNotification(notification);
+      }
+    } catch (error) {
+      console.warn(`Cannot display the notification id=${notification.id}`, error);
+    }
+  }
+}
