@@ -16,6 +16,7 @@ from framewalk.resources import Resources
 from framewalk.settings import DatabaseSettings, Settings
 from framewalk.users.models import Role
 from tests.support.api_client import ApiClient
+from tests.support.travel import create_framies
 from tests.support.users import insert_signed_in_user
 
 WEDNESDAY_NOON = datetime(2027, 1, 6, 12, tzinfo=UTC)
@@ -120,3 +121,9 @@ async def other_client(create_client):
 @pytest.fixture
 async def moderator_client(create_client):
     return await create_client("moderator", role=Role.MODERATOR)
+
+
+@pytest.fixture
+async def framies(other_client):
+    """Three framies at one position, created by `other_client`."""
+    return await create_framies(other_client, 3)
