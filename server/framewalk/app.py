@@ -57,7 +57,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     scheduler = create_scheduler(resources)
     async with asyncio.TaskGroup() as task_group:
         tasks = [
-            task_group.create_task(listen_for_events(resources.settings, hub)),
+            task_group.create_task(listen_for_events(resources, hub)),
             task_group.create_task(hub.deliver_broadcasts()),
         ]
         scheduler.start()

@@ -24,8 +24,8 @@ Handle = Annotated[
 DisplayName = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=50), PrintableText
 ]
-Password = Annotated[str, StringConstraints(min_length=1, max_length=128)]
-NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128)]
+Password = Annotated[str, StringConstraints(min_length=1, max_length=128), PrintableText]
+NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128), PrintableText]
 
 
 class CurrentUser(ResponseModel):

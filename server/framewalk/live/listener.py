@@ -9,7 +9,7 @@ from sqlalchemy import make_url
 
 from framewalk.live.events import EVENT_CHANNEL, LiveEvent
 from framewalk.live.hub import LiveHub
-from framewalk.settings import DatabaseSettings
+from framewalk.resources import Resources
 
 HEARTBEAT_INTERVAL_S = 15
 HEARTBEAT_TIMEOUT_S = 5
@@ -24,8 +24,9 @@ CONNECTION_ERRORS = (
 logger = structlog.get_logger()
 
 
-async def listen_for_events(settings: DatabaseSettings, hub: LiveHub) -> None:
+async def listen_for_events(resources: Resources, hub: LiveHub) -> None:
     """Run until cancelled, on a connection outside the pool. asyncpg never reconnects by itself."""
+    settings = resources.settings
     url = make_url(settings.database_url).set(drivername="postgresql")
     while True:
         try:
@@ -36,6 +37,10 @@ async def listen_for_events(settings: DatabaseSettings, hub: LiveHub) -> None:
             )
             try:
                 await _forward_events(connection, hub)
+            except CONNECTION_ERRORS:
+                # The pool's idle connections are lost too, and would fail the next request.
+                await resources.engine.dispose()
+                raise
             finally:
                 hub.set_listening(False)
                 connection.terminate()

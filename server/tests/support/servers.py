@@ -19,9 +19,9 @@ async def wait_until(check_condition):
 
 
 @asynccontextmanager
-async def serve_app(app):
-    """Run `app` with its lifespan, and yield its base URL."""
-    server = uvicorn.Server(uvicorn.Config(app, log_config=None))
+async def serve_app(app, *, lifespan="on"):
+    """Run `app` and yield its base URL."""
+    server = uvicorn.Server(uvicorn.Config(app, lifespan=lifespan, log_config=None))
     with socket.create_server(("127.0.0.1", 0)) as listener:
         task = asyncio.create_task(server.serve([listener]))
 

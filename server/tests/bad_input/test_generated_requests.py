@@ -1,0 +1,86 @@
+"""Requests generated from the OpenAPI document, valid and invalid, never cause a 5xx."""
+
+import asyncio
+from pathlib import Path
+
+import pytest
+import schemathesis
+from hypothesis import HealthCheck, Phase, given
+from hypothesis import settings as hypothesis_settings
+from hypothesis import strategies as st
+from schemathesis import GenerationMode
+from schemathesis.checks import not_a_server_error
+
+from framewalk.users.models import Role
+from tests.support.servers import TIMEOUT_S, serve_app
+
+SCHEMA = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.json")
+OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
+
+QUICK_SETTINGS = hypothesis_settings(
+    max_examples=12,
+    derandomize=True,
+    database=None,
+    deadline=None,
+    phases=[Phase.generate],
+    suppress_health_check=list(HealthCheck),
+)
+
+
+@pytest.fixture
+async def caller(create_client):
+    return await create_client("alice", role=Role.MODERATOR)
+
+
+@pytest.fixture
+async def existing_ids(caller, other_client):
+    """Values by parameter or field name. A random id would stop most requests at a 404."""
+    framie = await caller.create_framie()
+    match = await caller.create_match(framie)
+    adventure = await caller.create_adventure([framie])
+    collection = await caller.create_collection([match])
+    return {
+        "adventure_id": adventure["id"],
+        "adventureId": adventure["id"],
+        "avatarPath": match["photoPath"],
+        "collection_id": collection["id"],
+        "coverPath": match["photoPath"],
+        "framie_id": framie["id"],
+        "framieId": framie["id"],
+        "framieIds": [framie["id"]],
+        "match_id": match["id"],
+        "matchIds": [match["id"]],
+        "path": match["photoPath"],
+        "photoPath": match["photoPath"],
+        "takenLat": framie["lat"],
+        "takenLng": framie["lng"],
+        "target_id": framie["id"],
+        "targetId": framie["id"],
+        "user_id": other_client.user_id,
+    }
+
+
+def insert_existing_ids(case, existing_ids):
+    for values in (case.path_parameters, case.body):
+        if isinstance(values, dict):
+            values.update({name: existing_ids[name] for name in values.keys() & existing_ids})
+
+
+@pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
+async def test_generated_requests_cause_no_server_error(app, caller, existing_ids, operation):
+    cases = st.one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode)
+
+    @QUICK_SETTINGS
+    @given(case=cases, uses_existing_ids=st.sampled_from([True, True, False]))
+    def check_requests(base_url, case, uses_existing_ids):
+        if uses_existing_ids:
+            insert_existing_ids(case, existing_ids)
+        case.call_and_validate(
+            base_url=base_url,
+            headers={"Authorization": f"Bearer {caller.token}"},
+            checks=[not_a_server_error],
+            timeout=TIMEOUT_S,
+        )
+
+    async with serve_app(app, lifespan="off") as base_url:
+        await asyncio.to_thread(check_requests, base_url)
