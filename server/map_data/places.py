@@ -1,24 +1,17 @@
 """Writes the arrays behind the server's place labels and place search."""
 
 from collections.abc import Iterable, Iterator
-from typing import NamedTuple
 
 import numpy as np
 import shapely
 
 from framewalk.places.countries import BORDERS_PATH, UNITS_PER_DEGREE
 from framewalk.places.gazetteer import GAZETTEER_PATH, build_search_key
+from map_data.sources import DISTRICT_CODE, Place
 
 MAX_POLYGON_VERTEX_COUNT = 1000
-
-
-class Place(NamedTuple):
-    name: str
-    region_name: str
-    country_code: str
-    lat: float
-    lng: float
-    population: int
+# About 30 m, in degrees.
+BORDER_TOLERANCE = 0.0003
 
 
 def write_gazetteer(places: Iterable[Place]) -> None:
@@ -33,6 +26,7 @@ def write_gazetteer(places: Iterable[Place]) -> None:
         lats=np.array([row.lat for row in rows]),
         lngs=np.array([row.lng for row in rows]),
         populations=np.array([row.population for row in rows], np.int32),
+        is_district=np.array([row.feature_code == DISTRICT_CODE for row in rows]),
         region_names=region_names,
         region_search_keys=np.array([build_search_key(name) for name in region_names]),
     )
@@ -43,7 +37,7 @@ def write_borders(countries: Iterable[tuple[str, shapely.Geometry]]) -> None:
     rows = [
         (country_code, polygon)
         for country_code, area in sorted(countries, key=lambda country: country[1].area)
-        for polygon in subdivide_area(shapely.make_valid(area, method="structure"))
+        for polygon in subdivide_area(shapely.make_valid(area.simplify(BORDER_TOLERANCE), method="structure"))
     ]
     _, coordinates, offsets = shapely.to_ragged_array([polygon for _, polygon in rows])
     units = np.round(coordinates * UNITS_PER_DEGREE)

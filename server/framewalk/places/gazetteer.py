@@ -23,6 +23,8 @@ class Gazetteer:
     lats: NDArray[np.float64]
     lngs: NDArray[np.float64]
     populations: NDArray[np.int32]
+    # A district, such as Monte-Carlo, is found by a search but never becomes a label.
+    is_district: NDArray[np.bool_]
     # One entry per region rather than per place.
     region_names: NDArray[np.str_]
     region_search_keys: NDArray[np.bytes_]

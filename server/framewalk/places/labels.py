@@ -40,7 +40,8 @@ def _find_locality_name(position: Position, country_code: str) -> str | None:
     start, stop = gazetteer.lats.searchsorted(
         [position.lat - lat_margin, position.lat + lat_margin]
     )
-    indexes = start + np.flatnonzero(gazetteer.country_codes[start:stop] == country_code)
+    is_in_country = gazetteer.country_codes[start:stop] == country_code
+    indexes = start + np.flatnonzero(is_in_country & ~gazetteer.is_district[start:stop])
 
     lat_offsets = gazetteer.lats[indexes] - position.lat
     lng_offsets = (gazetteer.lngs[indexes] - position.lng + 180) % 360 - 180

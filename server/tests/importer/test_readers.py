@@ -26,6 +26,7 @@ CSV_VARIANTS = {
     "empty_rows": f"\n{HEADER}\n,,,,,\n{ROW}\n\n , ,,,,\n",
     "title_above_the_header": f"Lisbon; first draft\n{HEADER}\n{ROW}",
     "spaces_around_values": f"{HEADER}\n{ROW}".replace(",", " , "),
+    "non_breaking_space": f"{HEADER}\n{ROW}".replace(" ", "\u00a0"),
     "unknown_column": f"notes,{HEADER}\nto check,{ROW}",
     "capitalised_category": f"{HEADER}\n{ROW.replace('food', 'Food')}",
     "decomposed_accents": f"{HEADER}\n{ROW}".replace("é", "e\u0301"),

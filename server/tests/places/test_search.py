@@ -70,6 +70,10 @@ def test_trailing_comma_keeps_the_results():
     assert find_places("paris,") == find_places("paris")
 
 
+def test_district_is_found():
+    assert find_first_place("monte carlo") == ("Monte-Carlo", "MC")
+
+
 def test_country_name_finds_its_most_populous_place():
     assert find_first_place("japan") == ("Tokyo", "JP")
 
