@@ -1,6 +1,7 @@
 """Builds a sea polygon from an extract whose coastline stops at its own edges."""
 
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 from map_data.tileset import merge_lines
 
@@ -9,8 +10,8 @@ PRECISION = 1e-7
 
 
 def build_sea(
-    coastlines: list[shapely.Geometry], coarse_seas: shapely.Geometry, coverage: shapely.Polygon
-) -> shapely.Geometry:
+    coastlines: list[BaseGeometry], coarse_seas: BaseGeometry, coverage: shapely.Polygon
+) -> BaseGeometry:
     """Follow `coastlines` where they exist, and `coarse_seas` in the rest of `coverage`."""
     nearby_seas = shapely.clip_by_rect(coarse_seas, *coverage.buffer(0.01).bounds)
     coarse_sea = shapely.make_valid(nearby_seas).intersection(coverage)
@@ -28,7 +29,7 @@ def build_sea(
     land_side = shapely.union_all([line.offset_curve(10 * PRECISION) for line in lines])
     sea_side = shapely.union_all([line.offset_curve(-10 * PRECISION) for line in lines])
 
-    def is_sea(face: shapely.Geometry) -> bool:
+    def is_sea(face: BaseGeometry) -> bool:
         sea_excess = face.intersection(sea_side).length - face.intersection(land_side).length
         if sea_excess == 0:
             return coarse_sea.contains(face.point_on_surface())

@@ -6,6 +6,7 @@ from pathlib import Path
 from typing import NamedTuple
 
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 from map_data.coast import build_sea
 from map_data.sources import Tags, read_osm_objects, read_seas
@@ -40,7 +41,7 @@ POI_KINDS = {
 }
 # fmt: on
 
-OsmObjects = list[tuple[shapely.Geometry, Tags]]
+OsmObjects = list[tuple[BaseGeometry, Tags]]
 
 
 class Road(NamedTuple):
@@ -71,7 +72,7 @@ def find_kind(tags: Tags, kinds: set[str]) -> str | None:
     return next((tags[key] for key in KIND_KEYS if tags.get(key) in kinds), None)
 
 
-def generate_borders(lines: OsmObjects, sea: shapely.Geometry) -> Iterator[Feature]:
+def generate_borders(lines: OsmObjects, sea: BaseGeometry) -> Iterator[Feature]:
     for line, tags in lines:
         if tags.get("admin_level") == "2" and tags.get("maritime") != "yes":
             yield Feature("boundaries", line.difference(sea), {"kind": "country", "kind_detail": 2})

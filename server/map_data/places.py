@@ -4,6 +4,7 @@ from collections.abc import Iterable, Iterator
 
 import numpy as np
 import shapely
+from shapely.geometry.base import BaseGeometry
 
 from framewalk.places.countries import BORDERS_PATH, UNITS_PER_DEGREE
 from framewalk.places.gazetteer import GAZETTEER_PATH, build_search_key
@@ -32,12 +33,14 @@ def write_gazetteer(places: Iterable[Place]) -> None:
     )
 
 
-def write_borders(countries: Iterable[tuple[str, shapely.Geometry]]) -> None:
+def write_borders(countries: Iterable[tuple[str, BaseGeometry]]) -> None:
     """`countries` holds pairs of a country code and its area."""
     rows = [
         (country_code, polygon)
         for country_code, area in sorted(countries, key=lambda country: country[1].area)
-        for polygon in subdivide_area(shapely.make_valid(area.simplify(BORDER_TOLERANCE), method="structure"))
+        for polygon in subdivide_area(
+            shapely.make_valid(area.simplify(BORDER_TOLERANCE), method="structure")
+        )
     ]
     _, coordinates, offsets = shapely.to_ragged_array([polygon for _, polygon in rows])
     units = np.round(coordinates * UNITS_PER_DEGREE)
@@ -51,7 +54,7 @@ def write_borders(countries: Iterable[tuple[str, shapely.Geometry]]) -> None:
     )
 
 
-def subdivide_area(area: shapely.Geometry) -> Iterator[shapely.Polygon]:
+def subdivide_area(area: BaseGeometry) -> Iterator[shapely.Polygon]:
     """Cut polygons into quadrants until each is small, which bounds the time of a lookup."""
     for part in shapely.get_parts(area):
         if not isinstance(part, shapely.Polygon) or part.is_empty:

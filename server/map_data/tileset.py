@@ -11,6 +11,7 @@ from typing import Any
 
 import shapely
 from shapely.geometry import mapping
+from shapely.geometry.base import BaseGeometry
 
 
 @dataclass(frozen=True)
@@ -25,13 +26,13 @@ class Tileset:
 @dataclass(frozen=True)
 class Feature:
     layer: str
-    geometry: shapely.Geometry
+    geometry: BaseGeometry
     properties: dict[str, Any]
     min_zoom: int = 0
     max_zoom: int = 15
 
 
-def merge_lines(lines: Iterable[shapely.Geometry], *, is_directed: bool = False) -> list[Any]:
+def merge_lines(lines: Iterable[BaseGeometry], *, is_directed: bool = False) -> list[Any]:
     """Join lines that meet end to end, which makes tiles smaller and gives labels more room."""
     multi_line = shapely.multilinestrings(shapely.get_parts(list(lines)))
     return list(shapely.get_parts(shapely.line_merge(multi_line, directed=is_directed)))
