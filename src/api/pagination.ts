@@ -1,0 +1,36 @@
+import type { QueryFunction, QueryKey, SkipToken } from '@tanstack/react-query';
+
+interface GeneratedOptions<Page, Key extends QueryKey, PageParam> {
+  queryKey: Key;
+  queryFn?: QueryFunction<Page, Key, PageParam> | SkipToken;
+}
+
+interface PagedOptions<Page, Key extends QueryKey, PageParam> extends GeneratedOptions<
+  Page,
+  Key,
+  PageParam
+> {
+  initialPageParam: PageParam;
+  getNextPageParam(lastPage: Page): PageParam | null;
+}
+
+/**
+ * Completes a generated `…InfiniteOptions` for `useInfiniteQuery`. Spreading those options instead
+ * would leave the pages untyped.
+ */
+export function createPagedOptions<
+  Page extends { nextCursor: string | null },
+  Key extends QueryKey,
+  PageParam,
+>({
+  queryKey,
+  queryFn,
+}: GeneratedOptions<Page, Key, PageParam>): PagedOptions<Page, Key, PageParam> {
+  return {
+    queryKey,
+    queryFn,
+    // A generated `queryFn` takes either a cursor or an object of parameter overrides.
+    initialPageParam: {} as PageParam,
+    getNextPageParam: ({ nextCursor }) => nextCursor as PageParam | null,
+  };
+}

@@ -1,0 +1,31 @@
+import type { FetchStatus } from '@tanstack/react-query';
+
+import type { AdventureListQuery } from '../../api/adventures';
+import type { OwnAdventureSummary } from '../../api/generated';
+
+/** Pages are joined up to the first list that has more, so that later items never move. */
+function joinLoadedItems(queries: AdventureListQuery[]): OwnAdventureSummary[] {
+  const unfinishedIndex = queries.findIndex((query) => query.hasNextPage);
+  const items = queries
+    .slice(0, unfinishedIndex === -1 ? undefined : unfinishedIndex + 1)
+    .flatMap((query) => query.data?.pages.flatMap((page) => page.items) ?? []);
+  // An adventure that changed status is in two lists until both are refetched.
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}
+
+/** Presents one list per status as a single paginated query, in the order of `queries`. */
+export function combineAdventureLists(queries: AdventureListQuery[]) {
+  const missingQuery = queries.find((query) => query.data === undefined);
+  const unfinishedQuery = queries.find((query) => query.hasNextPage);
+  const fetchStatus: FetchStatus = missingQuery?.fetchStatus ?? 'idle';
+  return {
+    data: missingQuery ? undefined : joinLoadedItems(queries),
+    error: missingQuery?.error,
+    fetchStatus,
+    hasNextPage: unfinishedQuery !== undefined,
+    isFetchingNextPage: unfinishedQuery?.isFetchingNextPage ?? false,
+    nextPageError: unfinishedQuery?.isFetchNextPageError ? unfinishedQuery.error : null,
+    fetchNextPage: () => unfinishedQuery?.fetchNextPage({ cancelRefetch: false }),
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  };
+}
