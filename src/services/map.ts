@@ -12,7 +12,8 @@ export interface MapPadding {
   left: number;
 }
 
-export type MapCamera = { center: Position; zoom: number } | { bounds: Bounds; padding: MapPadding };
+export type MapCamera =
+  { center: Position; zoom: number } | { bounds: Bounds; padding: MapPadding };
 
 export interface MapRegion {
   center: Position;
