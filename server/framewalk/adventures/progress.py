@@ -10,6 +10,7 @@ from framewalk.database import build_id_filter
 from framewalk.framies.models import Framie, FramieStatus
 from framewalk.points.completion_awards import award_completion
 from framewalk.points.medals import award_medals
+from framewalk.points.models import MedalCode
 from framewalk.points.schemas import CompletedAdventure, Rewards
 from framewalk.transaction import Transaction
 
@@ -77,7 +78,9 @@ async def _complete_adventure(
     adventure.completion_points = 0 if event is None else event.points
     if event is not None:
         rewards.point_events.append(event)
-    rewards.new_medals += await award_medals(transaction, adventure.owner_id)
+    rewards.new_medals += await award_medals(
+        transaction, adventure.owner_id, MedalCode.ALBUM_COMPLETE
+    )
     rewards.completed_adventures.append(
         CompletedAdventure(
             id=adventure.id,

@@ -27,6 +27,7 @@ from framewalk.adventures.schemas import (
 from framewalk.auth.dependencies import SignedInCaller
 from framewalk.pagination import Page, PageQuery
 from framewalk.transaction import RequestTransaction
+from framewalk.users.queries import require_user
 
 router = APIRouter(tags=["adventures"])
 
@@ -127,6 +128,7 @@ async def export_adventure_gpx(
 async def list_user_adventures(
     transaction: RequestTransaction, caller: SignedInCaller, user_id: UUID, page: PageQuery
 ) -> Page[PublicAdventureSummary]:
+    await require_user(transaction.session, user_id)
     return await fetch_user_adventures(
         transaction.session, owner_id=user_id, viewer_id=caller.id, page=page
     )

@@ -1,7 +1,17 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, exists, literal_column, select
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Uuid,
+    bindparam,
+    exists,
+    literal_column,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -66,9 +76,9 @@ def select_framie_summaries(viewer_id: ViewerId) -> Select[*tuple[Any, ...]]:
     return _select_summary_columns(viewer_id).where(build_listed_filter(viewer_id))
 
 
-async def fetch_framie_detail(
-    session: AsyncSession, *, framie_id: UUID, viewer_id: UUID
-) -> FramieDetail:
+@cache
+def _select_detail() -> Select[*tuple[Any, ...]]:
+    viewer_id = bindparam("viewer_id", type_=Uuid)
     is_owner = Framie.creator_id.is_not_distinct_from(viewer_id)
     is_viewer_stop = exists().where(
         AdventureStop.framie_id == Framie.id,
@@ -77,7 +87,7 @@ async def fetch_framie_detail(
     )
     # Blocking a creator must not break the viewer's own albums and logbook.
     is_in_viewer_records = IS_VISIBLE & (Match.id.is_not(None) | is_viewer_stop)
-    result = await session.execute(
+    return (
         _select_summary_columns(viewer_id)
         .add_columns(
             Framie.description,
@@ -93,10 +103,16 @@ async def fetch_framie_detail(
         )
         .outerjoin_from(Framie, User, User.id == Framie.creator_id)
         .outerjoin(Match, (Match.framie_id == Framie.id) & (Match.user_id == viewer_id))
-        .where(Framie.id == framie_id)
+        .where(Framie.id == bindparam("framie_id"))
         .where(is_owner | build_listed_filter(viewer_id) | is_in_viewer_records)
     )
-    row = result.first()
+
+
+async def fetch_framie_detail(
+    session: AsyncSession, *, framie_id: UUID, viewer_id: UUID
+) -> FramieDetail:
+    parameters = {"framie_id": framie_id, "viewer_id": viewer_id}
+    row = (await session.execute(_select_detail(), parameters)).first()
     if row is None:
         raise build_not_found_error(framie_id)
     return FramieDetail.model_validate(row)

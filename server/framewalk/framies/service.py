@@ -15,7 +15,7 @@ from framewalk.media.attachments import attach_media, release_media
 from framewalk.places.labels import find_place_label
 from framewalk.points.ledger import award_points
 from framewalk.points.medals import award_medals
-from framewalk.points.models import PointEventKind
+from framewalk.points.models import MedalCode, PointEventKind
 from framewalk.points.schemas import Rewards
 from framewalk.text import normalize_search_text
 from framewalk.transaction import Transaction
@@ -69,7 +69,7 @@ async def _insert_rewarded_framie(
 ) -> CreatedFramie:
     await attach_media(transaction, owner_id=creator.id, path=draft.cover_path)
     framie = await insert_framie(transaction, draft, creator_id=creator.id)
-    rewards = Rewards(new_medals=await award_medals(transaction, creator.id))
+    rewards = Rewards(new_medals=await award_medals(transaction, creator.id, MedalCode.CREATOR_10))
     quota = await fetch_framie_quota(transaction, creator.id)
     if quota.next_points > 0:
         event = await award_points(

@@ -18,7 +18,7 @@ from framewalk.media.attachments import attach_media, release_media
 from framewalk.notifications.models import NotificationKind
 from framewalk.notifications.service import notify_user
 from framewalk.points.ledger import award_points
-from framewalk.points.medals import award_medals
+from framewalk.points.medals import MATCH_MEDALS, award_medals
 from framewalk.points.models import PointEventKind
 from framewalk.points.schemas import Rewards
 from framewalk.transaction import Transaction
@@ -107,7 +107,7 @@ async def _insert_first_match(
         ref_id=match.id,
         subject_title=framie.title,
     )
-    new_medals = await award_medals(transaction, user.id)
+    new_medals = await award_medals(transaction, user.id, *MATCH_MEDALS)
 
     adventure_ids = await transaction.session.scalars(
         update(AdventureStop)

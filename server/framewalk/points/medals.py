@@ -1,7 +1,8 @@
+from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, bindparam, func, select
+from sqlalchemy import Label, Select, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from framewalk.adventures.models import Adventure, AdventureStatus
@@ -38,42 +39,50 @@ MEDAL_RULES = {
     MedalCode.CREATOR_10: MedalRule(_CREATED_FRAMIES, 10),
     MedalCode.GLOBETROTTER_5: MedalRule(_MATCHED_COUNTRIES, 5),
 }
-
-
-def _build_progress_column(rule: MedalRule) -> ScalarSelect[int]:
-    bounded_rows = rule.counted_rows.limit(rule.target).subquery()
-    return select(func.count()).select_from(bounded_rows).scalar_subquery()
-
-
-def _build_award_time_column(code: MedalCode) -> ScalarSelect[Any]:
-    award_time = select(Medal.awarded_at).where(Medal.user_id == _USER_ID, Medal.code == code)
-    return award_time.scalar_subquery()
-
-
-_SELECT_PROGRESS = select(
-    *(_build_award_time_column(code).label(f"{code}_awarded_at") for code in MEDAL_RULES),
-    *(_build_progress_column(rule).label(code.value) for code, rule in MEDAL_RULES.items()),
+MATCH_MEDALS = (
+    MedalCode.FIRST_MATCH,
+    MedalCode.EXPLORER_10,
+    MedalCode.EXPLORER_50,
+    MedalCode.GLOBETROTTER_5,
 )
 
 
-async def list_medal_progress(session: AsyncSession, user_id: UUID) -> list[MedalProgress]:
-    """Return all six medals in display order."""
-    row = (await session.execute(_SELECT_PROGRESS, {"user_id": user_id})).mappings().one()
-    medals = []
-    for code, rule in MEDAL_RULES.items():
-        awarded_at = row[f"{code}_awarded_at"]
-        progress = rule.target if awarded_at else row[code.value]
-        medals.append(
-            MedalProgress(code=code, progress=progress, target=rule.target, awarded_at=awarded_at)
+@cache
+def _select_progress(codes: tuple[MedalCode, ...]) -> Select[*tuple[Any, ...]]:
+    columns: list[Label[Any]] = []
+    for code in codes:
+        rule = MEDAL_RULES[code]
+        award_time = select(Medal.awarded_at).where(Medal.user_id == _USER_ID, Medal.code == code)
+        bounded_rows = rule.counted_rows.limit(rule.target).subquery()
+        row_count = select(func.count()).select_from(bounded_rows).scalar_subquery()
+        progress = case((award_time.exists(), rule.target), else_=row_count)
+        columns += [award_time.label(f"{code}_awarded_at"), progress.label(f"{code}_progress")]
+    return select(*columns)
+
+
+async def list_medal_progress(
+    session: AsyncSession, user_id: UUID, codes: tuple[MedalCode, ...] = tuple(MEDAL_RULES)
+) -> list[MedalProgress]:
+    """By default, return all six medals in display order."""
+    row = (await session.execute(_select_progress(codes), {"user_id": user_id})).mappings().one()
+    return [
+        MedalProgress(
+            code=code,
+            progress=row[f"{code}_progress"],
+            target=MEDAL_RULES[code].target,
+            awarded_at=row[f"{code}_awarded_at"],
         )
-    return medals
+        for code in codes
+    ]
 
 
-async def award_medals(transaction: Transaction, user_id: UUID) -> list[MedalCode]:
-    """Store and return the medals whose target is newly reached. The user's row must be locked."""
+async def award_medals(
+    transaction: Transaction, user_id: UUID, *codes: MedalCode
+) -> list[MedalCode]:
+    """Store and return the `codes` whose target is newly reached. The user's row must be locked."""
     new_codes = [
         medal.code
-        for medal in await list_medal_progress(transaction.session, user_id)
+        for medal in await list_medal_progress(transaction.session, user_id, codes)
         if medal.awarded_at is None and medal.progress == medal.target
     ]
     transaction.session.add_all(

@@ -163,3 +163,7 @@ async def test_gpx_holds_the_available_stops_in_order(client, framies, resources
         ("<Fish & chips>", 51.5, -0.00001),
         ("Framie 1", MONACO["lat"], MONACO["lng"]),
     ]
+
+
+async def test_adventures_of_an_unknown_user_are_not_found(client):
+    assert read_error(await client.get(f"/users/{uuid4()}/adventures")) == (404, "user_not_found")
