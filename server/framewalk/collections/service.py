@@ -10,7 +10,8 @@ from framewalk.adventures.models import Adventure
 from framewalk.collections.models import Collection, CollectionItem
 from framewalk.collections.queries import build_collection_not_found_error, fetch_collection_detail
 from framewalk.collections.schemas import CollectionCreate, CollectionUpdate, SavedCollection
-from framewalk.errors import ConflictError, ErrorCode, NotFoundError
+from framewalk.collections.visibility import build_public_filter
+from framewalk.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from framewalk.matches.models import Match
 from framewalk.moderation.cleanup import delete_moderation_records
 from framewalk.points.collection_awards import update_collection_award
@@ -91,9 +92,12 @@ async def remove_match_from_collections(transaction: Transaction, match_id: UUID
 async def _fetch_own_collection(
     session: AsyncSession, owner: User, collection_id: UUID
 ) -> Collection:
-    collection = await session.get(Collection, collection_id)
-    if collection is None or collection.owner_id != owner.id:
+    is_readable = (Collection.owner_id == owner.id) | build_public_filter(owner.id)
+    collection = await session.scalar(select(Collection).where(Collection.id == collection_id, is_readable))
+    if collection is None:
         raise build_collection_not_found_error()
+    if collection.owner_id != owner.id:
+        raise ForbiddenError(ErrorCode.FORBIDDEN, f"collection_id={collection_id} has another owner")
     return collection
 
 

@@ -23,6 +23,8 @@ def build_search_indexes(
             f"ix_{table_name}_search_trigrams",
             text(f"extract_trigrams({document})"),
             postgresql_using="gin",
+            # Each search scans the unsorted recent entries, 4,096 kB of them by default.
+            postgresql_with={"gin_pending_list_limit": 256},
             postgresql_where=where,
         ),
     )

@@ -85,7 +85,7 @@ class Typesetter:
         """Draw `text` rightwards from `baseline_start`, and return the x of its right edge."""
         x, y = baseline_start
         runs = self._split(text)
-        direction = "rtl" if is_rtl else None
+        direction = ("rtl" if is_rtl else "ltr") if CAN_SHAPE_TEXT else None
         for run in reversed(runs) if is_rtl else runs:
             font = self._load_font(run.font_path)
             draw.text((x, y), run.text, color, font, anchor="ls", direction=direction)
