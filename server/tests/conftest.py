@@ -1,7 +1,10 @@
+import asyncio
+import json
 import os
 from datetime import UTC, datetime
 from itertools import count
 
+import asyncpg
 import pytest
 from httpx import ASGITransport
 from sqlalchemy import text
@@ -10,6 +13,7 @@ from dev.databases import build_sibling_url, drop_database, get_database_url, pr
 from dev.fakes import FakeClock, FakeMailer, FakePushGateway
 from framewalk.app import create_app
 from framewalk.database import create_engine
+from framewalk.live.events import EVENT_CHANNEL
 from framewalk.media.disk_storage import DiskMediaStorage
 from framewalk.models import metadata
 from framewalk.resources import Resources
@@ -127,3 +131,23 @@ async def moderator_client(create_client):
 async def framies(other_client):
     """Three framies at one position, created by `other_client`."""
     return await create_framies(other_client, 3)
+
+
+@pytest.fixture
+async def collect_events(database_url):
+    """Returns a function that runs an action and returns the events that it published."""
+    connection = await asyncpg.connect(database_url)
+
+    async def collect(action):
+        payloads = asyncio.Queue()
+        await connection.add_listener(EVENT_CHANNEL, lambda *args: payloads.put_nowait(args[-1]))
+        await action
+        # Notifications arrive in commit order, so the empty one is the last.
+        await connection.execute(f"NOTIFY {EVENT_CHANNEL}")
+        events = set()
+        while payload := await payloads.get():
+            events.add(tuple(json.loads(payload).values()))
+        return events
+
+    yield collect
+    await connection.close()

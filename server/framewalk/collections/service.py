@@ -93,11 +93,15 @@ async def _fetch_own_collection(
     session: AsyncSession, owner: User, collection_id: UUID
 ) -> Collection:
     is_readable = (Collection.owner_id == owner.id) | build_public_filter(owner.id)
-    collection = await session.scalar(select(Collection).where(Collection.id == collection_id, is_readable))
+    collection = await session.scalar(
+        select(Collection).where(Collection.id == collection_id, is_readable)
+    )
     if collection is None:
         raise build_collection_not_found_error()
     if collection.owner_id != owner.id:
-        raise ForbiddenError(ErrorCode.FORBIDDEN, f"collection_id={collection_id} has another owner")
+        raise ForbiddenError(
+            ErrorCode.FORBIDDEN, f"collection_id={collection_id} has another owner"
+        )
     return collection
 
 

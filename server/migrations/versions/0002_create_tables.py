@@ -71,6 +71,7 @@ def upgrade() -> None:
         [sa.literal_column("extract_trigrams((handle || ' '::text) || search_text)")],
         unique=False,
         postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
         postgresql_where=sa.text("app_user.handle IS NOT NULL"),
     )
     op.create_index(
@@ -174,6 +175,7 @@ def upgrade() -> None:
         [sa.literal_column("extract_trigrams(search_text)")],
         unique=False,
         postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
         postgresql_where=sa.text("adventure.visibility = 'public'"),
     )
     op.create_table(
@@ -484,6 +486,7 @@ def upgrade() -> None:
         [sa.literal_column("extract_trigrams(search_text)")],
         unique=False,
         postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
         postgresql_where=sa.text(
             "collection.visibility = 'public' AND collection.status = 'visible'"
         ),
@@ -549,6 +552,7 @@ def upgrade() -> None:
         [sa.literal_column("extract_trigrams(search_text)")],
         unique=False,
         postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 256},
         postgresql_where=sa.text("framie.status = 'visible'"),
     )
     op.create_index(

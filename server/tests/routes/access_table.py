@@ -171,7 +171,9 @@ WRITE_CASES = [
     AccessCase("DELETE /adventures/{private_adventure}", allow_owner(204)),
     AccessCase("POST /adventures/{public_adventure}/start", allow_owner(refusal=403)),
     AccessCase(
-        "POST /adventures/{public_adventure}/stops", allow_owner(refusal=403), {"framieId": "{framie}"}
+        "POST /adventures/{public_adventure}/stops",
+        allow_owner(refusal=403),
+        {"framieId": "{framie}"},
     ),
     AccessCase(
         "POST /adventures/{public_adventure}/copy", allow_signed_in(201), {"id": "{new_id}"}

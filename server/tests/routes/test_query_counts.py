@@ -1,11 +1,10 @@
-from tests.support.statements import record_statements
-
 from tests.support.social import (
     block_user,
     create_report,
     follow_user,
     moderate_target,
 )
+from tests.support.statements import record_statements
 
 # Keyed by operation id. A name in braces is a record of the caller.
 URLS_BY_OPERATION = {

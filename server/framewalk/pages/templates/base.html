@@ -10,9 +10,9 @@
     <meta property="og:site_name" content="Framewalk" />
     <meta property="og:type" content="website" />
     <meta property="og:title" content="{{ title }}" />
-    {% block head %}{% endblock %}
     <link rel="icon" href="/static/icon.svg" />
     <link rel="stylesheet" href="/static/page.css" />
+    {% block head %}{% endblock %}
   </head>
   <body>
     <header class="wordmark">framewalk<span class="accent">.</span></header>

@@ -2,5 +2,5 @@
 
 {% block action %}
 <a class="button" href="{{ app_url }}">Open in Framewalk</a>
-<p class="caption">works on a phone that has the app</p>
+<p class="caption">needs the app on this phone</p>
 {% endblock %}
