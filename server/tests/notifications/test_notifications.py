@@ -8,6 +8,7 @@ from framewalk.notifications.stored_gateway import StoredPushGateway
 from framewalk.users.models import User
 from tests.support.api_client import read_json
 from tests.support.servers import receive_kinds_until, serve_app, subscribe_to_events
+from tests.support.social import follow_user
 
 
 @pytest.fixture
@@ -17,11 +18,6 @@ def push_gateway():
 
 async def list_notifications(client):
     return (await client.get_json("/notifications"))["items"]
-
-
-async def follow_user(follower, followee):
-    response = await follower.put(f"/users/{followee.user_id}/follow")
-    assert response.is_success, response.text
 
 
 async def acknowledge_notifications(client, notifications):

@@ -15,7 +15,7 @@ from framewalk.rate_limits.models import RateLimitWindow
 from tests.support.accounts import EMAIL, post_sign_in, post_sign_up, sign_up
 from tests.support.api_client import ApiClient
 from tests.support.images import create_jpeg
-from tests.support.travel_history import post_report
+from tests.support.social import post_report
 
 MAX_PASSWORD_ATTEMPTS = limits.PASSWORD_ATTEMPTS.max_attempts
 

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from uuid import uuid4
 
 from tests.support.api_client import read_json
+from tests.support.social import post_report
 
 
 @dataclass
@@ -15,11 +16,6 @@ class TravelHistory:
     peer_adventure: dict
     """The peer's completed copy of the user's adventure."""
     peer_collection: dict
-
-
-async def post_report(client, target_type, target):
-    body = {"id": str(uuid4()), "targetType": target_type, "targetId": target["id"]}
-    return await client.post("/reports", json=body | {"reason": "Spam"})
 
 
 async def create_travel_history(client, peer_client, blocked_client):
