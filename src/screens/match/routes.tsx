@@ -1,3 +1,6 @@
-import { Stack } from '../../navigation/Stack';
+import { slideUpOptions, Stack } from '../../navigation/Stack';
+import { MatchCameraScreen } from './MatchCameraScreen';
 
-export const matchRoutes = <Stack.Group>{null}</Stack.Group>;
+export const matchRoutes = (
+  <Stack.Screen name="MatchCamera" component={MatchCameraScreen} options={slideUpOptions} />
+);

@@ -1,3 +1,4 @@
 import { Stack } from '../../navigation/Stack';
+import { UploadsScreen } from './UploadsScreen';
 
-export const uploadsRoutes = <Stack.Group>{null}</Stack.Group>;
+export const uploadsRoutes = <Stack.Screen name="Uploads" component={UploadsScreen} />;

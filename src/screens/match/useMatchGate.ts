@@ -1,0 +1,53 @@
+import { useEffect, useReducer, useRef, useState } from 'react';
+
+import { useLocationError, useLocationFix, useLocationTracking } from '../../hooks/useLocation';
+import type { Permission } from '../../hooks/usePermission';
+import type { Position } from '../../lib/geo';
+import { evaluateMatchGate, type MatchGate, MAX_FIX_AGE_MS } from '../../lib/matchGate';
+import type { LocationFix } from '../../services/location';
+import { useServices } from '../../services/ServicesContext';
+
+/** The time of the render, which is repeated when `fix` becomes too old. */
+function useRenderTimeMs(fix: LocationFix | null): number {
+  const [, rerender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useEffect(() => {
+    if (!fix) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(rerender, fix.timestampMs + MAX_FIX_AGE_MS + 50 - Date.now());
+    return () => clearTimeout(timeoutId);
+  }, [fix]);
+  return Date.now();
+}
+
+function useArrivalHaptic(state: MatchGate['state']): void {
+  const { haptics } = useServices();
+  const wasOutside = useRef(false);
+  useEffect(() => {
+    if (state === 'too_far') {
+      wasOutside.current = true;
+    } else if (state === 'in_range' && wasOutside.current) {
+      wasOutside.current = false;
+      haptics.playFeedback('tap');
+    }
+  }, [haptics, state]);
+}
+
+interface LiveMatchGate {
+  gate: MatchGate;
+  permission: Permission;
+  /** Evaluates the gate again, for the instant of the shutter press. */
+  evaluateNow(): MatchGate;
+}
+
+/** Runs the GPS while the screen is active, and decides whether `target` can be matched. */
+export function useMatchGate(target: Position): LiveMatchGate {
+  const permission = useLocationTracking();
+  const fix = useLocationFix();
+  const errorCode = useLocationError();
+  const [trackingStartMs] = useState(Date.now);
+  const input = { target, permission: permission.status, fix, errorCode, trackingStartMs };
+  const gate = evaluateMatchGate({ ...input, nowMs: useRenderTimeMs(fix) });
+  useArrivalHaptic(gate.state);
+  return { gate, permission, evaluateNow: () => evaluateMatchGate({ ...input, nowMs: Date.now() }) };
+}
