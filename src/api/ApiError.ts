@@ -43,6 +43,13 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** A `catch` handler that ignores a final answer such as 404, and rethrows any other failure. */
+export function ignoreRefusal(error: unknown): void {
+  if (!(error instanceof ApiError) || error.isTransient) {
+    throw error;
+  }
+}
+
 export function toApiError(error: AxiosError<Partial<ErrorResponse> | undefined>): ApiError {
   if (!error.response) {
     const isTimeout = error.code === AxiosError.ETIMEDOUT || error.code === AxiosError.ECONNABORTED;

@@ -1,4 +1,5 @@
 import type { Services } from '../services';
+import { MAP_PACK_PREFIX } from './downloads/downloadSteps';
 import { clearStoredMedia } from './storedMedia';
 
 /** Deletes every cache. Pending uploads and completions belong to their account and stay. */
@@ -10,5 +11,5 @@ export async function clearOfflineData(services: Services): Promise<void> {
     DELETE FROM adventure_download;
     DELETE FROM download_resource;
   `);
-  await clearStoredMedia(services);
+  await Promise.all([clearStoredMedia(services), services.map.deletePacks(MAP_PACK_PREFIX)]);
 }

@@ -18,6 +18,7 @@ const UNSTORED_OPERATION_PATTERN = /^(search|listFramies$|listDuplicateFramies$|
 interface OperationKey {
   _id?: string;
   _infinite?: boolean;
+  query?: { framieId?: string };
 }
 
 function getOperationKey(query: Query): OperationKey {
@@ -26,6 +27,12 @@ function getOperationKey(query: Query): OperationKey {
 
 export function getQueryOperation(query: Query): string | undefined {
   return getOperationKey(query)._id;
+}
+
+function isStorable(query: Query, operation: string): boolean {
+  // The adventure picker has its own list for each framie, and cannot add a stop offline.
+  const isPickerList = getOperationKey(query).query?.framieId !== undefined;
+  return !isPickerList && !UNSTORED_OPERATION_PATTERN.test(operation);
 }
 
 function serializeData(query: Query): string {
@@ -94,7 +101,7 @@ export function persistQueryCache(database: SqlExecutor): Unsubscribe {
     const query = event.query as Query;
     const userId = getSession()?.user.id;
     const operation = getQueryOperation(query);
-    if (!userId || !operation || UNSTORED_OPERATION_PATTERN.test(operation)) {
+    if (!userId || !operation || !isStorable(query, operation)) {
       return;
     }
     // A query that was cleared at sign-out can still receive its response.

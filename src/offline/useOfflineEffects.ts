@@ -6,6 +6,7 @@ import { navigationRef } from '../navigation/navigationRef';
 import { useServices } from '../services/ServicesContext';
 import { useSessionStore } from '../session/sessionStore';
 import { runBackgroundSync } from './backgroundSync';
+import { AdventureDownloader } from './downloads/AdventureDownloader';
 import { deleteCompletion, findNextCompletion } from './uploads/completionTable';
 import { useUploadStore } from './uploads/uploadStore';
 
@@ -52,6 +53,8 @@ function useOpenPendingCompletion(): void {
 export function useOfflineEffects(): void {
   const services = useServices();
   useOpenPendingCompletion();
+
+  useEffect(() => new AdventureDownloader(services).start(), [services]);
 
   useEffect(() => {
     services.backgroundTask

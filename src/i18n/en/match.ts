@@ -79,6 +79,7 @@ export const match = {
   },
   openInMaps: 'Open in maps',
   openInMapsFailed: 'No maps app could be opened.',
+  arrived: 'You’re here. Take the photo.',
   inRange: 'You’re here · {{distance}}',
   accuracy: 'GPS accurate to {{distance}}',
   noFix: 'no GPS position',

@@ -155,6 +155,8 @@ export class AdventureDownloader {
 
     saveDownload(database, { adventureId, completedSignature: null });
     addResource(database, adventureId, hashKey(options.queryKey));
+    // Without the coverage, a map has no source from which to draw the packs.
+    addResource(database, adventureId, hashKey(getTileCoverageQuery().queryKey));
     this.publishProgress(adventureId, 0);
     const [adventure, { streetTiles }] = await Promise.all([
       queryClient.fetchQuery(options),

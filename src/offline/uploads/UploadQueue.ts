@@ -2,6 +2,7 @@ import type { Rewards } from '../../api/generated';
 import { usePreferencesStore } from '../../preferences/preferencesStore';
 import type { Services } from '../../services';
 import { getSession, type Session } from '../../session/sessionStore';
+import { createSerialRunner } from '../createSerialRunner';
 import { attemptUpload } from './attemptUpload';
 import { createUpload, destroyUpload, recoverUpload } from './photoFiles';
 import { findPrerequisite } from './retryPolicy';
@@ -23,8 +24,6 @@ export interface UploadListener {
 
 /** Sends the signed-in account's photos one at a time. SQLite holds all state that must last. */
 export class UploadQueue {
-  private currentRun: Promise<void> | null = null;
-  private isRunRequested = false;
   private isStopped = false;
   private activeRequest: { uploadId: string; controller: AbortController } | null = null;
   private unreachableTimeoutId: TimeoutId | undefined;
@@ -32,6 +31,9 @@ export class UploadQueue {
   private readonly backoffTimeoutIds = new Map<string, TimeoutId>();
   /** Rows with status `storing` that this process is copying, and so need no recovery. */
   private readonly storingIds = new Set<string>();
+
+  /** Sends every upload that is due. Overlapping calls share one run, and none rejects. */
+  readonly process = createSerialRunner(() => this.run());
 
   constructor(
     private readonly services: Services,
@@ -52,13 +54,6 @@ export class UploadQueue {
     }
     this.publishUploads();
     void this.process();
-  }
-
-  /** Sends every upload that is due. Overlapping calls share one run, and none rejects. */
-  process(): Promise<void> {
-    this.isRunRequested = true;
-    this.currentRun ??= this.runWhileRequested();
-    return this.currentRun;
   }
 
   /** Like `process`, without waiting for any backoff. */
@@ -118,14 +113,6 @@ export class UploadQueue {
   private listUploads(): PendingUpload[] {
     const session = getSession();
     return session ? selectUploads(this.services.database, session.user.id) : [];
-  }
-
-  private async runWhileRequested(): Promise<void> {
-    while (this.isRunRequested) {
-      this.isRunRequested = false;
-      await this.run().catch((error: unknown) => console.warn('The upload run failed', error));
-    }
-    this.currentRun = null;
   }
 
   private async run(): Promise<void> {

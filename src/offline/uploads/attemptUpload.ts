@@ -1,7 +1,7 @@
 import { ApiError } from '../../api/ApiError';
 import type { Rewards } from '../../api/generated';
 import type { Services } from '../../services';
-import { insertCompletions } from './completionTable';
+import { insertCompletion } from './completionTable';
 import { computeRetryDelayMs, MAX_ATTEMPTS } from './retryPolicy';
 import type { PendingUpload, UploadErrorCode } from './types';
 import { isApiReachable, type RequestOptions, sendUpload } from './uploadRequests';
@@ -74,7 +74,7 @@ export async function attemptUpload(
 
   database.runTransaction(() => {
     updateUploadStatus(database, id, { status: 'accepted', attempts, errorCode: null });
-    insertCompletions(database, upload.userId, rewards);
+    insertCompletion(database, upload.userId, rewards);
   });
   return { type: 'accepted', rewards };
 }

@@ -8,8 +8,10 @@ export interface PendingCompletion {
   rewards: Rewards;
 }
 
-export function insertCompletions(database: SqlExecutor, userId: string, rewards: Rewards): void {
-  for (const adventure of rewards.completedAdventures) {
+/** One Completion screen covers every adventure that `rewards` lists. */
+export function insertCompletion(database: SqlExecutor, userId: string, rewards: Rewards): void {
+  const [adventure] = rewards.completedAdventures;
+  if (adventure) {
     database.execute(
       'INSERT INTO pending_completion (user_id, adventure_id, rewards) VALUES (?, ?, ?)',
       [userId, adventure.id, JSON.stringify(rewards)],

@@ -1,4 +1,4 @@
-import { ApiError } from '../../api/ApiError';
+import { ignoreRefusal } from '../../api/ApiError';
 import {
   getAdventureOptions,
   getFramieOptions,
@@ -11,12 +11,6 @@ import { listCachedIdsMentioning } from '../queryCache';
 import { pruneStoredMedia, registerStoredMedia } from '../storedMedia';
 import type { PendingUpload } from './types';
 import { deleteUpload, selectUploads } from './uploadTable';
-
-function ignoreRefusal(error: unknown): void {
-  if (!(error instanceof ApiError) || error.isTransient) {
-    throw error;
-  }
-}
 
 /** Refetches what is on screen, and the stored queries that would show an empty slot offline. */
 async function refreshQueries({ database }: Services, framieIds: string[]): Promise<void> {

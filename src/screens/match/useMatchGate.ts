@@ -49,5 +49,9 @@ export function useMatchGate(target: Position): LiveMatchGate {
   const input = { target, permission: permission.status, fix, errorCode, trackingStartMs };
   const gate = evaluateMatchGate({ ...input, nowMs: useRenderTimeMs(fix) });
   useArrivalHaptic(gate.state);
-  return { gate, permission, evaluateNow: () => evaluateMatchGate({ ...input, nowMs: Date.now() }) };
+  return {
+    gate,
+    permission,
+    evaluateNow: () => evaluateMatchGate({ ...input, nowMs: Date.now() }),
+  };
 }

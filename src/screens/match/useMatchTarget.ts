@@ -41,7 +41,12 @@ export function useMatchTarget(framieId: string, adventureId: string | undefined
   const pendingMatch = usePendingMatch(framieId);
   const stop = useStop(framieId, adventureId);
   const cachedFramie = useMemo(() => findCachedFramie(database, framieId), [database, framieId]);
-  const { data: detail, error, fetchStatus, refetch } = useFramie(framieId, {
+  const {
+    data: detail,
+    error,
+    fetchStatus,
+    refetch,
+  } = useFramie(framieId, {
     isEnabled: !queuedFramie,
   });
 
