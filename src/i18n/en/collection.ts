@@ -1,1 +1,5 @@
-export const collection = {} as const;
+export const collection = {
+  photoCount_one: '{{count}} photo',
+  photoCount_other: '{{count}} photos',
+  private: 'Private',
+} as const;

@@ -1,1 +1,9 @@
-export const logbook = {} as const;
+export const logbook = {
+  title: 'Logbook',
+  placeCount_one: '{{count, number}} place',
+  placeCount_other: '{{count, number}} places',
+  countryCount_one: '{{count}} country',
+  countryCount_other: '{{count}} countries',
+  noPlaces: 'no places yet',
+  pinLabel: 'Matched place',
+} as const;

@@ -1,0 +1,132 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useServices } from '../services/ServicesContext';
+import {
+  type CollectionCreate,
+  type CollectionDetail,
+  type CollectionUpdate,
+  createCollection,
+  deleteCollection,
+  type SavedCollection,
+  updateCollection,
+} from './generated';
+import {
+  getCollectionBySlugOptions,
+  getCollectionBySlugQueryKey,
+  getCollectionOptions,
+  getCollectionQueryKey,
+  listCollectionsInfiniteOptions,
+  listUserCollectionsInfiniteOptions,
+} from './generated/@tanstack/react-query.gen';
+import { createPagedOptions } from './pagination';
+import { queryClient } from './queryClient';
+
+const DEPENDENT_OPERATION_IDS = [
+  'getMatch',
+  'listCollections',
+  'listUserCollections',
+  'searchCollections',
+];
+
+function createPath(collectionId: string) {
+  return { path: { collection_id: collectionId } };
+}
+
+function createSlugPath(shareSlug: string) {
+  return { path: { share_slug: shareSlug } };
+}
+
+/** The user's collections, private and hidden ones included, newest first. */
+export function useOwnCollections() {
+  return useInfiniteQuery(createPagedOptions(listCollectionsInfiniteOptions()));
+}
+
+/** Any user's public collections, newest first. */
+export function useUserCollections(userId: string) {
+  return useInfiniteQuery(
+    createPagedOptions(listUserCollectionsInfiniteOptions({ path: { user_id: userId } })),
+  );
+}
+
+export function useCollection(collectionId: string) {
+  return useQuery(getCollectionOptions(createPath(collectionId)));
+}
+
+export function useCollectionBySlug(shareSlug: string) {
+  return useQuery(getCollectionBySlugOptions(createSlugPath(shareSlug)));
+}
+
+function getDetailQueryKeys({ id, shareSlug }: CollectionDetail) {
+  return [
+    getCollectionQueryKey(createPath(id)),
+    getCollectionBySlugQueryKey(createSlugPath(shareSlug)),
+  ];
+}
+
+function invalidateDependentQueries(): void {
+  for (const _id of DEPENDENT_OPERATION_IDS) {
+    void queryClient.invalidateQueries({ queryKey: [{ _id }] });
+  }
+}
+
+async function storeCollection(savedCollection: SavedCollection): Promise<SavedCollection> {
+  const { rewards, ...collection } = savedCollection;
+  for (const queryKey of getDetailQueryKeys(collection)) {
+    // A read that started before the write would restore the old values.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData(queryKey, collection);
+  }
+  if (rewards.pointEvents.length > 0) {
+    // Points appear in most resources.
+    void queryClient.invalidateQueries();
+  } else {
+    invalidateDependentQueries();
+  }
+  return savedCollection;
+}
+
+async function saveChanges(collectionId: string, body: CollectionUpdate) {
+  const { data } = await updateCollection({ ...createPath(collectionId), body });
+  return storeCollection(data);
+}
+
+export type CollectionFields = Required<
+  Pick<CollectionCreate, 'title' | 'matchIds' | 'visibility'>
+>;
+
+/** Every attempt of one mounted editor sends the same `id`, so it creates at most one collection. */
+export function useCreateCollection(adventureId?: string) {
+  const { createUuid } = useServices();
+  const [id] = useState(createUuid);
+  const [hasFailed, setHasFailed] = useState(false);
+  return useMutation({
+    mutationFn: async (fields: CollectionFields) => {
+      const { data: created } = await createCollection({ body: { id, adventureId, ...fields } });
+      if (!hasFailed) {
+        return storeCollection(created);
+      }
+      // After a lost response the server replays that attempt and ignores what was edited since.
+      const { data: updated } = await updateCollection({ ...createPath(id), body: fields });
+      const { rewards } = created.rewards.pointEvents.length > 0 ? created : updated;
+      return storeCollection({ ...updated, rewards });
+    },
+    onError: () => setHasFailed(true),
+  });
+}
+
+export function useUpdateCollection(collectionId: string) {
+  return useMutation({ mutationFn: (body: CollectionUpdate) => saveChanges(collectionId, body) });
+}
+
+export function useDeleteCollection(collection: CollectionDetail) {
+  return useMutation({
+    mutationFn: async () => {
+      await deleteCollection(createPath(collection.id));
+      for (const queryKey of getDetailQueryKeys(collection)) {
+        void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+      }
+      invalidateDependentQueries();
+    },
+  });
+}
