@@ -19,8 +19,9 @@ export default defineConfig({
     // Imported by the excluded packages, where Vite does not discover dependencies.
     include: ['react-native-gesture-handler', 'react-native-reanimated', 'react-native-svg'],
     exclude: [
-      // Its worklets need the Babel plugin, which does not run on pre-bundled dependencies.
+      // Their worklets need the Babel plugin, which does not run on pre-bundled dependencies.
       'react-native-sortables',
+      'react-native-zoom-toolkit',
       // Each newly imported icon would otherwise bundle every dependency again.
       'lucide-react-native',
     ],
