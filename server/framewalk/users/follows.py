@@ -79,15 +79,8 @@ async def _record_follow_change(
     )
 
 
-async def list_follow_peer_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:
-    """Return the users whose counters `delete_user_follows` changes."""
-    followee_ids = select(Follow.followee_id).where(Follow.follower_id == user_id)
-    follower_ids = select(Follow.follower_id).where(Follow.followee_id == user_id)
-    return list(await session.scalars(followee_ids.union(follower_ids)))
-
-
 async def delete_user_follows(session: AsyncSession, user_id: UUID) -> None:
-    """Delete every follow of a locked user, and correct the other users' counters."""
+    """Delete every follow of a user and correct the counters. Lock both sides first."""
     for user_column, peer_column, counter in (
         (Follow.follower_id, Follow.followee_id, User.follower_count),
         (Follow.followee_id, Follow.follower_id, User.following_count),
