@@ -1,30 +1,70 @@
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
 
 import type { Category } from '../lib/categories';
 import type { Bounds, Position } from '../lib/geo';
-import { deleteFramie, type FramieUpdate, updateFramie } from './generated';
+import { deleteCachedFramie, storeViewportFramies } from '../offline/framieCache';
+import { useServices } from '../services/ServicesContext';
+import type { Database } from '../services/storage';
+import {
+  deleteFramie,
+  type FramieUpdate,
+  listFramies,
+  listOwnFramies,
+  updateFramie,
+} from './generated';
 import {
   getFramieOptions,
   getFramieQueryKey,
   getFramieQuotaOptions,
   listDuplicateFramiesOptions,
-  listFramiesOptions,
-  listOwnFramiesInfiniteOptions,
+  listFramiesQueryKey,
+  listOwnFramiesInfiniteQueryKey,
+  searchFramiesOptions,
 } from './generated/@tanstack/react-query.gen';
 import { queryClient } from './queryClient';
 
 /** About 10 cm. */
 const COORDINATE_DECIMALS = 6;
+const SEARCH_RESULT_COUNT = 20;
 
 /**
- * The 200 most matched framies in `bounds`; idle while `bounds` is null. The previous result stays
- * until the next one arrives, and a change of arguments cancels the request in flight.
+ * The 200 most matched framies in `bounds`, which are also stored for offline use. Idle while
+ * `bounds` is null. A change of arguments cancels the request in flight.
  */
 export function useFramiesInBounds(bounds: Bounds | null, category: Category | null = null) {
+  const { database } = useServices();
   const bbox = bounds?.map((degrees) => degrees.toFixed(COORDINATE_DECIMALS)).join(',') ?? '';
+  const query = { bbox, category: category ?? undefined };
   return useQuery({
-    ...listFramiesOptions({ query: { bbox, category: category ?? undefined } }),
-    enabled: bounds !== null,
+    queryKey: listFramiesQueryKey({ query }),
+    queryFn:
+      bounds === null
+        ? skipToken
+        : async ({ signal }) => {
+            const { data } = await listFramies({ query, signal });
+            try {
+              storeViewportFramies(database, { ...data, bounds, category });
+            } catch (error) {
+              // A full disk must not empty the map.
+              console.warn(`Cannot store the framies of bbox=${bbox}`, error);
+            }
+            return data;
+          },
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** A change of `text` cancels the request in flight. */
+export function useFramieSearch(text: string) {
+  return useQuery({
+    ...searchFramiesOptions({ query: { q: text, limit: SEARCH_RESULT_COUNT } }),
+    enabled: text !== '',
     placeholderData: keepPreviousData,
   });
 }
@@ -35,8 +75,12 @@ export function useFramie(framieId: string, { isEnabled = true } = {}) {
 
 export function useOwnFramies() {
   return useInfiniteQuery({
-    ...listOwnFramiesInfiniteOptions(),
-    initialPageParam: {},
+    queryKey: listOwnFramiesInfiniteQueryKey(),
+    queryFn: async ({ pageParam: cursor, signal }) => {
+      const { data } = await listOwnFramies({ query: { cursor }, signal });
+      return data;
+    },
+    initialPageParam: null as string | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
   });
 }
@@ -60,15 +104,27 @@ function invalidateAfterFramieChange(): void {
 
 export async function saveFramieChanges(framieId: string, body: FramieUpdate): Promise<void> {
   const path = { framie_id: framieId };
-  const { data } = await updateFramie({ path, body });
-  queryClient.setQueryData(getFramieQueryKey({ path }), data);
-  invalidateAfterFramieChange();
+  try {
+    const { data } = await updateFramie({ path, body });
+    queryClient.setQueryData(getFramieQueryKey({ path }), data);
+  } finally {
+    // A refusal can mean that the cached framie is outdated, for example its position lock.
+    invalidateAfterFramieChange();
+  }
+}
+
+/** Takes a framie that the server no longer shows off the map, offline too. */
+export function forgetFramie(database: Database, framieId: string): void {
+  deleteCachedFramie(database, framieId);
+  void queryClient.resetQueries({ queryKey: [{ _id: 'listFramies' }] });
 }
 
 export function useDeleteFramie(framieId: string) {
+  const { database } = useServices();
   return useMutation({
     mutationFn: async () => {
       await deleteFramie({ path: { framie_id: framieId } });
+      forgetFramie(database, framieId);
       invalidateAfterFramieChange();
     },
   });

@@ -1,11 +1,13 @@
 import { queryClient } from '../api/queryClient';
 import { clearOfflineData } from '../offline/clearOfflineData';
+import { clearLastSearchedPlace } from '../preferences/lastSearchedPlace';
 import type { Services } from '../services';
 import { saveSession, type Session } from './sessionStore';
 
 /** Deletes everything cached for an account. Pending uploads are not a cache and stay. */
 async function clearCachedData(services: Services): Promise<void> {
   queryClient.clear();
+  await clearLastSearchedPlace(services.keyValueStorage);
   await Promise.all([clearOfflineData(services), services.images.clearCache()]);
 }
 

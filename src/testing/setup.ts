@@ -17,4 +17,6 @@ jest.mock(
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  // The library's mock omits this hook.
+  useBottomSheetScrollableCreator: () => require('react-native').ScrollView,
 }));

@@ -112,7 +112,9 @@ export function AreaSheet({
     >
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Headline variant="title">{t(clusterMemberIds ? 'list.clusterTitle' : 'list.title')}</Headline>
+          <Headline variant="title">
+            {t(clusterMemberIds ? 'list.clusterTitle' : 'list.title')}
+          </Headline>
           <Text variant="caption" maxFontSizeMultiplier={1.4}>
             {joinCaption(
               t('list.count', { count: framies.length }),

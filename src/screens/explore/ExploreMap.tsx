@@ -1,9 +1,11 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 
-import { type BaseMapProps, ClusteredPhotoMap } from '../../components/map';
+import { type BaseMapProps, ClusteredPhotoMap, type PhotoMapItem } from '../../components/map';
 import { useBottomClearance, useTabBarOffset } from '../../hooks/useBottomClearance';
-import { useLocationFix } from '../../hooks/useLocation';
+import type { Position } from '../../lib/geo';
+import { useLocationStore } from '../../location/locationStore';
 import { spacing } from '../../theme';
 import type { ListedFramie } from '../framie/listedFramie';
 
@@ -18,6 +20,14 @@ interface ExploreMapProps extends Pick<BaseMapProps, 'ref' | 'camera' | 'onRegio
   onClusterPress(framies: ListedFramie[]): void;
 }
 
+/** Rounded to about 10 m, so that GPS jitter does not re-render the map. */
+function useUserPosition(): Position | null {
+  const round = (degrees: number) => Number(degrees.toFixed(4));
+  return useLocationStore(
+    useShallow(({ fix }) => fix && { lat: round(fix.lat), lng: round(fix.lng) }),
+  );
+}
+
 export function ExploreMap({
   framies,
   statusHeight,
@@ -26,7 +36,7 @@ export function ExploreMap({
   onClusterPress,
   ...mapProps
 }: ExploreMapProps) {
-  const fix = useLocationFix();
+  const userPosition = useUserPosition();
   const attributionBottom = useTabBarOffset() - ATTRIBUTION_HEIGHT - spacing.xs;
   const legendBottom = useBottomClearance() + statusHeight + spacing.sm;
   const items = useMemo(
@@ -35,11 +45,11 @@ export function ExploreMap({
   );
   return (
     <View onTouchStart={onTouchStart} style={StyleSheet.absoluteFill}>
-      <ClusteredPhotoMap
+      <ClusteredPhotoMap<ListedFramie & PhotoMapItem>
         {...mapProps}
         isInteractive
         items={items}
-        userPosition={fix}
+        userPosition={userPosition}
         onItemPress={onFramiePress}
         onClusterPress={onClusterPress}
         legendStyle={{ left: spacing.gutter, bottom: legendBottom }}

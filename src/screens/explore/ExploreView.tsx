@@ -13,12 +13,13 @@ import type { Position } from '../../lib/geo';
 import { containsPosition } from '../../lib/mapBounds';
 import { useLocationStore } from '../../location/locationStore';
 import type { TabScreenProps } from '../../navigation/types';
+import { saveLastSearchedPlace } from '../../preferences/lastSearchedPlace';
 import type { MapRegion } from '../../services/map';
 import { useServices } from '../../services/ServicesContext';
 import { sizes, spacing } from '../../theme';
+import { SyncBanner } from '../uploads/SyncBanner';
 import { AreaSheet } from './AreaSheet';
-import { createCenteredCamera, TOWN_ZOOM } from './cameraRules';
-import { type ExploreHistory, saveLastPlace } from './exploreHistory';
+import { createCenteredCamera, type ExploreHistory, TOWN_ZOOM } from './cameraRules';
 import { ExploreMap } from './ExploreMap';
 import { LocationBanner } from './LocationBanner';
 import { MapControls } from './MapControls';
@@ -51,7 +52,7 @@ export function ExploreView({ navigation, route, history, permission }: ExploreV
   const [list, setList] = useState<{ clusterMemberIds: string[] | null } | null>(null);
   const [statusHeight, setStatusHeight] = useState(0);
   const { region } = camera;
-  const area = useArea(camera.isLocating ? null : region, category);
+  const area = useArea(region && !camera.isLocating ? region.bounds : null, category);
   const isSearching = searchText !== null;
   const searchBarBottom = insets.top + spacing.sm + sizes.control + spacing.md;
 
@@ -90,7 +91,7 @@ export function ExploreView({ navigation, route, history, permission }: ExploreV
   function selectPlace(place: Place) {
     closeSearch();
     setLastPlace(place);
-    void saveLastPlace(keyValueStorage, place);
+    void saveLastSearchedPlace(keyValueStorage, place);
     camera.moveCamera(createCenteredCamera(place, TOWN_ZOOM));
   }
 
@@ -125,6 +126,7 @@ export function ExploreView({ navigation, route, history, permission }: ExploreV
         <View style={[styles.header, { top: searchBarBottom - spacing.sm }]}>
           {!list && <CategoryFilter value={category} onChange={changeCategory} />}
           <View style={styles.banners}>
+            <SyncBanner />
             <LocationBanner permission={permission} />
             {area.status === 'failed' && area.framies.length > 0 && (
               <Banner

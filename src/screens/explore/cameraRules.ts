@@ -1,8 +1,14 @@
+import type { Place } from '../../api/generated';
 import { computeDistanceM, type Position } from '../../lib/geo';
 import { STREET_ZOOM, WORLD_CAMERA } from '../../lib/mapCamera';
+import type { ViewedArea } from '../../offline/framieCache';
 import type { LocationFix } from '../../services/location';
 import type { MapCamera, MapRegion } from '../../services/map';
-import type { ExploreHistory } from './exploreHistory';
+
+export interface ExploreHistory {
+  lastCamera: ViewedArea | null;
+  lastPlace: Place | null;
+}
 
 export const TOWN_ZOOM = 12;
 

@@ -3,17 +3,22 @@ import { useEffect, useRef, useState } from 'react';
 import type { BaseMapHandle } from '../../components/map';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLocationStore } from '../../location/locationStore';
+import { saveViewedArea } from '../../offline/framieCache';
 import type { MapCamera, MapRegion } from '../../services/map';
 import { useServices } from '../../services/ServicesContext';
-import { chooseInitialCamera, createFixCamera, hasCameraMoved } from './cameraRules';
-import { type ExploreHistory, saveLastCamera } from './exploreHistory';
+import {
+  chooseInitialCamera,
+  createFixCamera,
+  type ExploreHistory,
+  hasCameraMoved,
+} from './cameraRules';
 
 const WORLD_MAX_ZOOM = 3;
 const FIRST_FIX_TIMEOUT_MS = 5000;
 
 /** The camera moves by itself at most once: to the first fix, if nothing has moved it before. */
 export function useExploreCamera(history: ExploreHistory, hasLocationAccess: boolean) {
-  const { keyValueStorage } = useServices();
+  const { database } = useServices();
   const isOnline = useIsOnline();
   const hasFix = useLocationStore(({ fix }) => fix !== null);
   const mapRef = useRef<BaseMapHandle>(null);
@@ -52,7 +57,12 @@ export function useExploreCamera(history: ExploreHistory, hasLocationAccess: boo
       cancelCentering();
     }
     setRegion(nextRegion);
-    void saveLastCamera(keyValueStorage, nextRegion);
+    try {
+      saveViewedArea(database, nextRegion);
+    } catch (error) {
+      // A full disk must not stop the map.
+      console.warn('Cannot store the viewed area', error);
+    }
   }
 
   const isWorldView = region !== null && region.zoom <= WORLD_MAX_ZOOM;

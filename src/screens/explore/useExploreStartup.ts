@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import { useLocationTracking } from '../../hooks/useLocation';
+import { loadViewedArea } from '../../offline/framieCache';
+import { readLastSearchedPlace } from '../../preferences/lastSearchedPlace';
 import { useServices } from '../../services/ServicesContext';
-import { type ExploreHistory, readExploreHistory } from './exploreHistory';
+import type { ExploreHistory } from './cameraRules';
 
 const LOCATION_PROMPTED_KEY = 'hasPromptedForLocation';
 
@@ -11,7 +13,7 @@ const LOCATION_PROMPTED_KEY = 'hasPromptedForLocation';
  * `history` is null until both have finished, because they decide the map's first view.
  */
 export function useExploreStartup() {
-  const { keyValueStorage, permissions } = useServices();
+  const { database, keyValueStorage, permissions } = useServices();
   const permission = useLocationTracking();
   const { requestPermission } = permission;
   const [history, setHistory] = useState<ExploreHistory | null>(null);
@@ -26,9 +28,9 @@ export function useExploreStartup() {
     }
     promptOnFirstLaunch()
       .catch((error) => console.warn('The location prompt failed', error))
-      .then(() => readExploreHistory(keyValueStorage))
-      .then(setHistory);
-  }, [keyValueStorage, permissions, requestPermission]);
+      .then(() => readLastSearchedPlace(keyValueStorage))
+      .then((lastPlace) => setHistory({ lastPlace, lastCamera: loadViewedArea(database) }));
+  }, [database, keyValueStorage, permissions, requestPermission]);
 
   return { permission, history: permission.status === undefined ? null : history };
 }

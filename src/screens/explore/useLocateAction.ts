@@ -17,7 +17,9 @@ export function useLocateAction(permission: Permission, moveCamera: (camera: Map
       return;
     }
     const status =
-      permission.status === 'requestable' ? await permission.requestPermission() : permission.status;
+      permission.status === 'requestable'
+        ? await permission.requestPermission()
+        : permission.status;
     if (hasLocationAccess(status) && errorCode !== 'services_disabled') {
       showToast({ kind: 'info', message: t('location.waiting') });
     } else {

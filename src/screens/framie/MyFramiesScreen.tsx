@@ -1,0 +1,102 @@
+import { FlashList } from '@shopify/flash-list';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useOwnFramies } from '../../api/framies';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { QueryState } from '../../components/QueryState';
+import { RequestErrorBanner } from '../../components/RequestErrorBanner';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SkeletonRows } from '../../components/Skeleton';
+import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useLocationTracking } from '../../hooks/useLocation';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import { mergeFramies, useQueuedListedFramies } from './listedFramie';
+import { ListedFramieRow } from './ListedFramieRow';
+
+export function MyFramiesScreen({ navigation }: RootScreenProps<'MyFramies'>) {
+  const { t } = useTranslation('framie');
+  const paddingBottom = useBottomClearance();
+  const query = useOwnFramies();
+  const queuedFramies = useQueuedListedFramies();
+  const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
+  useLocationTracking();
+
+  const framies = useMemo(
+    () => mergeFramies(queuedFramies, query.data?.pages.flatMap(({ items }) => items) ?? []),
+    [query.data, queuedFramies],
+  );
+  const hasContent = query.data !== undefined || framies.length > 0;
+
+  function openEditor() {
+    navigation.navigate('FramieEditor');
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching) {
+      void query.fetchNextPage();
+    }
+  }
+
+  const emptyState = (
+    <EmptyState
+      title={t('mine.emptyTitle')}
+      message={t('mine.emptyMessage')}
+      action={{ label: t('mine.emptyAction'), icon: Plus, onPress: openEditor }}
+    />
+  );
+  const footer = query.isFetchingNextPage ? (
+    <SkeletonRows rowCount={2} style={styles.footer} />
+  ) : (
+    <RequestErrorBanner error={query.isFetchNextPageError && query.error} onRetry={loadNextPage} />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('mine.title')}
+        caption={t('mine.caption')}
+        trailing={
+          <IconButton variant="primary" icon={Plus} label={t('mine.create')} onPress={openEditor} />
+        }
+      />
+      <QueryState
+        query={{ ...query, data: hasContent ? framies : undefined }}
+        skeleton={<SkeletonRows style={styles.list} />}
+      >
+        {(items) =>
+          items.length === 0 ? (
+            emptyState
+          ) : (
+            <FlashList
+              data={items}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => (
+                <ListedFramieRow
+                  framie={item}
+                  onPress={() => navigation.navigate('FramieDetail', { framieId: item.id })}
+                />
+              )}
+              maintainVisibleContentPosition={{ disabled: true }}
+              onEndReached={loadNextPage}
+              refreshControl={refreshControl}
+              ListFooterComponent={footer}
+              contentContainerStyle={[styles.list, { paddingBottom }]}
+            />
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  footer: { paddingTop: spacing.sm },
+});

@@ -1,0 +1,40 @@
+import { useEffect, useMemo } from 'react';
+
+import { hasErrorCode } from '../../../api/ApiError';
+import { forgetFramie, useFramie } from '../../../api/framies';
+import type { FramieDetail } from '../../../api/generated';
+import { findCachedFramie } from '../../../offline/framieCache';
+import { usePendingCover, useQueuedFramie } from '../../../offline/uploads/uploadStore';
+import { useServices } from '../../../services/ServicesContext';
+import { type ListedFramie, toListedFramie } from '../listedFramie';
+
+/** The detail fields are undefined for a framie known only from the map or the upload queue. */
+export type DisplayedFramie = ListedFramie & Partial<Omit<FramieDetail, keyof ListedFramie>>;
+
+export type FramieQuery = ReturnType<typeof useFramie>;
+
+/** The most complete version of a framie that the device has, or null. */
+export function useDisplayedFramie(framieId: string): {
+  framie: DisplayedFramie | null;
+  query: FramieQuery;
+} {
+  const { database } = useServices();
+  const upload = useQueuedFramie(framieId);
+  const pendingCover = usePendingCover(framieId);
+  const queuedFramie = upload && toListedFramie(upload);
+  const query = useFramie(framieId, { isEnabled: !queuedFramie?.uploadStatus });
+  const cachedFramie = useMemo(() => findCachedFramie(database, framieId), [database, framieId]);
+  const isGone = !upload && hasErrorCode(query.error, 'framie_not_found');
+
+  useEffect(() => {
+    if (isGone) {
+      forgetFramie(database, framieId);
+    }
+  }, [database, framieId, isGone]);
+
+  const framie: DisplayedFramie | null = query.data ?? queuedFramie ?? cachedFramie;
+  if (!framie || isGone) {
+    return { framie: null, query };
+  }
+  return { framie: pendingCover ? { ...framie, localUri: pendingCover.localUri } : framie, query };
+}

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import type { FramieDetail } from '../../../api/generated';
+import { zCategory, zFramieCreate } from '../../../api/generated/zod.gen';
+import { i18n } from '../../../i18n';
+import { getLengthLimits, isAcceptedBy } from '../../../lib/validation';
+
+const t = i18n.getFixedT(null, 'framie');
+
+const apiTitle = zFramieCreate.shape.title;
+const apiDescription = zFramieCreate.shape.description.unwrap().unwrap();
+
+export const TITLE_LIMITS = getLengthLimits(apiTitle);
+export const DESCRIPTION_MAX_LENGTH = getLengthLimits(apiDescription).max;
+
+/** What the form holds and a stored draft restores. Any field can still be incomplete. */
+export const framieDraftSchema = z.object({
+  title: z.string(),
+  description: z.string(),
+  category: zCategory,
+  position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+  /** A new photo in the documents directory, or the edited framie's media path. */
+  cover: z.union([z.object({ fileName: z.string() }), z.object({ path: z.string() })]).nullable(),
+});
+
+export type FramieDraft = z.infer<typeof framieDraftSchema>;
+
+/** Pasted text can hold invisible control characters, which the API refuses. */
+const typedTextSchema = z
+  .string()
+  .overwrite((text) => text.replace(/(?![\t\n\r])\p{Cc}/gu, ''))
+  .trim();
+
+const { position, cover } = framieDraftSchema.shape;
+
+export const framieFormSchema = framieDraftSchema.extend({
+  title: typedTextSchema.refine(
+    isAcceptedBy(apiTitle),
+    i18n.t('validation.titleLength', TITLE_LIMITS),
+  ),
+  description: typedTextSchema.refine(
+    isAcceptedBy(apiDescription),
+    t('validation.description', { max: DESCRIPTION_MAX_LENGTH }),
+  ),
+  position: position.refine((value) => value !== null, t('validation.position')),
+  cover: cover.refine((value) => value !== null, t('validation.cover')),
+});
+
+export type FramieValues = z.output<typeof framieFormSchema>;
+
+export function createInitialDraft(framie: FramieDetail | null): FramieDraft {
+  if (!framie) {
+    return { title: '', description: '', category: 'landmark', position: null, cover: null };
+  }
+  const { title, description, category, lat, lng, coverPath } = framie;
+  return { title, description, category, position: { lat, lng }, cover: { path: coverPath } };
+}
+
+export function getCoverFileName(draft: Pick<FramieDraft, 'cover'>): string | null {
+  return draft.cover && 'fileName' in draft.cover ? draft.cover.fileName : null;
+}
+
+export function getCoverPath(draft: Pick<FramieDraft, 'cover'>): string | null {
+  return draft.cover && 'path' in draft.cover ? draft.cover.path : null;
+}
+
+/** A new framie's position alone is not a change: the GPS fills it in. */
+export function hasChanges(draft: FramieDraft, initialDraft: FramieDraft): boolean {
+  const hasMovedPin =
+    initialDraft.position !== null &&
+    (draft.position?.lat !== initialDraft.position.lat ||
+      draft.position.lng !== initialDraft.position.lng);
+  return (
+    hasMovedPin ||
+    getCoverFileName(draft) !== null ||
+    draft.title !== initialDraft.title ||
+    draft.description !== initialDraft.description ||
+    draft.category !== initialDraft.category
+  );
+}
