@@ -8,6 +8,7 @@ from shapely.geometry.base import BaseGeometry
 
 from framewalk.places.countries import BORDERS_PATH, UNITS_PER_DEGREE
 from framewalk.places.gazetteer import GAZETTEER_PATH, build_search_key
+from framewalk.places.packed_strings import pack_strings
 from map_data.sources import DISTRICT_CODE, Place
 
 MAX_POLYGON_VERTEX_COUNT = 1000
@@ -20,8 +21,8 @@ def write_gazetteer(places: Iterable[Place]) -> None:
     region_names, region_indexes = np.unique([row.region_name for row in rows], return_inverse=True)
     np.savez_compressed(
         GAZETTEER_PATH,
-        names=np.array([row.name.encode() for row in rows]),
-        search_keys=np.array([build_search_key(row.name) for row in rows]),
+        names=pack_strings([row.name.encode() for row in rows]),
+        search_keys=pack_strings([build_search_key(row.name) for row in rows]),
         region_indexes=region_indexes.astype(np.uint16),
         country_codes=np.array([row.country_code for row in rows]),
         lats=np.array([row.lat for row in rows]),

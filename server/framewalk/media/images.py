@@ -6,6 +6,7 @@ import struct
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from io import BytesIO
+from math import ceil
 from typing import BinaryIO
 
 from PIL import Image, ImageCms, ImageOps
@@ -27,8 +28,8 @@ FULL_LONG_EDGE_PX = 1600
 CARD_SHORT_EDGE_PX = 480
 PIN_SHORT_EDGE_PX = 160
 
-# The worker count bounds the memory that decoded images take; other uploads wait in their spool.
-_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+# One image at a time bounds the memory of a process; other uploads wait in their spool files.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 async def create_variants(file: BinaryIO) -> dict[ImageSize, bytes]:
@@ -57,7 +58,10 @@ def _decode_jpeg(file: BinaryIO) -> Image.Image:
         image = Image.open(file, formats=["JPEG"])
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
-        image.thumbnail((FULL_LONG_EDGE_PX, FULL_LONG_EDGE_PX), reducing_gap=1)
+        # draft() lets the decoder skip pixels, which saves most of a camera original's memory.
+        scale = min(1, FULL_LONG_EDGE_PX / max(image.size))
+        image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
+        image.thumbnail((FULL_LONG_EDGE_PX, FULL_LONG_EDGE_PX), reducing_gap=None)
         image.load()
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
@@ -81,7 +85,7 @@ def _convert_to_srgb(image: Image.Image) -> Image.Image:
                     BytesIO(icc_profile), ImageCms.createProfile("sRGB"), image.mode, "RGB"
                 )
                 return transform.apply(image)
-    return image.convert("RGB")
+    return image if image.mode == "RGB" else image.convert("RGB")
 
 
 def _reduce_short_edge(image: Image.Image, short_edge_px: int) -> Image.Image:

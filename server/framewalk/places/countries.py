@@ -1,5 +1,6 @@
 import json
 from functools import cache
+from itertools import pairwise
 from pathlib import Path
 
 import numpy as np
@@ -20,21 +21,29 @@ class BorderIndex:
 
     def __init__(self, path: Path) -> None:
         with np.load(path) as arrays:
-            polygons = shapely.from_ragged_array(
-                shapely.GeometryType.POLYGON,
-                np.cumsum(arrays["coordinate_deltas"], axis=0) / UNITS_PER_DEGREE,
-                (arrays["ring_offsets"], arrays["polygon_offsets"]),
-            )
+            self._vertices = np.cumsum(arrays["coordinate_deltas"], axis=0, dtype=np.int32)
+            self._ring_offsets = arrays["ring_offsets"]
+            self._polygon_offsets = arrays["polygon_offsets"]
             self._country_codes = arrays["country_codes"]
-        self._tree = shapely.STRtree(polygons)
+        # Only bounds are indexed, because polygon objects would take three times the memory.
+        first_vertex_indexes = self._ring_offsets[self._polygon_offsets[:-1]]
+        minimums = np.minimum.reduceat(self._vertices, first_vertex_indexes)
+        maximums = np.maximum.reduceat(self._vertices, first_vertex_indexes)
+        self._tree = shapely.STRtree(shapely.box(*minimums.T, *maximums.T))
 
     def find_country_code(self, position: Position) -> str | None:
-        point = shapely.Point(position.lng, position.lat)
-        indexes = self._tree.query(point, predicate="intersects")
-        if indexes.size == 0:
-            return None
+        point = shapely.Point(position.lng * UNITS_PER_DEGREE, position.lat * UNITS_PER_DEGREE)
         # Where polygons overlap, the smaller country wins: Vatican City lies within Italy.
-        return str(self._country_codes[indexes.min()])
+        for index in sorted(self._tree.query(point)):
+            if self._build_polygon(index).intersects(point):
+                return str(self._country_codes[index])
+        return None
+
+    def _build_polygon(self, index: int) -> shapely.Polygon:
+        first_ring, end_ring = self._polygon_offsets[index : index + 2]
+        ring_ranges = pairwise(self._ring_offsets[first_ring : end_ring + 1])
+        shell, *holes = (self._vertices[start:stop] for start, stop in ring_ranges)
+        return shapely.Polygon(shell, holes)
 
 
 @cache

@@ -6,6 +6,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from framewalk.places.countries import DATA_DIRECTORY, load_border_index
+from framewalk.places.packed_strings import PackedStrings
 from framewalk.text import normalize_search_text
 
 GAZETTEER_PATH = DATA_DIRECTORY / "gazetteer.npz"
@@ -16,8 +17,8 @@ WORD_EXPANSIONS = {"st": "saint", "ste": "sainte", "mt": "mount", "ft": "fort"}
 class Gazetteer:
     """One array per column, sorted by latitude. Arrays load faster than objects."""
 
-    names: NDArray[np.bytes_]
-    search_keys: NDArray[np.bytes_]
+    names: PackedStrings
+    search_keys: PackedStrings
     region_indexes: NDArray[np.uint16]
     country_codes: NDArray[np.str_]
     lats: NDArray[np.float64]
@@ -28,9 +29,6 @@ class Gazetteer:
     # One entry per region rather than per place.
     region_names: NDArray[np.str_]
     region_search_keys: NDArray[np.bytes_]
-
-    def get_name(self, index: int) -> str:
-        return bytes(self.names[index]).decode()
 
     def get_region_name(self, index: int) -> str | None:
         return str(self.region_names[self.region_indexes[index]]) or None
@@ -46,7 +44,10 @@ def build_search_key(text: str) -> bytes:
 @cache
 def load_gazetteer() -> Gazetteer:
     with np.load(GAZETTEER_PATH) as arrays:
-        return Gazetteer(**arrays)
+        columns = dict(arrays)
+    for name in ("names", "search_keys"):
+        columns[name] = PackedStrings(columns[name])
+    return Gazetteer(**columns)
 
 
 def load_place_data() -> None:

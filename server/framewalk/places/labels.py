@@ -53,4 +53,4 @@ def _find_locality_name(position: Position, country_code: str) -> str | None:
     near_indexes = indexes[is_near]
     populations = np.maximum(gazetteer.populations[near_indexes], MIN_POPULATION)
     scores = (distances_km[is_near] + 1) / populations**POPULATION_EXPONENT
-    return gazetteer.get_name(near_indexes[scores.argmin()])
+    return gazetteer.names[near_indexes[scores.argmin()]]

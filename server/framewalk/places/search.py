@@ -45,8 +45,8 @@ def _rank_matches(gazetteer: Gazetteer, name: str, qualifiers: list[str]) -> Ind
     name_key = build_search_key(name)
     if not name_key:
         return np.empty(0, np.intp)
-    is_match = np.strings.find(gazetteer.search_keys, name_key) >= 0
-    is_exact = gazetteer.search_keys == name_key
+    is_match = gazetteer.search_keys.match_substring(name_key)
+    is_exact = is_match & (gazetteer.search_keys.lengths == len(name_key))
     # The gazetteer has no rows for countries, so a country's name stands for its places.
     if country_code := COUNTRY_CODES_BY_SEARCH_KEY.get(name_key):
         is_exact |= gazetteer.country_codes == country_code
@@ -73,7 +73,7 @@ def _filter_by_area(gazetteer: Gazetteer, indexes: Indexes, qualifier: str) -> I
 def _build_place(gazetteer: Gazetteer, index: int) -> Place:
     country_code = str(gazetteer.country_codes[index])
     return Place(
-        name=gazetteer.get_name(index),
+        name=gazetteer.names[index],
         region=gazetteer.get_region_name(index),
         country=COUNTRY_NAMES[country_code],
         country_code=country_code,
