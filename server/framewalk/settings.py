@@ -1,3 +1,4 @@
+import sys
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
@@ -14,6 +15,8 @@ from pydantic import (
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
 MIN_SECRET_DISTINCT_CHARACTERS = 10
+# Uvicorn restarts, without end, a worker that exits with any other code.
+STARTUP_FAILURE_EXIT_CODE = 3
 
 
 def split_list(value: object) -> object:
@@ -96,4 +99,5 @@ def load_settings(settings_type: type[SettingsType]) -> SettingsType:
             f"{'_'.join(map(str, issue['loc'])).upper()}: {issue['msg']}"
             for issue in error.errors()
         ]
-        raise SystemExit("\n".join(["Invalid settings", *lines])) from None
+        print("Invalid settings", *lines, sep="\n", file=sys.stderr)
+        sys.exit(STARTUP_FAILURE_EXIT_CODE)

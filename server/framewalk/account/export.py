@@ -91,6 +91,7 @@ def _build_logbook_gpx(matches: list[Record]) -> str:
             name=match["title"],
             description=match["placeLabel"],
         )
-        waypoint.link = _build_photo_name(match["photoPath"])
+        # gpxpy leaves this attribute unannotated.
+        waypoint.link = _build_photo_name(match["photoPath"])  # type: ignore[assignment]
         gpx.waypoints.append(waypoint)
     return gpx.to_xml()

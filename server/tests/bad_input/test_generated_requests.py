@@ -33,16 +33,18 @@ async def caller(create_client):
 
 
 @pytest.fixture
-async def existing_ids(caller, other_client):
+async def existing_values(caller, other_client):
     """Values by parameter or field name. A random id would stop most requests at a 404."""
     framie = await caller.create_framie()
+    other_framie = await other_client.create_framie()
     match = await caller.create_match(framie)
-    adventure = await caller.create_adventure([framie])
+    adventure = await caller.create_adventure([framie, other_framie])
     collection = await caller.create_collection([match])
     return {
         "adventure_id": adventure["id"],
         "adventureId": adventure["id"],
         "avatarPath": match["photoPath"],
+        "bbox": "7,43,8,44",
         "collection_id": collection["id"],
         "coverPath": match["photoPath"],
         "framie_id": framie["id"],
@@ -52,29 +54,31 @@ async def existing_ids(caller, other_client):
         "matchIds": [match["id"]],
         "path": match["photoPath"],
         "photoPath": match["photoPath"],
+        "share_slug": collection["shareSlug"],
         "takenLat": framie["lat"],
         "takenLng": framie["lng"],
-        "target_id": framie["id"],
-        "targetId": framie["id"],
+        "target_id": other_framie["id"],
+        "targetId": other_framie["id"],
+        "targetType": "framie",
         "user_id": other_client.user_id,
     }
 
 
-def insert_existing_ids(case, existing_ids):
-    for values in (case.path_parameters, case.body):
+def insert_existing_values(case, existing_values):
+    for values in (case.path_parameters, case.query, case.body):
         if isinstance(values, dict):
-            values.update({name: existing_ids[name] for name in values.keys() & existing_ids})
+            values.update({name: existing_values[name] for name in values.keys() & existing_values})
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-async def test_generated_requests_cause_no_server_error(app, caller, existing_ids, operation):
+async def test_generated_requests_cause_no_server_error(app, caller, existing_values, operation):
     cases = st.one_of(operation.as_strategy(generation_mode=mode) for mode in GenerationMode)
 
     @QUICK_SETTINGS
-    @given(case=cases, uses_existing_ids=st.sampled_from([True, True, False]))
-    def check_requests(base_url, case, uses_existing_ids):
-        if uses_existing_ids:
-            insert_existing_ids(case, existing_ids)
+    @given(case=cases, uses_existing_values=st.sampled_from([True, True, False]))
+    def check_requests(base_url, case, uses_existing_values):
+        if uses_existing_values:
+            insert_existing_values(case, existing_values)
         case.call_and_validate(
             base_url=base_url,
             headers={"Authorization": f"Bearer {caller.token}"},
