@@ -27,9 +27,9 @@ class BorderIndex:
             self._country_codes = arrays["country_codes"]
         # Only bounds are indexed, because polygon objects would take three times the memory.
         first_vertex_indexes = self._ring_offsets[self._polygon_offsets[:-1]]
-        minimums = np.minimum.reduceat(self._vertices, first_vertex_indexes)
-        maximums = np.maximum.reduceat(self._vertices, first_vertex_indexes)
-        self._tree = shapely.STRtree(shapely.box(*minimums.T, *maximums.T))
+        west, south = np.minimum.reduceat(self._vertices, first_vertex_indexes).T
+        east, north = np.maximum.reduceat(self._vertices, first_vertex_indexes).T
+        self._tree = shapely.STRtree(np.asarray(shapely.box(west, south, east, north)))
 
     def find_country_code(self, position: Position) -> str | None:
         point = shapely.Point(position.lng * UNITS_PER_DEGREE, position.lat * UNITS_PER_DEGREE)
