@@ -11,22 +11,17 @@ import type { Bounds, Position } from '../lib/geo';
 import { deleteCachedFramie, storeViewportFramies } from '../offline/framieCache';
 import { useServices } from '../services/ServicesContext';
 import type { Database } from '../services/storage';
-import {
-  deleteFramie,
-  type FramieUpdate,
-  listFramies,
-  listOwnFramies,
-  updateFramie,
-} from './generated';
+import { deleteFramie, type FramieUpdate, listFramies, updateFramie } from './generated';
 import {
   getFramieOptions,
   getFramieQueryKey,
   getFramieQuotaOptions,
   listDuplicateFramiesOptions,
   listFramiesQueryKey,
-  listOwnFramiesInfiniteQueryKey,
+  listOwnFramiesInfiniteOptions,
   searchFramiesOptions,
 } from './generated/@tanstack/react-query.gen';
+import { createPagedOptions } from './pagination';
 import { queryClient } from './queryClient';
 
 /** About 10 cm. */
@@ -74,15 +69,7 @@ export function useFramie(framieId: string, { isEnabled = true } = {}) {
 }
 
 export function useOwnFramies() {
-  return useInfiniteQuery({
-    queryKey: listOwnFramiesInfiniteQueryKey(),
-    queryFn: async ({ pageParam: cursor, signal }) => {
-      const { data } = await listOwnFramies({ query: { cursor }, signal });
-      return data;
-    },
-    initialPageParam: null as string | null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
-  });
+  return useInfiniteQuery(createPagedOptions(listOwnFramiesInfiniteOptions()));
 }
 
 /** Nearby framies with a similar title. `excludedId` is the framie being edited. */

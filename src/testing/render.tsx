@@ -58,11 +58,22 @@ function resetGlobalState(): void {
   useToastStore.setState(useToastStore.getInitialState(), true);
 }
 
+/** The fake GPS reports from timers, which run outside a test's own `act`. */
+function wrapLocationInAct({ location }: FakeServices): void {
+  const { watchPosition } = location;
+  location.watchPosition = ({ onFix, onError }) =>
+    watchPosition({
+      onFix: (fix) => act(() => onFix(fix)),
+      onError: (errorCode) => act(() => onError(errorCode)),
+    });
+}
+
 /** Fake services, a stubbed API and a session, without rendering. */
 export async function createTestContext(options: TestOptions = {}): Promise<TestContext> {
   const { user = createMe() } = options;
   resetGlobalState();
   const services = await createFakeServices(options.device);
+  wrapLocationInAct(services);
   const api = new FakeApi();
   api.stub({ ...(user && { 'GET /me': user }), ...options.api });
   client.setConfig({ adapter: api.adapter });

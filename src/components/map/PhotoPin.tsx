@@ -1,3 +1,4 @@
+import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -64,7 +65,13 @@ export function PhotoPin({
     >
       <View style={styles.border}>
         <View style={styles.tail} />
-        <MediaImage path={photoPath} localUri={localUri} size="pin" style={styles.photo} />
+        {photoPath || localUri ? (
+          <MediaImage path={photoPath} localUri={localUri} size="pin" style={styles.photo} />
+        ) : (
+          <View style={[styles.photo, styles.placeholder]}>
+            <Icon icon={Camera} color="onPrimary" />
+          </View>
+        )}
       </View>
       {isCluster && (
         <View style={[styles.badge, styles.countBadge]}>
@@ -93,6 +100,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     boxShadow: shadows.control,
   },
   photo: { flex: 1, borderRadius: radii.sm },
+  placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primary },
   tail: {
     position: 'absolute',
     bottom: -BORDER_WIDTH,

@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 
+import { useStreetTiles } from '../../api/tiles';
 import type { Position } from '../../lib/geo';
 import { createFittedCamera, STREET_ZOOM } from '../../lib/mapCamera';
+import { isMissingStreetDetail } from '../../lib/mapCoverage';
 import { createCircleGeometry, listCircleExtremes } from '../../lib/mapGeometry';
 import type { MapCamera, MapMarker, MapOverlay } from '../../services/map';
 import { useTheme } from '../../theme';
@@ -12,17 +14,22 @@ interface PinMapProps extends Omit<BaseMapProps, 'camera' | 'markers' | 'overlay
   pin: Position & PinContent;
   /** Draws a circle around the pin, and fits the camera to the circle and `userPosition`. */
   radiusM?: number;
-  /** Applies without `radiusM`. */
+  /** Applies without `radiusM`. Defaults to the streets, or to the region where there are none. */
   zoom?: number;
 }
 
+const REGION_ZOOM = 8;
 const CIRCLE_PADDING = { top: 44, bottom: 20 };
 
 /** One photo pin, optionally with a radius. */
-export function PinMap({ pin, radiusM, zoom = STREET_ZOOM, ...mapProps }: PinMapProps) {
+export function PinMap({ pin, radiusM, zoom, ...mapProps }: PinMapProps) {
   const { colors } = useTheme();
   const { lat, lng } = pin;
   const position = { lat, lng };
+  const streetCamera = { center: position, zoom: STREET_ZOOM };
+  const defaultZoom = isMissingStreetDetail(streetCamera, useStreetTiles())
+    ? REGION_ZOOM
+    : STREET_ZOOM;
 
   const overlays = useMemo<MapOverlay[]>(() => {
     if (radiusM === undefined) {
@@ -40,7 +47,7 @@ export function PinMap({ pin, radiusM, zoom = STREET_ZOOM, ...mapProps }: PinMap
 
   function getCamera(): MapCamera {
     if (radiusM === undefined) {
-      return { center: position, zoom };
+      return { center: position, zoom: zoom ?? defaultZoom };
     }
     const { userPosition } = mapProps;
     const extremes = listCircleExtremes(position, radiusM);

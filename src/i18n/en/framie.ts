@@ -50,7 +50,7 @@ export const framie = {
     save: 'Save framie',
     saveChanges: 'Save changes',
     saved: 'Changes saved',
-    incomplete: 'Something’s missing. Check the fields above.',
+    incomplete: 'Some fields above need another look.',
     title: 'Title',
     titlePlaceholder: 'What will people find here?',
     description: 'Description',

@@ -8,10 +8,10 @@ import { Headline } from '../../components/Headline';
 import { PhotoFan } from '../../components/PhotoFan';
 import { PointsBadge } from '../../components/PointsBadge';
 import { Text } from '../../components/Text';
+import { FIRST_MATCH_POINTS } from '../../lib/points';
 import { createStyles } from '../../theme';
 
 const PHOTOS = [eiffelTower, brandenburgGate, hawaMahal];
-const FIRST_MATCH_POINTS = 20;
 const MAX_FAN_HEIGHT = 184;
 const MIN_FAN_HEIGHT = 80;
 /** What the rest of the screen needs. The fan takes the remainder, so the form needs no scrolling. */

@@ -19,6 +19,7 @@ import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import type { Category } from '../../lib/categories';
 import { joinCaption } from '../../lib/format';
 import { computeDistanceM, type Position } from '../../lib/geo';
@@ -85,6 +86,7 @@ export function AreaSheet({
 }: AreaSheetProps) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const paddingBottom = useBottomClearance();
   const ScrollComponent = useBottomSheetScrollableCreator({ focusHook: useFocusEffect });
   const { area, category } = stateProps;
@@ -125,7 +127,7 @@ export function AreaSheet({
         <Button
           variant="soft"
           size="small"
-          icon={Footprints}
+          icon={isNarrow ? undefined : Footprints}
           label={t('list.planWalk')}
           onPress={onPlanWalk}
           style={styles.planButton}

@@ -15,6 +15,8 @@ interface ExploreMapProps extends Pick<BaseMapProps, 'ref' | 'camera' | 'onRegio
   framies: ListedFramie[];
   /** The height of the card or pill above the tab bar. */
   statusHeight: number;
+  /** Moves the attribution from under the tab bar, where the list would cover it. */
+  attributionTop: number | null;
   onTouchStart(): void;
   onFramiePress(framie: ListedFramie): void;
   onClusterPress(framies: ListedFramie[]): void;
@@ -31,6 +33,7 @@ function useUserPosition(): Position | null {
 export function ExploreMap({
   framies,
   statusHeight,
+  attributionTop,
   onTouchStart,
   onFramiePress,
   onClusterPress,
@@ -53,7 +56,10 @@ export function ExploreMap({
         onItemPress={onFramiePress}
         onClusterPress={onClusterPress}
         legendStyle={{ left: spacing.gutter, bottom: legendBottom }}
-        attributionStyle={[styles.attribution, { bottom: attributionBottom }]}
+        attributionStyle={[
+          styles.attribution,
+          attributionTop === null ? { bottom: attributionBottom } : { top: attributionTop },
+        ]}
         style={StyleSheet.absoluteFill}
       />
     </View>

@@ -29,6 +29,9 @@ import { useArea } from './useArea';
 import { useExploreCamera } from './useExploreCamera';
 import { hasLocationAccess, useLocateAction } from './useLocateAction';
 
+/** Further out, the map's centre does not stand for a chosen place. */
+const MIN_LOCAL_ZOOM = 8;
+
 interface ExploreViewProps extends TabScreenProps<'Explore'> {
   history: ExploreHistory;
   permission: Permission;
@@ -45,7 +48,7 @@ export function ExploreView({ navigation, route, history, permission }: ExploreV
   const { keyValueStorage } = useServices();
   const insets = useSafeAreaInsets();
   const camera = useExploreCamera(history, hasLocationAccess(permission.status));
-  const locateUser = useLocateAction(permission, camera.moveCamera);
+  const locateUser = useLocateAction(permission, camera.centerOnUser);
   const [category, setCategory] = useState<Category | null>(null);
   const [searchText, setSearchText] = useState<string | null>(null);
   const [lastPlace, setLastPlace] = useState(history.lastPlace);
@@ -71,7 +74,8 @@ export function ExploreView({ navigation, route, history, permission }: ExploreV
 
   /** The area that the user is looking at, when that is not where they are. */
   function getRemoteCenter(): Position | undefined {
-    return getVisibleFix(region) ? undefined : region?.center;
+    const isLocalView = region !== null && region.zoom >= MIN_LOCAL_ZOOM;
+    return isLocalView && !getVisibleFix(region) ? region.center : undefined;
   }
 
   function openFramie({ id }: { id: string }) {
@@ -118,6 +122,7 @@ export function ExploreView({ navigation, route, history, permission }: ExploreV
           camera={camera.initialCamera}
           framies={area.framies}
           statusHeight={statusHeight}
+          attributionTop={list ? searchBarBottom - spacing.xs : null}
           onRegionChange={camera.handleRegionChange}
           onTouchStart={camera.cancelCentering}
           onFramiePress={openFramie}

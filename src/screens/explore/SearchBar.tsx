@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useMe } from '../../api/me';
 import { IconButton } from '../../components/IconButton';
 import { PointsBadge } from '../../components/PointsBadge';
 import { PressableScale } from '../../components/PressableScale';
 import { SearchField } from '../../components/SearchField';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStyles } from '../../theme';
 
 /** The API refuses a longer search text. */
 const MAX_SEARCH_LENGTH = 100;
-
-/** The full placeholder and the points badge need this width at the default text size. */
-const MIN_FULL_PLACEHOLDER_WIDTH = 375;
 
 interface SearchBarProps {
   /** Null while the search is closed. */
@@ -28,9 +26,8 @@ export function SearchBar({ text, onChangeText, onClose }: SearchBarProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { pointsTotal } = useMe();
-  const { width, fontScale } = useWindowDimensions();
   const isOpen = text !== null;
-  const isNarrow = width / fontScale < MIN_FULL_PLACEHOLDER_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.bar}>
       {isOpen && <IconButton icon={ArrowLeft} label={t('common:actions.back')} onPress={onClose} />}

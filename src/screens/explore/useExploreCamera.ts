@@ -27,7 +27,9 @@ export function useExploreCamera(history: ExploreHistory, hasLocationAccess: boo
   );
   const shouldCenterOnFix = useRef(isOnline || history.lastCamera === null);
   const [region, setRegion] = useState<MapRegion | null>(null);
-  const [hasFixTimedOut, setHasFixTimedOut] = useState(false);
+  const [hasFinishedLocating, setHasFinishedLocating] = useState(false);
+  const isWorldView = region !== null && region.zoom <= WORLD_MAX_ZOOM;
+  const isLocating = isWorldView && hasLocationAccess && !hasFinishedLocating;
 
   useEffect(() => {
     const { fix } = useLocationStore.getState();
@@ -38,9 +40,12 @@ export function useExploreCamera(history: ExploreHistory, hasLocationAccess: boo
   }, [hasFix]);
 
   useEffect(() => {
-    const timeout = setTimeout(() => setHasFixTimedOut(true), FIRST_FIX_TIMEOUT_MS);
+    if (!isLocating) {
+      return undefined;
+    }
+    const timeout = setTimeout(() => setHasFinishedLocating(true), FIRST_FIX_TIMEOUT_MS);
     return () => clearTimeout(timeout);
-  }, []);
+  }, [isLocating]);
 
   function cancelCentering() {
     shouldCenterOnFix.current = false;
@@ -51,10 +56,23 @@ export function useExploreCamera(history: ExploreHistory, hasLocationAccess: boo
     mapRef.current?.moveCamera(camera);
   }
 
+  /** Without a fix, the camera moves when one arrives. */
+  function centerOnUser() {
+    const { fix } = useLocationStore.getState();
+    if (fix) {
+      moveCamera(createFixCamera(fix));
+    } else {
+      shouldCenterOnFix.current = true;
+    }
+  }
+
   function handleRegionChange(nextRegion: MapRegion) {
     // In the world view, a resize makes the map adjust its own centre and zoom.
     if (region && nextRegion.zoom > WORLD_MAX_ZOOM && hasCameraMoved(region, nextRegion)) {
       cancelCentering();
+    }
+    if (nextRegion.zoom > WORLD_MAX_ZOOM) {
+      setHasFinishedLocating(true);
     }
     setRegion(nextRegion);
     try {
@@ -65,14 +83,14 @@ export function useExploreCamera(history: ExploreHistory, hasLocationAccess: boo
     }
   }
 
-  const isWorldView = region !== null && region.zoom <= WORLD_MAX_ZOOM;
   return {
     mapRef,
     initialCamera,
     region,
     /** The world view is about to be replaced, so its pins are not worth downloading. */
-    isLocating: isWorldView && hasLocationAccess && !hasFixTimedOut,
+    isLocating,
     moveCamera,
+    centerOnUser,
     cancelCentering,
     handleRegionChange,
   };

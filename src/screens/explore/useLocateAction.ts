@@ -3,17 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/toast';
 import type { Permission } from '../../hooks/usePermission';
 import { useLocationStore } from '../../location/locationStore';
-import type { MapCamera } from '../../services/map';
-import { createFixCamera } from './cameraRules';
 
 /** Returns the handler of a "show my location" button, which explains a missing fix. */
-export function useLocateAction(permission: Permission, moveCamera: (camera: MapCamera) => void) {
+export function useLocateAction(permission: Permission, centerOnUser: () => void) {
   const { t } = useTranslation(['explore', 'common']);
 
   return async function locateUser() {
+    centerOnUser();
     const { fix, errorCode } = useLocationStore.getState();
     if (fix) {
-      moveCamera(createFixCamera(fix));
       return;
     }
     const status =

@@ -4,7 +4,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -17,10 +17,13 @@ import { StatRow } from '../../../components/StatRow';
 import { Text } from '../../../components/Text';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useFormatDistance } from '../../../hooks/useFormatDistance';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useDistanceTo } from '../../../hooks/useLocation';
 import { formatNumber, formatSignedNumber } from '../../../lib/format';
+import { FIRST_MATCH_POINTS } from '../../../lib/points';
 import type { RootStackParamList } from '../../../navigation/types';
 import { spacing } from '../../../theme';
+import { AdventurePickerSheet } from '../../adventure/AdventurePickerSheet';
 import { CoverLayout } from './CoverLayout';
 import { CreatorRow } from './CreatorRow';
 import { FramieActions } from './FramieActions';
@@ -28,10 +31,6 @@ import { FramieDescription } from './FramieDescription';
 import { FramieNotice } from './FramieNotice';
 import { OwnMatchCard } from './OwnMatchCard';
 import type { DisplayedFramie, FramieQuery } from './useDisplayedFramie';
-
-const MATCH_POINTS = 20;
-/** The footer's buttons need this width, at the default text size, to show their icons. */
-const MIN_FOOTER_ICON_WIDTH = 360;
 
 /** The pin's image is already cached, so it stands in while the full photo loads, and offline. */
 function FramieCover({ framie: { coverPath, localUri, title } }: { framie: DisplayedFramie }) {
@@ -64,7 +63,7 @@ function FramieStats({ framie }: { framie: DisplayedFramie }) {
         },
         { value: formatNumber(matchCount), label: t('detail.matches', { count: matchCount }) },
         {
-          value: formatSignedNumber(MATCH_POINTS),
+          value: formatSignedNumber(FIRST_MATCH_POINTS),
           label: t(viewerMatch ? 'detail.earned' : 'detail.points'),
         },
       ]}
@@ -95,11 +94,10 @@ function FramieHeading({ framie }: { framie: DisplayedFramie }) {
 export function FramieContent({ framie, query }: { framie: DisplayedFramie; query: FramieQuery }) {
   const { t } = useTranslation('framie');
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
-  const { width, fontScale } = useWindowDimensions();
   const adventurePicker = useDisclosure();
   const { id, title, lat, lng, coverPath, localUri } = framie;
   const isHidden = framie.status === 'hidden';
-  const hasFooterIcons = width / fontScale >= MIN_FOOTER_ICON_WIDTH;
+  const hasFooterIcons = !useIsNarrow();
 
   function showOnMap() {
     navigation.popTo('Tabs', { screen: 'Explore', params: { center: { lat, lng } } });
@@ -140,6 +138,11 @@ export function FramieContent({ framie, query }: { framie: DisplayedFramie; quer
           style={styles.flexible}
         />
       </ScreenFooter>
+      <AdventurePickerSheet
+        framieId={id}
+        isOpen={adventurePicker.isOpen}
+        onClose={adventurePicker.close}
+      />
     </>
   );
 }

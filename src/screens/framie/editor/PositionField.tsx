@@ -15,13 +15,10 @@ import { Text } from '../../../components/Text';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useLocationError, useLocationFix, useLocationTracking } from '../../../hooks/useLocation';
 import type { Position } from '../../../lib/geo';
+import { MAX_ACCURACY_M, MAX_FIX_AGE_MS } from '../../../lib/matchGate';
 import { sizes, spacing } from '../../../theme';
 import { PlaceLabelText } from './PlaceLabelText';
 import { PositionPicker } from './PositionPicker';
-
-/** A fix must be as good as the one that a match needs. */
-const MAX_ACCURACY_M = 100;
-const MAX_FIX_AGE_MS = 30_000;
 
 interface PositionFieldProps {
   value: Position | null;
@@ -33,7 +30,7 @@ interface PositionFieldProps {
   onChange(position: Position): void;
 }
 
-/** Takes the first good fix as the position, and until then says why there is none. */
+/** Reports the first fix that is good enough for a match, and until then says why there is none. */
 function GpsPosition({ onChange }: Pick<PositionFieldProps, 'onChange'>) {
   const { t } = useTranslation('framie');
   const { status } = useLocationTracking();

@@ -1,0 +1,38 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { enqueueFramie } from '../../offline/uploads/enqueue';
+import { createFramieSummary } from '../../testing/framieFactories';
+import { renderScreen } from '../../testing/render';
+
+function renderMyFramies(items: object[]) {
+  return renderScreen('MyFramies', undefined, {
+    api: { 'GET /me/framies': { items, nextCursor: null } },
+  });
+}
+
+test('invites a user without framies to create one', async () => {
+  await renderMyFramies([]);
+
+  expect(await screen.findByText('Put a spot on the map')).toBeOnTheScreen();
+});
+
+test('labels a hidden framie', async () => {
+  await renderMyFramies([{ ...createFramieSummary(), status: 'hidden' }]);
+
+  expect(await screen.findByText('hidden by moderator')).toBeOnTheScreen();
+});
+
+test('lists a queued framie offline', async () => {
+  await renderScreen('MyFramies', undefined, { device: { connectivity: 'offline' } });
+
+  await act(() =>
+    enqueueFramie({
+      photoUri: 'file:///cache/photo.jpg',
+      fields: { ...createFramieSummary(), description: '' },
+    }),
+  );
+
+  expect(await screen.findByRole('button', { name: /Gallery staircase/ })).toHaveTextContent(
+    /Pending/,
+  );
+});
