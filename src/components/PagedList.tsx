@@ -1,0 +1,89 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ApiError } from '../api/ApiError';
+import { useBottomClearance } from '../hooks/useBottomClearance';
+import { useRefreshControl } from '../hooks/useRefreshControl';
+import { spacing } from '../theme';
+import { QueryState } from './QueryState';
+import { RequestErrorBanner } from './RequestErrorBanner';
+import { ScreenScrollView } from './ScreenScrollView';
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<{ pages: { items: Item[] }[] }, unknown>;
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'ListHeaderComponent'> {
+  query: PagedQuery<Item>;
+  renderItem(item: Item): ReactElement;
+  /** Shown for the first page, and under the list while a later page loads. */
+  skeleton: ReactElement;
+  emptyState: ReactElement;
+  /** Separates cards. Rows have their own padding. */
+  hasGaps?: boolean;
+}
+
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
+/** A screen's list for an infinite query, with pull to refresh and every loading and error state. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  skeleton,
+  emptyState,
+  hasGaps = false,
+  ListHeaderComponent,
+}: PagedListProps<Item>) {
+  const paddingBottom = useBottomClearance();
+  const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  const isGone = query.error instanceof ApiError && query.error.status === 404;
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) {
+      void query.fetchNextPage();
+    }
+  }
+
+  if (items.length === 0 || isGone) {
+    return (
+      <ScreenScrollView refreshControl={refreshControl} keyboardDismissMode="on-drag">
+        <QueryState query={query} skeleton={skeleton}>
+          {() => emptyState}
+        </QueryState>
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => renderItem(item)}
+      // The default would hold the old first row in place and hide a new one above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadNextPage}
+      refreshControl={refreshControl}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      ItemSeparatorComponent={hasGaps ? Gap : undefined}
+      ListHeaderComponent={ListHeaderComponent}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {query.isFetchingNextPage && skeleton}
+          {query.isFetchNextPageError && !query.isFetching && (
+            <RequestErrorBanner error={query.error} onRetry={loadNextPage} />
+          )}
+        </View>
+      }
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  gap: { height: spacing.md },
+  footer: { paddingTop: spacing.md },
+});
