@@ -15,6 +15,7 @@ import { showToast } from '../../../components/toast';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { linkPaths } from '../../../navigation/links';
 import { useServices } from '../../../services/ServicesContext';
+import { ReportSheet } from '../../moderation/ReportSheet';
 import type { DisplayedFramie } from './useDisplayedFramie';
 
 /** The header's share and menu buttons, with their sheets. */
@@ -81,6 +82,12 @@ export function FramieActions({ framie }: { framie: DisplayedFramie }) {
           },
           isOwner === false && { label: t('detail.report'), icon: Flag, onPress: report.open },
         ]}
+      />
+      <ReportSheet
+        targetType="framie"
+        targetId={id}
+        isOpen={report.isOpen}
+        onClose={report.close}
       />
       <ConfirmSheet
         isOpen={confirmation.isOpen}
