@@ -10,6 +10,7 @@ from framewalk.errors import ErrorCode, NotFoundError
 from framewalk.framies.models import Framie, FramieStatus
 from framewalk.matches.models import Match
 from framewalk.pagination import Page, PageParameters, fetch_page_rows
+from framewalk.places.countries import COUNTRY_NAMES
 from framewalk.transaction import Transaction
 from framewalk.users.models import User
 from framewalk.users.queries import build_user_bundle
@@ -86,10 +87,13 @@ async def fetch_collection_detail(
     if row is None:
         raise build_collection_not_found_error()
     photos = await session.execute(_SELECT_PHOTOS.where(CollectionItem.collection_id == row["id"]))
+    items = [CollectionPhoto.model_validate(photo) for photo in photos]
+    country_codes = dict.fromkeys(item.country_code for item in items)
     share_url = f"{transaction.resources.settings.public_url}/c/{row['share_slug']}"
     return CollectionDetail(
         **row,
         share_url=share_url,
         poster_url=f"{share_url}/poster.jpg",
-        items=[CollectionPhoto.model_validate(photo) for photo in photos],
+        country_names=[COUNTRY_NAMES[code] for code in country_codes if code],
+        items=items,
     )

@@ -65,13 +65,15 @@ class CollectionSummary(ResponseModel):
 class CollectionDetail(CollectionSummary):
     """Both URLs answer 404 unless the collection is public and visible.
 
-    `adventure_id` is None for everyone but the owner.
+    `adventure_id` is None for everyone but the owner. `country_names` are distinct and in photo
+    order.
     """
 
     adventure_id: UUID | None
     share_slug: str
     share_url: str
     poster_url: str
+    country_names: list[str]
     items: list[CollectionPhoto]
 
 

@@ -44,7 +44,7 @@ _SELECT_ENTRIES = select(
 ).join_from(Match, Framie)
 
 _SELECT_PINS_JSON = select_truncated_json(
-    select(Match.id, Framie.lat, Framie.lng, Match.photo_path)
+    select(Match.id, Framie.title.label("framie_title"), Framie.lat, Framie.lng, Match.photo_path)
     .join_from(Match, Framie)
     .where(Match.user_id == bindparam("user_id", type_=Uuid))
     .order_by(Match.taken_at.desc(), Match.id.desc()),

@@ -103,6 +103,7 @@ class LogbookSummary(ResponseModel):
 
 class LogbookPin(ResponseModel):
     id: UUID
+    framie_title: str
     lat: float
     lng: float
     photo_path: str

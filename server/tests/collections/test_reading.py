@@ -34,6 +34,12 @@ async def test_item_has_no_capture_time_or_coordinates(client, other_client):
     ]
 
 
+async def test_detail_names_each_country_once(client):
+    collection = await client.create_collection(await create_matches(client, 2))
+
+    assert collection["countryNames"] == ["Monaco"]
+
+
 async def test_share_url_is_under_the_public_url(client):
     collection = await create_filled_collection(client)
 

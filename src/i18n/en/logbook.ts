@@ -5,5 +5,4 @@ export const logbook = {
   countryCount_one: '{{count}} country',
   countryCount_other: '{{count}} countries',
   noPlaces: 'no places yet',
-  pinLabel: 'Matched place',
 } as const;
