@@ -2,12 +2,20 @@ import { Image } from 'react-native';
 
 import type { ImageService, ImageViewProps } from '../../src/services/images';
 
-function FakeImageView({ source, contentFit, accessibilityLabel, onError, style }: ImageViewProps) {
+function FakeImageView({
+  source,
+  contentFit,
+  accessibilityLabel,
+  onLoad,
+  onError,
+  style,
+}: ImageViewProps) {
   return (
     <Image
       accessible={accessibilityLabel !== undefined}
       accessibilityLabel={accessibilityLabel}
       accessibilityRole="image"
+      onLoad={({ nativeEvent }) => onLoad?.(nativeEvent.source)}
       onError={onError}
       resizeMode={contentFit}
       source={source}

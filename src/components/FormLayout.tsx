@@ -1,5 +1,9 @@
-import { type ReactNode, useState } from 'react';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { type ReactNode, type Ref, useState } from 'react';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../theme';
@@ -12,10 +16,11 @@ interface FormLayoutProps {
   children: ReactNode;
   /** The submit button, which stays above the keyboard. */
   footer: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** The body of a form screen: it scrolls the focused field above the keyboard and the footer. */
-export function FormLayout({ children, footer }: FormLayoutProps) {
+export function FormLayout({ children, footer, scrollRef }: FormLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -24,6 +29,7 @@ export function FormLayout({ children, footer }: FormLayoutProps) {
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight - homeBarPadding + ERROR_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

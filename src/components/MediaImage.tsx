@@ -6,7 +6,7 @@ import type { ImageSize } from '../api/generated';
 import { getAuthorizationHeaders, getMediaUrl } from '../api/mediaUrl';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useStoredMediaUri } from '../offline/storedMedia';
-import type { ImageSource } from '../services/images';
+import type { ImageSource, ImageViewProps } from '../services/images';
 import { useServices } from '../services/ServicesContext';
 import { useSessionStore } from '../session/sessionStore';
 import { createStyles } from '../theme';
@@ -23,6 +23,7 @@ export interface MediaImageProps {
   contentFit?: 'cover' | 'contain';
   /** Without a label the image is decorative. */
   label?: string;
+  onLoad?: ImageViewProps['onLoad'];
   /** Must give the image its size. */
   style?: StyleProp<ViewStyle>;
 }
@@ -45,7 +46,7 @@ function useImageSource({ path, localUri, size = 'card' }: MediaImageProps): Ima
 }
 
 export function MediaImage(props: MediaImageProps) {
-  const { isGreyscale = false, contentFit = 'cover', label, style } = props;
+  const { isGreyscale = false, contentFit = 'cover', label, onLoad, style } = props;
   const styles = useStyles();
   const { ImageView } = useServices().images;
   const source = useImageSource(props);
@@ -65,6 +66,7 @@ export function MediaImage(props: MediaImageProps) {
           <ImageView
             source={source}
             contentFit={contentFit}
+            onLoad={onLoad}
             onError={() => setFailedAttemptKey(attemptKey)}
             style={styles.image}
           />

@@ -17,6 +17,8 @@ export interface ViewerPhoto {
   path: string;
   title: string;
   caption?: string;
+  /** Adds a way to open the framie. */
+  framieId?: string;
 }
 
 export type RootStackParamList = {

@@ -10,6 +10,8 @@ export interface ImageViewProps {
   source: ImageSource;
   contentFit: 'cover' | 'contain';
   accessibilityLabel?: string;
+  /** Receives the size of the decoded image, in pixels. */
+  onLoad?(size: { width: number; height: number }): void;
   onError?(): void;
   style?: StyleProp<ImageStyle>;
 }

@@ -28,7 +28,14 @@ export function createBrowserImages(files: FakeFileStorage): ImageService {
     return blobUrl;
   }
 
-  function LoadedImage({ source, contentFit, accessibilityLabel, onError, style }: ImageViewProps) {
+  function LoadedImage({
+    source,
+    contentFit,
+    accessibilityLabel,
+    onLoad,
+    onError,
+    style,
+  }: ImageViewProps) {
     const [blobUrl, setBlobUrl] = useState(blobUrlsByRemoteUri.get(source.uri));
     const [hasFailed, setHasFailed] = useState(false);
     const reportError = useEffectEvent(() => onError?.());
@@ -56,6 +63,9 @@ export function createBrowserImages(files: FakeFileStorage): ImageService {
             alt={accessibilityLabel ?? ''}
             data-uri={source.uri}
             draggable={false}
+            onLoad={({ currentTarget }) =>
+              onLoad?.({ width: currentTarget.naturalWidth, height: currentTarget.naturalHeight })
+            }
             style={{ ...IMAGE_STYLE, objectFit: contentFit }}
           />
         )}

@@ -4,7 +4,14 @@ import type { ImageService, ImageViewProps } from '../images';
 
 const FADE_DURATION_MS = 120;
 
-function ImageView({ source, contentFit, accessibilityLabel, onError, style }: ImageViewProps) {
+function ImageView({
+  source,
+  contentFit,
+  accessibilityLabel,
+  onLoad,
+  onError,
+  style,
+}: ImageViewProps) {
   const isLocalFile = source.uri.startsWith('file:');
   return (
     <Image
@@ -16,6 +23,7 @@ function ImageView({ source, contentFit, accessibilityLabel, onError, style }: I
       transition={FADE_DURATION_MS}
       accessible={accessibilityLabel !== undefined}
       accessibilityLabel={accessibilityLabel}
+      onLoad={({ source: { width, height } }) => onLoad?.({ width, height })}
       onError={() => onError?.()}
       style={style}
     />
