@@ -10,6 +10,7 @@ import {
   EMPTY_ACTIVITY,
   mergeSettings,
 } from './deviceState';
+import type { FakeSocket } from './FakeSocket';
 
 type UrlListener = (url: string) => void;
 
@@ -28,6 +29,8 @@ export class FakeDevice {
   readonly notificationPressListeners = new Set<UrlListener>();
   /** Mounted interactive maps, oldest first. */
   readonly interactiveMaps = new Set<MapHandle>();
+  /** Every socket that the app has opened in Jest, oldest first. The preview opens real ones. */
+  readonly sockets: FakeSocket[] = [];
   backgroundTask: (() => Promise<void>) | null = null;
   /** The link that launched the app. */
   initialUrl: string | null = null;

@@ -1,6 +1,7 @@
 import type { Services } from '../../src/services';
 import { createFakeCameraView } from './camera';
 import type { FakeDevice } from './FakeDevice';
+import { FakeSocket } from './FakeSocket';
 import { createFakeImages } from './images';
 import { createFakeKeyValueStorage } from './keyValueStorage';
 import { createFakeLocation } from './location';
@@ -19,6 +20,7 @@ export function createDeviceServices(
   getPhotoUri: (fileName: string) => string,
 ): Omit<Services, 'apiUrl' | 'database' | 'files'> {
   return {
+    appVersion: '1.0.0 (preview)',
     backgroundTask: {
       async registerTask(task) {
         device.backgroundTask = task;
@@ -38,6 +40,11 @@ export function createDeviceServices(
     location: createFakeLocation(device),
     map: createFakeMap(device),
     notifications: createFakeNotifications(device),
+    openSocket(url, listener) {
+      const socket = new FakeSocket(url, listener);
+      device.sockets.push(socket);
+      return socket;
+    },
     permissions: createFakePermissions(device),
     photos: {
       async pickPhoto() {

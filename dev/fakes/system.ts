@@ -61,6 +61,7 @@ export function createFakeNotifications(device: FakeDevice): NotificationService
         notifications: [...notifications.filter(({ id }) => id !== notification.id), notification],
       }));
     },
+    cancelNotifications: async () => device.activity.setState({ notifications: [] }),
     getInitialUrl: async () => null,
     subscribeToPresses: (listener) => addSetMember(device.notificationPressListeners, listener),
   };

@@ -21,18 +21,20 @@ export const usePendingLinkStore = create<PendingLinks>(() => ({
   shouldOfferPassword: false,
 }));
 
+/** Opens `url` as soon as the session allows it. Ignores a URL that the app does not handle. */
+export function openUrl(url: string, apiUrl: string): void {
+  const link = parseLink(url, apiUrl);
+  if (link?.kind === 'magic') {
+    usePendingLinkStore.setState({ magicToken: link.token });
+  } else if (link) {
+    usePendingLinkStore.setState({ screenLink: link });
+  }
+}
+
 /** Collects the links and notification taps that launch or reach the app. */
 export function useReceiveLinks({ apiUrl, linking, notifications }: Services): void {
   useEffect(() => {
-    function receiveUrl(url: string | null) {
-      const link = url === null ? null : parseLink(url, apiUrl);
-      if (link?.kind === 'magic') {
-        usePendingLinkStore.setState({ magicToken: link.token });
-      } else if (link) {
-        usePendingLinkStore.setState({ screenLink: link });
-      }
-    }
-
+    const receiveUrl = (url: string | null) => url !== null && openUrl(url, apiUrl);
     linking.getInitialUrl().then(receiveUrl);
     notifications.getInitialUrl().then(receiveUrl);
     const subscriptions = [

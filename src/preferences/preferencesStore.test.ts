@@ -21,5 +21,8 @@ test('uses defaults for missing and unknown values only', async () => {
     theme: 'system',
     distanceUnits: 'imperial',
     isWifiOnlyUploads: false,
+    isUploadAcceptedNotificationOn: true,
+    isUploadFailedNotificationOn: true,
+    isNotificationPromptAnswered: false,
   });
 });

@@ -11,6 +11,9 @@ const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
   distanceUnits: z.enum(['metric', 'imperial']).catch('metric'),
   isWifiOnlyUploads: z.boolean().catch(false),
+  isUploadAcceptedNotificationOn: z.boolean().catch(true),
+  isUploadFailedNotificationOn: z.boolean().catch(true),
+  isNotificationPromptAnswered: z.boolean().catch(false),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;

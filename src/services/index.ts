@@ -5,6 +5,7 @@ import type { MapService } from './map';
 import type { NotificationService } from './notifications';
 import type { PermissionService } from './permissions';
 import type { PhotoService } from './photos';
+import type { OpenSocket } from './sockets';
 import type { Database, FileStorage, KeyValueStorage } from './storage';
 import type {
   BackgroundTaskService,
@@ -19,6 +20,8 @@ import type {
 export interface Services {
   /** Origin of the Framewalk server, without a trailing slash. */
   apiUrl: string;
+  /** The installed release, such as "1.0.0 (1)". */
+  appVersion: string;
   backgroundTask: BackgroundTaskService;
   CameraView: CameraViewComponent;
   clipboard: ClipboardService;
@@ -33,6 +36,7 @@ export interface Services {
   location: LocationService;
   map: MapService;
   notifications: NotificationService;
+  openSocket: OpenSocket;
   permissions: PermissionService;
   photos: PhotoService;
   share: ShareService;

@@ -10,6 +10,8 @@ export interface LocalNotification {
 
 export interface NotificationService {
   displayNotification(notification: LocalNotification): Promise<void>;
+  /** Removes the app's notifications from the notification centre. */
+  cancelNotifications(): Promise<void>;
   /** The `url` of the notification whose tap launched the app. */
   getInitialUrl(): Promise<string | null>;
   subscribeToPresses(listener: (url: string) => void): Unsubscribe;

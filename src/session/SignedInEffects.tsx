@@ -1,4 +1,7 @@
+import { useDeleteOldExport } from '../api/exportFile';
 import { useMe } from '../api/me';
+import { useLiveUpdates } from '../live/useLiveUpdates';
+import { NotificationPrompt } from '../notifications/NotificationPrompt';
 import { useOfflineEffects } from '../offline/useOfflineEffects';
 
 /** Mounted while a user with a profile is signed in and navigation is ready. */
@@ -6,5 +9,7 @@ export function SignedInEffects() {
   // Refreshes the user on launch and resume, which also detects a revoked session.
   useMe();
   useOfflineEffects();
-  return null;
+  useLiveUpdates();
+  useDeleteOldExport();
+  return <NotificationPrompt />;
 }

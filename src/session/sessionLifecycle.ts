@@ -1,4 +1,6 @@
+import { deleteExportFile } from '../api/exportFile';
 import { queryClient } from '../api/queryClient';
+import { clearNotifications } from '../notifications/notificationState';
 import { clearOfflineData } from '../offline/clearOfflineData';
 import { clearLastSearchedPlace } from '../preferences/lastSearchedPlace';
 import type { Services } from '../services';
@@ -8,7 +10,12 @@ import { saveSession, type Session } from './sessionStore';
 async function clearCachedData(services: Services): Promise<void> {
   queryClient.clear();
   await clearLastSearchedPlace(services.keyValueStorage);
-  await Promise.all([clearOfflineData(services), services.images.clearCache()]);
+  await Promise.all([
+    clearOfflineData(services),
+    clearNotifications(services),
+    deleteExportFile(services.files),
+    services.images.clearCache(),
+  ]);
 }
 
 export async function startSession(services: Services, session: Session): Promise<void> {

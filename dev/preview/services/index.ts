@@ -1,3 +1,4 @@
+import { openSocket } from '../../../src/services/native/sockets';
 import type { FakeServices } from '../../fakes';
 import { createDeviceServices } from '../../fakes/deviceServices';
 import { FakeDevice } from '../../fakes/FakeDevice';
@@ -56,6 +57,7 @@ export async function createPreviewServices(apiUrl: string): Promise<FakeService
     images: createBrowserImages(files),
     keyValueStorage: browserKeyValueStorage,
     map: { ...deviceServices.map, ...createBrowserMap(device, apiUrl) },
+    openSocket,
     photos: {
       ...deviceServices.photos,
       resizePhoto: async (uri, options) => resizePhoto(await files.readUri(uri), options),

@@ -6,6 +6,7 @@ import { showToast } from '../../components/toast';
 import { i18n } from '../../i18n';
 import { APP_LINK_PREFIX, linkPaths } from '../../navigation/links';
 import { navigationRef } from '../../navigation/navigationRef';
+import { usePreferencesStore } from '../../preferences/preferencesStore';
 import type { Services } from '../../services';
 import type { LocalNotification } from '../../services/notifications';
 import { getSession } from '../../session/sessionStore';
@@ -69,7 +70,7 @@ export class UploadFeedback {
     if (focusManager.isFocused()) {
       showFailureToast(upload);
     }
-    if (this.hasWaited(upload)) {
+    if (this.hasWaited(upload) && usePreferencesStore.getState().isUploadFailedNotificationOn) {
       void this.displayNotification({
         id: 'upload-failed',
         title: i18n.t('uploads:failed', { title: upload.title }),
@@ -85,7 +86,7 @@ export class UploadFeedback {
     this.acceptedAfterWaiting = [];
     this.newUploadIds.clear();
     const lastUpload = uploads.at(-1);
-    if (lastUpload) {
+    if (lastUpload && usePreferencesStore.getState().isUploadAcceptedNotificationOn) {
       await this.displayNotification({
         id: 'upload-accepted',
         title: i18n.t('uploads:acceptedNotification', { count: uploads.length }),

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import { randomUUID } from 'expo-crypto';
 
 import type { Services } from '..';
@@ -15,6 +16,7 @@ import { MapView } from './MapView';
 import { createNotifications } from './notifications';
 import { createPermissions } from './permissions';
 import { photos } from './photos';
+import { openSocket } from './sockets';
 import { clipboard, haptics, linking, share } from './system';
 
 export { registerHeadlessTask } from './backgroundTask';
@@ -25,6 +27,7 @@ export function createNativeServices(): Services {
 
   return {
     apiUrl,
+    appVersion: `${nativeApplicationVersion} (${nativeBuildVersion})`,
     backgroundTask,
     CameraView,
     clipboard,
@@ -39,6 +42,7 @@ export function createNativeServices(): Services {
     location: createLocation(permissions),
     map: { MapView, loadBundledSources, downloadPack, deletePacks },
     notifications: createNotifications(),
+    openSocket,
     permissions,
     photos,
     share,

@@ -57,6 +57,8 @@ export function createNotifications(): NotificationService {
       });
     },
 
+    cancelNotifications: () => notifee.cancelDisplayedNotifications(),
+
     async getInitialUrl() {
       const initialNotification = await notifee.getInitialNotification();
       const url = getUrl(initialNotification?.notification) ?? undeliveredUrl;

@@ -1,0 +1,28 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { type NotificationPreferences, updateNotificationPreferences } from './generated';
+import {
+  getNotificationPreferencesOptions,
+  getNotificationPreferencesQueryKey,
+} from './generated/@tanstack/react-query.gen';
+import { queryClient } from './queryClient';
+
+export type NotificationPreferenceName = keyof NotificationPreferences;
+
+export function useNotificationPreferences() {
+  return useQuery(getNotificationPreferencesOptions());
+}
+
+export function useUpdateNotificationPreference(name: NotificationPreferenceName) {
+  return useMutation({
+    // Mutations of one scope run in order, so the last tap wins.
+    scope: { id: 'notificationPreferences' },
+    mutationFn: async (isEnabled: boolean) => {
+      const { data } = await updateNotificationPreferences({ body: { [name]: isEnabled } });
+      const queryKey = getNotificationPreferencesQueryKey();
+      // A read that started before the update would restore the old values.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, data);
+    },
+  });
+}
