@@ -9,7 +9,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Info from 'lucide-react-native/icons/info';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -28,14 +28,18 @@ import type { ListedFramie } from '../framie/listedFramie';
 import { ListedFramieRow } from '../framie/ListedFramieRow';
 import { EmptyAreaState, type EmptyAreaStateProps } from './EmptyAreaState';
 
-const SNAP_POINTS = ['50%', '81%', '100%'];
+const SNAP_POINTS = ['55%', '100%'];
 const INITIAL_SNAP_INDEX = 1;
+/** On a tall phone, a strip of the map stays visible above the sheet. */
+const MAX_HEIGHT_FRACTION = 0.7;
+const MIN_HEIGHT = 520;
 
 interface AreaSheetProps extends EmptyAreaStateProps {
   /** Narrows the list to the members of a cluster. */
   clusterMemberIds: string[] | null;
   /** Rows are sorted by their distance from here. Null keeps the most matched first. */
   sortOrigin: Position | null;
+  /** The sheet never rises above this offset from the top of the screen. */
   topInset: number;
   onCategoryChange(category: Category | null): void;
   onFramiePress(framie: ListedFramie): void;
@@ -87,6 +91,11 @@ export function AreaSheet({
   const { t } = useTranslation('explore');
   const styles = useStyles();
   const isNarrow = useIsNarrow();
+  const { height } = useWindowDimensions();
+  const sheetHeight = Math.min(
+    height - topInset,
+    Math.max(height * MAX_HEIGHT_FRACTION, MIN_HEIGHT),
+  );
   const paddingBottom = useBottomClearance();
   const ScrollComponent = useBottomSheetScrollableCreator({ focusHook: useFocusEffect });
   const { area, category } = stateProps;
@@ -102,7 +111,7 @@ export function AreaSheet({
       accessible={false}
       index={INITIAL_SNAP_INDEX}
       snapPoints={SNAP_POINTS}
-      topInset={topInset}
+      topInset={height - sheetHeight}
       enableDynamicSizing={false}
       enablePanDownToClose
       // Leaves horizontal drags to the category filter.
@@ -141,6 +150,8 @@ export function AreaSheet({
           <ListedFramieRow framie={item} onPress={() => onFramiePress(item)} />
         )}
         renderScrollComponent={ScrollComponent}
+        // The sheet has no height before its first layout, and an unbounded list mounts every row.
+        style={{ maxHeight: sheetHeight }}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={[styles.list, { paddingBottom }]}
         ListHeaderComponent={

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { type BaseMapProps, ClusteredPhotoMap, type PhotoMapItem } from '../../components/map';
+import { StatusBarScrim } from '../../components/StatusBarScrim';
 import { useBottomClearance, useTabBarOffset } from '../../hooks/useBottomClearance';
 import type { Position } from '../../lib/geo';
 import { useLocationStore } from '../../location/locationStore';
@@ -62,6 +63,7 @@ export function ExploreMap({
         ]}
         style={StyleSheet.absoluteFill}
       />
+      <StatusBarScrim color="background" opacity={0.85} />
     </View>
   );
 }

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { LightStatusBar } from '../../../components/LightStatusBar';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { createStyles, radii, sizes, spacing, useTheme } from '../../../theme';
+import { StatusBarScrim } from '../../../components/StatusBarScrim';
+import { createStyles, radii, sizes, spacing } from '../../../theme';
 
 const COVER_HEIGHT_FRACTION = 0.41;
 const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
@@ -15,22 +15,6 @@ interface CoverLayoutProps {
   cover: ReactNode;
   headerActions?: ReactNode;
   children: ReactNode;
-}
-
-/** Keeps the light status bar legible on a bright photo. */
-function StatusBarScrim({ height }: { height: number }) {
-  const { colors } = useTheme();
-  return (
-    <Svg width="100%" height={height} style={StyleSheet.absoluteFill} pointerEvents="none">
-      <Defs>
-        <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.cameraBackground} stopOpacity={0.5} />
-          <Stop offset="1" stopColor={colors.cameraBackground} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill="url(#statusBarScrim)" />
-    </Svg>
-  );
 }
 
 /** A full-bleed photo under scrolling content. The header turns opaque once the photo has left. */
@@ -58,7 +42,7 @@ export function CoverLayout({ cover, headerActions, children }: CoverLayoutProps
       >
         <View style={{ height: coverHeight }}>
           {cover}
-          <StatusBarScrim height={headerBottom} />
+          <StatusBarScrim color="cameraBackground" opacity={0.35} />
         </View>
         <View style={styles.body}>{children}</View>
       </ScrollView>
