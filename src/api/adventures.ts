@@ -11,6 +11,7 @@ import {
   createAdventure,
   deleteAdventure,
   exportAdventureGpx,
+  type GetAdventureResponse,
   type OwnAdventure,
   type OwnStop,
   startAdventure,
@@ -24,6 +25,9 @@ import {
 } from './generated/@tanstack/react-query.gen';
 import { createPagedOptions } from './pagination';
 import { queryClient } from './queryClient';
+
+/** The owner's view of an adventure, or what other users see of a public one. */
+export type AdventureDetail = GetAdventureResponse;
 
 const LIST_OPERATION_IDS = ['listAdventures', 'listUserAdventures', 'searchAdventures'];
 

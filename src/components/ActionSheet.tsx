@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { IconComponent } from './Icon';
@@ -16,13 +17,16 @@ export interface SheetAction {
 interface ActionSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'caption'> {
   /** `false` entries are skipped, so an action can be written as `isOwner && { … }`. */
   actions: (SheetAction | false)[];
+  /** Rows above the actions that leave the sheet open, such as a switch. */
+  children?: ReactNode;
 }
 
 /** Closes itself before it runs the chosen action. */
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps) {
   return (
     <Sheet {...sheetProps}>
       <View>
+        {children}
         {actions
           .filter((action) => action !== false)
           .map(({ label, onPress, ...rowProps }) => (

@@ -36,12 +36,13 @@ export type RootStackParamList = {
   AdventureDetail: { adventureId: string };
   /** Renames `adventureId`, or creates an adventure whose first stops are `framieIds`. */
   AdventureEditor: { adventureId?: string; framieIds?: string[] } | undefined;
+  AdventureMap: { adventureId: string };
   AddStops: { adventureId: string };
   PlanWalk: { origin?: Position } | undefined;
 
   MatchCamera: { framieId: string; adventureId?: string };
   /** `rewards` are those of the match or start that completed the adventure. */
-  Completion: { adventureId: string; rewards?: Rewards };
+  Completion: { adventureId: string; rewards: Rewards };
   Uploads: undefined;
 
   /** Edits `collectionId`, or creates a collection pre-filled from `adventureId`. */

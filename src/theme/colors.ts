@@ -75,3 +75,5 @@ export const medalColors = {
   face: '#fff5d6',
   icon: '#855200',
 };
+
+export const confettiColors = ['#f2b632', '#3ecf97', '#7aa8f5', '#f08a6c'];

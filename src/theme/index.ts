@@ -1,4 +1,4 @@
-export { avatarColors, type ColorName, type Colors, medalColors } from './colors';
+export { avatarColors, type ColorName, type Colors, confettiColors, medalColors } from './colors';
 export { createStyles } from './createStyles';
 export { timings } from './motion';
 export { type ColorScheme, type Theme, themes } from './theme';

@@ -66,6 +66,7 @@ export function ClusteredPhotoMap<Item extends PhotoMapItem>({
         photoPath={item.photoPath}
         localUri={item.localUri}
         isMatched={item.isMatched}
+        isSelected={item.isSelected}
         count={count}
         onActivate={onPress}
       />

@@ -26,6 +26,8 @@ export interface PinContent {
   /** A file on the device. It takes precedence over `photoPath`. */
   localUri?: string | null;
   isMatched?: boolean;
+  /** For a map that chooses pins. */
+  isSelected?: boolean;
 }
 
 interface PhotoPinProps extends PinContent {
@@ -41,12 +43,14 @@ export function PhotoPin({
   photoPath,
   localUri,
   isMatched = false,
+  isSelected,
   count = 1,
   onActivate,
 }: PhotoPinProps) {
   const styles = useStyles();
   const { t } = useTranslation('map');
   const isCluster = count > 1;
+  const isHighlighted = !isCluster && isSelected;
 
   function getLabel(): string {
     if (isCluster) {
@@ -60,11 +64,12 @@ export function PhotoPin({
       accessible
       role={onActivate ? 'button' : 'img'}
       aria-label={getLabel()}
+      aria-selected={isHighlighted}
       onAccessibilityTap={onActivate}
       style={styles.frame}
     >
-      <View style={styles.border}>
-        <View style={styles.tail} />
+      <View style={[styles.border, isHighlighted && styles.selected]}>
+        <View style={[styles.tail, isHighlighted && styles.selected]} />
         {photoPath || localUri ? (
           <MediaImage path={photoPath} localUri={localUri} size="pin" style={styles.photo} />
         ) : (
@@ -99,6 +104,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     backgroundColor: colors.photoBorder,
     boxShadow: shadows.control,
   },
+  selected: { backgroundColor: colors.primary },
   photo: { flex: 1, borderRadius: radii.sm },
   placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.primary },
   tail: {

@@ -4,6 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { ImageSize, OwnStop } from '../../api/generated';
 import { Icon } from '../../components/Icon';
 import { MediaImage } from '../../components/MediaImage';
+import { usePendingMatches } from '../../offline/uploads/uploadStore';
 import { createStyles } from '../../theme';
 
 interface StopThumbnailProps {
@@ -17,6 +18,7 @@ interface StopThumbnailProps {
 /** The user's photo of a stop, or its cover in grey. */
 export function StopThumbnail({ stop, size = 'pin', style }: StopThumbnailProps) {
   const styles = useStyles();
+  const pendingMatches = usePendingMatches();
   if (!stop) {
     return (
       <View style={[styles.thumbnail, styles.empty, style]}>
@@ -24,11 +26,13 @@ export function StopThumbnail({ stop, size = 'pin', style }: StopThumbnailProps)
       </View>
     );
   }
+  const localUri = pendingMatches.get(stop.framieId)?.localUri;
   return (
     <MediaImage
+      localUri={localUri}
       path={stop.match?.photoPath ?? stop.coverPath}
       size={size}
-      isGreyscale={stop.match === null}
+      isGreyscale={!stop.match && !localUri}
       style={[styles.thumbnail, style]}
     />
   );

@@ -1,4 +1,4 @@
-import type { FetchStatus } from '@tanstack/react-query';
+import type { FetchStatus, RefetchOptions } from '@tanstack/react-query';
 
 import type { AdventureListQuery } from '../../api/adventures';
 import type { OwnAdventureSummary } from '../../api/generated';
@@ -26,6 +26,7 @@ export function combineAdventureLists(queries: AdventureListQuery[]) {
     isFetchingNextPage: unfinishedQuery?.isFetchingNextPage ?? false,
     nextPageError: unfinishedQuery?.isFetchNextPageError ? unfinishedQuery.error : null,
     fetchNextPage: () => unfinishedQuery?.fetchNextPage({ cancelRefetch: false }),
-    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+    refetch: (options?: RefetchOptions) =>
+      Promise.all(queries.map((query) => query.refetch(options))),
   };
 }

@@ -1,0 +1,47 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { type AdventureDetail, fetchAdventureGpx, useCopyAdventure } from '../../../api/adventures';
+import { showErrorToast, showToast } from '../../../components/toast';
+import { linkPaths } from '../../../navigation/links';
+import { useServices } from '../../../services/ServicesContext';
+
+/** One name for every export: the receiving app may read the file later, so it is never deleted. */
+const GPX_FILE_NAME = 'framewalk-adventure.gpx';
+
+export function useShareAdventureLink({ id, title }: AdventureDetail): () => void {
+  const { apiUrl, share } = useServices();
+  return () => {
+    share.shareLink({ title, url: `${apiUrl}/${linkPaths.adventure(id)}` }).catch(showErrorToast);
+  };
+}
+
+export function useExportGpx({ id, title }: AdventureDetail) {
+  const { files, share } = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      await files.writeTextFile(GPX_FILE_NAME, await fetchAdventureGpx(id));
+      const uri = files.getFileUri(GPX_FILE_NAME);
+      await share.shareFile({ uri, mimeType: 'application/gpx+xml', title });
+    },
+    onError: showErrorToast,
+  });
+}
+
+/** Copies the adventure to a new draft and opens that draft. */
+export function useCopyToDraft({ id, view }: AdventureDetail) {
+  const { t } = useTranslation('adventure');
+  const navigation = useNavigation();
+  const { mutate, isPending } = useCopyAdventure();
+  function copyToDraft() {
+    mutate(id, {
+      onSuccess: (draft) => {
+        showToast({ message: t(view === 'public' ? 'publicView.copied' : 'menu.duplicated') });
+        navigation.dispatch(StackActions.replace('AdventureDetail', { adventureId: draft.id }));
+      },
+      onError: showErrorToast,
+    });
+  }
+  return { copyToDraft, isPending };
+}
