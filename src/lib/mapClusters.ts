@@ -7,7 +7,7 @@ import { MAX_ZOOM } from './mapCamera';
 
 export const MAX_PIN_COUNT = 200;
 
-const CLUSTER_RADIUS = 50;
+const CLUSTER_RADIUS = 60;
 /** Pins just outside the viewport are drawn too, so that a short pan reveals no gap. */
 const VIEWPORT_MARGIN = 0.25;
 

@@ -24,9 +24,11 @@ JPEG_SIGNATURE = b"\xff\xd8\xff"
 JPEG_QUALITY = 82
 MAX_PIXEL_COUNT = 25_000_000
 FULL_LONG_EDGE_PX = 1600
-# The app crops cards and pins to fill their frame, so the short edge sets their sharpness.
+# The app crops cards to fill their frame, so the short edge sets their sharpness.
 CARD_SHORT_EDGE_PX = 480
-PIN_SHORT_EDGE_PX = 160
+# A map view downloads dozens of pins, so they hold only the square that is drawn.
+PIN_EDGE_PX = 160
+PIN_JPEG_QUALITY = 68
 
 # One image at a time bounds the memory of a process; other uploads wait in their spool files.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
@@ -42,11 +44,11 @@ def _create_variants(file: BinaryIO) -> dict[ImageSize, bytes]:
     # Pillow would copy the comment from `info` into each saved file.
     full_image.info.clear()
     card_image = _reduce_short_edge(full_image, CARD_SHORT_EDGE_PX)
-    pin_image = _reduce_short_edge(card_image, PIN_SHORT_EDGE_PX)
+    pin_image = _reduce_to_square(card_image, PIN_EDGE_PX)
     return {
         ImageSize.FULL: _encode_jpeg(full_image),
         ImageSize.CARD: _encode_jpeg(card_image),
-        ImageSize.PIN: _encode_jpeg(pin_image),
+        ImageSize.PIN: _encode_jpeg(pin_image, quality=PIN_JPEG_QUALITY, optimize=True),
     }
 
 
@@ -94,7 +96,15 @@ def _reduce_short_edge(image: Image.Image, short_edge_px: int) -> Image.Image:
     return ImageOps.cover(image, (short_edge_px, short_edge_px))
 
 
-def _encode_jpeg(image: Image.Image) -> bytes:
+def _reduce_to_square(image: Image.Image, edge_px: int) -> Image.Image:
+    if min(image.size) <= edge_px:
+        return image
+    return ImageOps.fit(image, (edge_px, edge_px))
+
+
+def _encode_jpeg(
+    image: Image.Image, *, quality: int = JPEG_QUALITY, optimize: bool = False
+) -> bytes:
     output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    image.save(output, "JPEG", quality=quality, optimize=optimize)
     return output.getvalue()

@@ -39,7 +39,7 @@ async def upload_and_open(client, content, **params):
 
 
 @pytest.mark.parametrize(
-    ("size", "expected"), [("full", (1600, 1200)), ("card", (640, 480)), ("pin", (213, 160))]
+    ("size", "expected"), [("full", (1600, 1200)), ("card", (640, 480)), ("pin", (160, 160))]
 )
 async def test_large_photo_is_reduced_to_each_size(client, size, expected):
     image = await upload_and_open(client, create_jpeg((4000, 3000)), size=size)
