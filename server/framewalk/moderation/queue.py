@@ -87,7 +87,7 @@ async def _fetch_previews(
             array([Framie.cover_path]).label("photo_paths"),
             build_user_bundle("owner"),
         )
-        .join_from(Framie, User)
+        .outerjoin_from(Framie, User)
         .where(Framie.id.in_(target_ids))
     )
     previews = {framie.id: TargetPreview.model_validate(framie) for framie in framies}

@@ -6,8 +6,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from framewalk.collections.models import Collection
 from framewalk.collections.queries import build_collection_not_found_error
 from framewalk.collections.visibility import IS_PUBLIC
-from framewalk.errors import ErrorCode, InvalidInputError, NotFoundError
-from framewalk.framies.models import Framie, FramieStatus
+from framewalk.errors import ErrorCode, InvalidInputError
+from framewalk.framies.models import Framie
+from framewalk.framies.queries import IS_VISIBLE, build_not_found_error
 from framewalk.idempotency import create_once
 from framewalk.live.events import LiveEventKind, publish_events
 from framewalk.locking import lock_framies
@@ -40,10 +41,7 @@ async def _store_report(
     transaction: Transaction, reporter_id: UUID, fields: ReportCreate
 ) -> ReportDetail:
     session = transaction.session
-    owner_id = await _lock_target_owner_id(session, fields)
-    if owner_id is None:
-        raise build_target_not_found_error(fields.target_type)
-    if owner_id == reporter_id:
+    if await _lock_target(session, fields) == reporter_id:
         message = f"target_id={fields.target_id} belongs to the caller"
         raise InvalidInputError(ErrorCode.SELF_TARGET, message)
 
@@ -62,25 +60,30 @@ async def _store_report(
     return ReportDetail.model_validate(report)
 
 
-async def _lock_target_owner_id(session: AsyncSession, fields: ReportCreate) -> UUID | None:
-    """Keep a public target from being hidden or deleted until the commit, and return its owner."""
+async def _lock_target(session: AsyncSession, fields: ReportCreate) -> UUID | None:
+    """Keep a public target from being hidden or deleted until the commit.
+
+    Return its owner's id, which is None for an imported framie.
+    """
     if fields.target_type is ReportTargetType.FRAMIE:
-        return await session.scalar(
+        result = await session.execute(
             select(Framie.creator_id)
-            .where(Framie.id == fields.target_id, Framie.status == FramieStatus.VISIBLE)
+            .where(Framie.id == fields.target_id, IS_VISIBLE)
             .with_for_update(read=True)
         )
-    return await session.scalar(
+        framie = result.first()
+        if framie is None:
+            raise build_not_found_error(fields.target_id)
+        return framie[0]
+
+    owner_id = await session.scalar(
         select(Collection.owner_id)
         .where(Collection.id == fields.target_id, IS_PUBLIC)
         .with_for_update(read=True)
     )
-
-
-def build_target_not_found_error(target_type: ReportTargetType) -> NotFoundError:
-    if target_type is ReportTargetType.FRAMIE:
-        return NotFoundError(ErrorCode.FRAMIE_NOT_FOUND, "framie does not exist")
-    return build_collection_not_found_error()
+    if owner_id is None:
+        raise build_collection_not_found_error()
+    return owner_id
 
 
 async def publish_queue_change(session: AsyncSession) -> None:

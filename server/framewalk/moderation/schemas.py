@@ -33,13 +33,16 @@ class ReasonCount(ResponseModel):
 
 
 class TargetPreview(ResponseModel):
-    """`photo_paths` holds a framie's cover, or a collection's first photos."""
+    """`photo_paths` holds a framie's cover, or a collection's first photos.
+
+    `owner` is null for an imported framie.
+    """
 
     title: str
     description: str
     place_label: str | None
     photo_paths: list[str]
-    owner: UserSummary
+    owner: UserSummary | None
 
 
 class ModerationItem(ResponseModel):
