@@ -4,7 +4,14 @@ import enum
 import unicodedata
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 
 
@@ -29,10 +36,15 @@ def reject_control_characters(text: str) -> str:
     return text
 
 
+def normalize_spaces(value: object) -> object:
+    return " ".join(value.split()) if isinstance(value, str) else value
+
+
 PrintableText = AfterValidator(reject_control_characters)
+SingleLineText = BeforeValidator(normalize_spaces)
 
 Title = Annotated[
-    str, StringConstraints(strip_whitespace=True, min_length=3, max_length=60), PrintableText
+    str, StringConstraints(min_length=3, max_length=60), SingleLineText, PrintableText
 ]
 SearchText = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=100), PrintableText

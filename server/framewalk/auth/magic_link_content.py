@@ -5,6 +5,7 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from urllib.parse import urlencode
 
+from email_validator import validate_email
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
@@ -29,7 +30,8 @@ def build_magic_link_message(
     message = EmailMessage()
     message["Subject"] = "Your Framewalk sign-in link"
     message["From"] = settings.mail_from
-    message["To"] = email
+    # Many SMTP servers accept an international domain only in its ASCII form.
+    message["To"] = validate_email(email, check_deliverability=False).ascii_email or email
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=sender_address.rpartition("@")[2])
     message.set_content(_TEMPLATES.get_template("mail.txt").render(context))

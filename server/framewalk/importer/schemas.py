@@ -19,12 +19,8 @@ def normalize_category(value: object) -> object:
     return value.lower() if isinstance(value, str) else value
 
 
-def normalize_spaces(value: object) -> object:
-    return " ".join(value.split()) if isinstance(value, str) else value
-
-
 class ImportRow(BaseModel):
-    title: Annotated[Title, BeforeValidator(normalize_spaces)]
+    title: Title
     description: Description = ""
     category: Annotated[Category, BeforeValidator(normalize_category)] = Category.OTHER
     lat: Annotated[Latitude, BeforeValidator(normalize_number)]

@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, select, update
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, exists, literal, select, update
 
 from framewalk.errors import ErrorCode, NotFoundError
 from framewalk.framies.models import Framie
@@ -32,7 +32,8 @@ async def release_media(transaction: Transaction, paths: Iterable[str | None]) -
     released_paths = [path for path in paths if path is not None]
     if not released_paths:
         return
-    is_released = Media.path.in_(released_paths)
+    # One array parameter, because deleting an account can release any number of covers.
+    is_released = Media.path == any_(literal(released_paths, ARRAY(Text)))
     # Locking in its own statement gives the next one a snapshot with concurrent attachments.
     await transaction.session.execute(
         select(Media.path).where(is_released).order_by(Media.path).with_for_update()

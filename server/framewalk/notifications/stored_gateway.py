@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import insert, update
+from sqlalchemy import delete, insert, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from framewalk.live.events import LiveEventKind, publish_event
@@ -16,5 +16,12 @@ class StoredPushGateway:
         await session.execute(update(User).where(User.id == user_id).values(push_token=token))
 
     async def send(self, session: AsyncSession, user_id: UUID, message: PushMessage) -> None:
+        if message.actor_id is not None:
+            # A repeated action, such as following again, replaces its pending message.
+            await session.execute(
+                delete(Notification).filter_by(
+                    user_id=user_id, **message.model_dump(exclude={"created_at"})
+                )
+            )
         await session.execute(insert(Notification).values(user_id=user_id, **message.model_dump()))
         await publish_event(session, LiveEventKind.NOTIFICATION_CREATED, user_id=user_id)

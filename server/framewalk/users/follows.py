@@ -86,11 +86,15 @@ async def delete_user_follows(session: AsyncSession, user_id: UUID) -> None:
         (Follow.followee_id, Follow.follower_id, User.following_count),
     ):
         deleted = delete(Follow).where(user_column == user_id).returning(peer_column).cte()
-        await session.execute(
+        peer_ids = await session.scalars(
             update(User)
             .where(User.id.in_(select(deleted)))
             .values({counter: counter - 1})
+            .returning(User.id)
             .execution_options(synchronize_session=False)
+        )
+        await publish_events(
+            session, [(LiveEventKind.FOLLOWS_CHANGED, peer_id) for peer_id in peer_ids]
         )
 
 

@@ -73,3 +73,9 @@ async def test_weekly_points_restart_on_monday_without_the_job(client, clock):
 
     assert (sunday_user["pointsWeek"], monday_user["pointsWeek"]) == (10, 0)
     assert monday_user["pointsTotal"] == 10
+
+
+async def test_pasted_display_name_becomes_one_line(client):
+    response = await client.patch("/me", json={"displayName": "Maya\n  Chen"})
+
+    assert response.json()["displayName"] == "Maya Chen"

@@ -85,3 +85,10 @@ async def test_mail_resumes_after_an_outage(anonymous_client, smtp_server):
     await post_magic_link_request(anonymous_client)
 
     assert len(smtp_server.envelopes) == 1
+
+
+async def test_international_domain_needs_no_smtputf8_extension(anonymous_client, smtp_server):
+    await anonymous_client.post("/auth/magic", json={"email": "maya@münchen.de"})
+
+    recipients = [envelope.rcpt_tos for envelope in smtp_server.envelopes]
+    assert recipients == [["maya@xn--mnchen-3ya.de"]]

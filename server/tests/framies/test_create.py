@@ -117,3 +117,9 @@ async def test_own_list_pages_through_own_framies_newest_first(client, framies, 
 
     assert list_ids(first_page["items"] + last_page["items"]) == [newer["id"], older["id"]]
     assert last_page["nextCursor"] is None
+
+
+async def test_pasted_title_becomes_one_line(client):
+    framie = await client.create_framie(title="Old \t harbour\r\nsteps")
+
+    assert framie["title"] == "Old harbour steps"

@@ -120,3 +120,12 @@ async def test_files_of_an_interrupted_upload_are_deleted_later(
     await delete_expired_media(resources)
 
     assert count_files() == 0
+
+
+async def test_release_takes_more_paths_than_a_statement_has_parameters(client, resources):
+    path = await client.upload_photo()
+
+    async with open_transaction(resources) as transaction:
+        await release_media(transaction, [path, *(f"{index}.jpg" for index in range(33_000))])
+
+    assert (await client.get(f"/media/{path}")).status_code == 404

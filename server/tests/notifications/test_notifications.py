@@ -129,3 +129,12 @@ async def test_push_token_is_stored(client, engine):
 
     async with engine.connect() as connection:
         assert await connection.scalar(select(User.push_token)) == "device-1"
+
+
+async def test_following_again_leaves_one_pending_notification(client, other_client):
+    await follow_user(other_client, client)
+    await other_client.delete(f"/users/{client.user_id}/follow")
+
+    await follow_user(other_client, client)
+
+    assert len(await list_notifications(client)) == 1
