@@ -8,6 +8,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from framewalk.auth.models import AuthSession, MagicLink
 from framewalk.clock import compute_week_start
+from framewalk.framies.models import Framie
+from framewalk.framies.queries import IS_DELETED_AND_UNREFERENCED
 from framewalk.live.events import LiveEventKind, publish_event
 from framewalk.notifications.models import Notification
 from framewalk.rate_limits.models import RateLimitWindow
@@ -17,6 +19,8 @@ from framewalk.users.models import HAS_POINTS_WEEK, User
 
 BATCH_SIZE = 1000
 NOTIFICATION_LIFETIME = timedelta(days=30)
+# Until then, a photo that was queued offline before the deletion can still be matched.
+DELETED_FRAMIE_LIFETIME = timedelta(days=30)
 
 
 async def reset_weekly_points(resources: Resources) -> None:
@@ -33,11 +37,13 @@ async def reset_weekly_points(resources: Resources) -> None:
 
 async def delete_expired_rows(resources: Resources) -> None:
     now = resources.clock()
+    is_framie_expired = Framie.updated_at <= now - DELETED_FRAMIE_LIFETIME
     for key, is_expired in [
         (AuthSession.id, AuthSession.expires_at <= now),
         (MagicLink.token_hash, MagicLink.expires_at <= now),
         (RateLimitWindow.key, RateLimitWindow.expires_at <= now),
         (Notification.id, Notification.created_at <= now - NOTIFICATION_LIFETIME),
+        (Framie.id, IS_DELETED_AND_UNREFERENCED & is_framie_expired),
     ]:
         await _execute_in_batches(resources, delete(key.class_), key=key, condition=is_expired)
 
@@ -56,4 +62,5 @@ async def _execute_in_batches(
             keys = (await transaction.session.scalars(select_keys)).all()
             if not keys:
                 return
-            await transaction.session.execute(statement.where(key.in_(keys)))
+            # The selection's snapshot can miss a reference that was committed before its locks.
+            await transaction.session.execute(statement.where(key.in_(keys), condition))

@@ -41,12 +41,13 @@ SELECT_COLLECTION_SUMMARIES: Select[*tuple[Any, ...]] = select(
     func.array(_PREVIEW_PHOTO_PATHS.scalar_subquery()).label("preview_photo_paths"),
     build_user_bundle("owner"),
 ).join_from(Collection, User)
+_IS_TITLE_HIDDEN = (Framie.status == FramieStatus.HIDDEN) | Framie.is_deleted_while_hidden
 _SELECT_PHOTOS = (
     select(
         CollectionItem.match_id,
         Match.photo_path,
         case((Framie.status == FramieStatus.VISIBLE, Framie.id)).label("framie_id"),
-        case((Framie.status != FramieStatus.HIDDEN, Framie.title)).label("framie_title"),
+        case((~_IS_TITLE_HIDDEN, Framie.title)).label("framie_title"),
         Framie.place_label,
         Framie.country_code,
     )

@@ -5,27 +5,27 @@ from uuid import UUID
 from sqlalchemy import delete, select, union, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from framewalk.adventures.models import Adventure, AdventureStop
+from framewalk.adventures.models import Adventure
 from framewalk.adventures.service import select_copier_ids
 from framewalk.database import build_id_filter
 from framewalk.framies.models import Framie, FramieStatus
-from framewalk.framies.removal import erase_framies, purge_framies, select_stop_owner_ids
+from framewalk.framies.queries import IS_ACTIVE_STOP_OF_OTHER_USER, IS_DELETED_AND_UNREFERENCED
+from framewalk.framies.removal import erase_framies, select_stop_owner_ids
+from framewalk.idempotency import IdempotencyRecord
 from framewalk.locking import IdQuery, lock_selected_rows
 from framewalk.matches.models import Match
-from framewalk.media.attachments import release_media
 from framewalk.transaction import Transaction
 from framewalk.users.locking import lock_caller
 from framewalk.users.models import Follow, User
 
 
-def _select_account_framie_ids(user_id: UUID) -> IdQuery:
+def _select_created_framie_ids(user_id: UUID) -> IdQuery:
+    """A deleted framie has no creator, but its id is still one of the user's idempotency keys."""
     return union(
         select(Framie.id).where(Framie.creator_id == user_id),
-        select(Match.framie_id).where(Match.user_id == user_id),
-        select(AdventureStop.framie_id)
-        .join(Adventure)
-        .join(Framie)
-        .where(Adventure.owner_id == user_id, Framie.status == FramieStatus.DELETED),
+        select(Framie.id)
+        .join(IdempotencyRecord, IdempotencyRecord.id == Framie.id)
+        .where(IdempotencyRecord.user_id == user_id, Framie.status == FramieStatus.DELETED),
     )
 
 
@@ -33,7 +33,10 @@ async def lock_account(session: AsyncSession, user_id: UUID) -> User:
     """Lock every framie and user that deleting the account changes, follows included."""
     await lock_selected_rows(
         session,
-        framie_query=_select_account_framie_ids(user_id),
+        framie_query=union(
+            _select_created_framie_ids(user_id),
+            select(Match.framie_id).where(Match.user_id == user_id),
+        ),
         user_query=union(
             select(User.id).where(User.id == user_id),
             select_stop_owner_ids(Framie.creator_id == user_id),
@@ -48,22 +51,22 @@ async def lock_account(session: AsyncSession, user_id: UUID) -> User:
 async def delete_travel_records(transaction: Transaction, user_id: UUID) -> None:
     """Delete the user's adventures, matches and framies. Call `lock_account` first."""
     session = transaction.session
-    deleted_framie_ids = await session.scalars(
-        select(Framie.id).where(
-            Framie.id.in_(_select_account_framie_ids(user_id)),
-            Framie.status == FramieStatus.DELETED,
-        )
-    )
     await session.execute(delete(Adventure).where(Adventure.owner_id == user_id))
-    result = await session.execute(
-        delete(Match).where(Match.user_id == user_id).returning(Match.framie_id, Match.photo_path)
+    matched_framie_ids = await session.scalars(
+        delete(Match).where(Match.user_id == user_id).returning(Match.framie_id)
     )
-    matches = result.all()
     await session.execute(
         update(Framie)
-        .where(build_id_filter(Framie.id, [match.framie_id for match in matches]))
+        .where(build_id_filter(Framie.id, matched_framie_ids))
         .values(match_count=Framie.match_count - 1)
     )
-    await purge_framies(session, deleted_framie_ids.all())
+    # The row of an active stop stays until it expires: its traveller may have a photo queued.
+    removable_ids = await session.scalars(
+        select(Framie.id).where(
+            Framie.id.in_(_select_created_framie_ids(user_id)), ~IS_ACTIVE_STOP_OF_OTHER_USER
+        )
+    )
     await erase_framies(transaction, Framie.creator_id == user_id)
-    await release_media(transaction, [match.photo_path for match in matches])
+    await session.execute(
+        delete(Framie).where(build_id_filter(Framie.id, removable_ids), IS_DELETED_AND_UNREFERENCED)
+    )

@@ -2,7 +2,7 @@ import enum
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, false, text
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from framewalk.database import Base
@@ -25,7 +25,7 @@ class Category(enum.StrEnum):
 class FramieStatus(enum.StrEnum):
     VISIBLE = "visible"
     HIDDEN = "hidden"
-    # Kept, without creator, cover or description, for the records that still reference it.
+    # Kept, without creator, cover or description, for queued photos and referencing records.
     DELETED = "deleted"
 
 
@@ -43,6 +43,7 @@ class Framie(Base):
             postgresql_where=text("status = 'visible'"),
         ),
         Index(None, "creator_id", "created_at", "id"),
+        Index(None, "updated_at", postgresql_where=text("status = 'deleted'")),
         *build_search_indexes(
             "framie", predicate=VISIBLE_FRAMIE_PREDICATE, included_column="creator_id"
         ),
@@ -65,6 +66,8 @@ class Framie(Base):
     status: Mapped[FramieStatus] = mapped_column(default=FramieStatus.VISIBLE)
     # When the framie was hidden or deleted. None while it is visible.
     unavailable_since: Mapped[datetime | None]
+    # Its title then stays out of collections, where no moderator could hide it again.
+    is_deleted_while_hidden: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime]
 

@@ -41,6 +41,11 @@ IS_ACTIVE_STOP_OF_OTHER_USER = exists().where(
 IS_POSITION_LOCKED = IS_ACTIVE_STOP_OF_OTHER_USER | exists().where(
     _AnyMatch.framie_id == Framie.id, _AnyMatch.user_id.is_distinct_from(Framie.creator_id)
 )
+IS_DELETED_AND_UNREFERENCED = (
+    (Framie.status == literal_column("'deleted'"))
+    & ~exists().where(Match.framie_id == Framie.id)
+    & ~exists().where(AdventureStop.framie_id == Framie.id)
+)
 
 
 def build_not_found_error(framie_id: UUID) -> NotFoundError:

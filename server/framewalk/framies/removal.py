@@ -3,18 +3,16 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, exists, func, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy import ColumnElement, Select, func, select, update
 
 from framewalk.adventures.models import Adventure, AdventureStop
 from framewalk.adventures.progress import update_stop_availability
 from framewalk.database import build_id_filter
 from framewalk.framies.models import Framie, FramieStatus
-from framewalk.framies.queries import IS_ACTIVE_STOP_OF_OTHER_USER, build_not_found_error
+from framewalk.framies.queries import build_not_found_error
 from framewalk.framies.service import lock_own_framie
 from framewalk.live.events import LiveEventKind, publish_events
 from framewalk.locking import lock_framie
-from framewalk.matches.models import Match
 from framewalk.media.attachments import release_media
 from framewalk.moderation.cleanup import delete_moderation_records
 from framewalk.points.ledger import find_unreversed_awards, reverse_awards
@@ -69,20 +67,16 @@ async def delete_framie(transaction: Transaction, *, framie_id: UUID, user_id: U
 
 
 async def erase_framies(transaction: Transaction, condition: ColumnElement[bool]) -> None:
-    """The framies and the owners of their stops must be locked."""
+    """Soft-delete framies. They and the owners of their stops must be locked."""
     session = transaction.session
-    result = await session.execute(
-        select(
-            Framie.id, Framie.cover_path, IS_ACTIVE_STOP_OF_OTHER_USER.label("is_active_stop")
-        ).where(condition)
-    )
-    framies = result.all()
+    framies = (await session.execute(select(Framie.id, Framie.cover_path).where(condition))).all()
     framie_ids = [framie.id for framie in framies]
     await session.execute(
         update(Framie)
         .where(build_id_filter(Framie.id, framie_ids))
         .values(
             status=FramieStatus.DELETED,
+            is_deleted_while_hidden=Framie.status == FramieStatus.HIDDEN,
             creator_id=None,
             cover_path=None,
             cover_credit=None,
@@ -92,22 +86,8 @@ async def erase_framies(transaction: Transaction, condition: ColumnElement[bool]
         )
     )
     await _update_affected_adventures(transaction, framie_ids)
-    # The row of an active stop stays, because its traveller may have a photo queued offline.
-    await purge_framies(session, [framie.id for framie in framies if not framie.is_active_stop])
     await delete_moderation_records(session, framie_ids)
     await release_media(transaction, [framie.cover_path for framie in framies])
-
-
-async def purge_framies(session: AsyncSession, framie_ids: Collection[UUID]) -> None:
-    """Remove the rows of those deleted, locked framies that no match or stop references."""
-    await session.execute(
-        delete(Framie).where(
-            build_id_filter(Framie.id, framie_ids),
-            Framie.status == FramieStatus.DELETED,
-            ~exists().where(Match.framie_id == Framie.id),
-            ~exists().where(AdventureStop.framie_id == Framie.id),
-        )
-    )
 
 
 async def _update_affected_adventures(

@@ -117,7 +117,6 @@ async def update_framie(
         await attach_media(transaction, owner_id=user_id, path=changes.cover_path)
         previous_path = framie.cover_path
         framie.cover_path = changes.cover_path
-        framie.cover_credit = None
         await release_media(transaction, [previous_path])
     framie.updated_at = transaction.now
 

@@ -13,13 +13,12 @@ from framewalk.adventures.progress import update_stop_availability
 from framewalk.collections.service import remove_match_from_collections
 from framewalk.database import build_id_filter
 from framewalk.framies.models import Framie
-from framewalk.framies.removal import purge_framies
 from framewalk.locking import lock_framie
 from framewalk.matches.models import Match
 from framewalk.matches.queries import fetch_logbook_entry
 from framewalk.matches.schemas import AffectedAdventure, DeletionImpact, LogbookEntry
 from framewalk.media.attachments import release_media
-from framewalk.points.ledger import find_unreversed_awards, reverse_awards
+from framewalk.points.ledger import find_unreversed_awards, record_award_framies, reverse_awards
 from framewalk.points.models import AwardFramie, PointEvent, PointEventKind
 from framewalk.transaction import Transaction
 from framewalk.users.locking import lock_caller
@@ -89,6 +88,12 @@ async def delete_match(transaction: Transaction, *, match_id: UUID, user_id: UUI
     plan = await plan_deletion(session, user_id, match)
 
     await reverse_awards(transaction, user, plan.reversed_awards)
+    for award in plan.reversed_awards:
+        if award.kind is PointEventKind.MATCH:
+            # A later match of this framie has another id, and finds this award by the framie.
+            await record_award_framies(
+                session, user_id=user_id, event_id=award.id, framie_ids=[match.framie_id]
+            )
     await remove_match_from_collections(transaction, match_id)
     await _clear_slots(transaction, match, [row.id for row in plan.reopened_adventures])
     await session.execute(delete(Match).where(Match.id == match_id))
@@ -97,7 +102,6 @@ async def delete_match(transaction: Transaction, *, match_id: UUID, user_id: UUI
         .where(Framie.id == match.framie_id)
         .values(match_count=Framie.match_count - 1)
     )
-    await purge_framies(session, [match.framie_id])
     await release_media(transaction, [match.photo_path])
 
 

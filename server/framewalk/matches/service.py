@@ -17,7 +17,7 @@ from framewalk.matches.schemas import CreatedMatch, MatchCreate
 from framewalk.media.attachments import attach_media, release_media
 from framewalk.notifications.models import NotificationKind
 from framewalk.notifications.service import notify_user
-from framewalk.points.ledger import award_points
+from framewalk.points.ledger import award_points, find_first_earned_at
 from framewalk.points.medals import MATCH_MEDALS, award_medals
 from framewalk.points.models import PointEventKind
 from framewalk.points.schemas import Rewards
@@ -99,6 +99,9 @@ async def _insert_first_match(
     match.created_at = transaction.now
     transaction.session.add(match)
     framie.match_count += 1
+    first_earned_at = await find_first_earned_at(
+        transaction.session, user_id=user.id, kind=PointEventKind.MATCH, framie_ids=[framie.id]
+    )
     event = await award_points(
         transaction,
         user,
@@ -106,6 +109,7 @@ async def _insert_first_match(
         points=MATCH_POINTS,
         ref_id=match.id,
         subject_title=framie.title,
+        first_earned_at=first_earned_at,
     )
     new_medals = await award_medals(transaction, user.id, *MATCH_MEDALS)
 
@@ -121,7 +125,7 @@ async def _insert_first_match(
     )
     completions = await update_progress(transaction, adventure_ids.all())
 
-    if framie.creator_id is not None:
+    if framie.creator_id is not None and first_earned_at is None:
         await notify_user(
             transaction,
             recipient_id=framie.creator_id,

@@ -6,6 +6,7 @@ from framewalk.matches.models import Match
 from framewalk.points.ledger import (
     IS_UNREVERSED_AWARD,
     award_points,
+    find_first_earned_at,
     find_uncounted_framie_ids,
     find_unreversed_awards,
     record_award_framies,
@@ -52,6 +53,12 @@ async def update_collection_award(
             points=COLLECTION_POINTS,
             ref_id=collection.id,
             subject_title=collection.title,
+            first_earned_at=await find_first_earned_at(
+                session,
+                user_id=owner.id,
+                kind=PointEventKind.COLLECTION_SHARED,
+                framie_ids=uncounted_ids,
+            ),
         )
         rewards.point_events.append(event)
     for award in await find_unreversed_awards(

@@ -4,7 +4,12 @@ from uuid import UUID
 from sqlalchemy import select
 
 from framewalk.adventures.models import Adventure, AdventureStop
-from framewalk.points.ledger import award_points, find_uncounted_framie_ids, record_award_framies
+from framewalk.points.ledger import (
+    award_points,
+    find_first_earned_at,
+    find_uncounted_framie_ids,
+    record_award_framies,
+)
 from framewalk.points.models import PointEvent, PointEventKind
 from framewalk.points.schemas import PointEventItem
 from framewalk.transaction import Transaction
@@ -33,6 +38,12 @@ async def award_completion(transaction: Transaction, adventure: Adventure) -> Po
         points=points,
         ref_id=adventure.id,
         subject_title=adventure.title,
+        first_earned_at=await find_first_earned_at(
+            session,
+            user_id=adventure.owner_id,
+            kind=PointEventKind.ADVENTURE_COMPLETED,
+            framie_ids=framie_ids,
+        ),
     )
     await record_award_framies(
         session, user_id=adventure.owner_id, event_id=event.id, framie_ids=framie_ids

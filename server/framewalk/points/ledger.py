@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, exists, insert, select
+from sqlalchemy import ColumnElement, exists, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -29,9 +29,17 @@ async def award_points(
     points: int,
     ref_id: UUID,
     subject_title: str,
+    first_earned_at: datetime | None = None,
 ) -> PointEventItem:
-    event = PointEvent(kind=kind, points=points, ref_id=ref_id, subject_title=subject_title)
-    await _append_event(transaction, user, event, earned_at=transaction.now)
+    """A regained award passes `first_earned_at`, so that redoing it cannot score in a new week."""
+    event = PointEvent(
+        kind=kind,
+        points=points,
+        ref_id=ref_id,
+        subject_title=subject_title,
+        first_earned_at=first_earned_at,
+    )
+    await _append_event(transaction, user, event, earned_at=first_earned_at or transaction.now)
     return PointEventItem.model_validate(event)
 
 
@@ -55,7 +63,8 @@ async def reverse_awards(
             subject_title=award.subject_title,
             reversed_event_id=award.id,
         )
-        await _append_event(transaction, user, reversal, earned_at=award.created_at)
+        earned_at = award.first_earned_at or award.created_at
+        await _append_event(transaction, user, reversal, earned_at=earned_at)
 
 
 async def record_award_framies(
@@ -83,6 +92,21 @@ async def find_uncounted_framie_ids(
         .where(award_condition)
     )
     return set(framie_ids) - set(counted_ids)
+
+
+async def find_first_earned_at(
+    session: AsyncSession, *, user_id: UUID, kind: PointEventKind, framie_ids: Collection[UUID]
+) -> datetime | None:
+    """Return when all `framie_ids` had first counted towards `kind`, or None if one never has."""
+    result = await session.scalars(
+        select(func.min(PointEvent.created_at))
+        .join(AwardFramie)
+        .where(AwardFramie.user_id == user_id, AwardFramie.framie_id.in_(framie_ids))
+        .where(PointEvent.kind == kind)
+        .group_by(AwardFramie.framie_id)
+    )
+    award_times = result.all()
+    return max(award_times) if len(award_times) == len(framie_ids) else None
 
 
 async def _append_event(

@@ -40,11 +40,13 @@ class PointEvent(Base):
     reversed_event_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("point_event.id", ondelete="CASCADE"), unique=True
     )
+    # Set on an award that was reversed and is regained. It counts in the week of this time.
+    first_earned_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
 
 class AwardFramie(Base):
-    """A framie whose match counted towards a completion award or a collection award.
+    """A framie whose match counted towards a completion, a publication or a reversed match award.
 
     The row outlives the framie, the match, the adventure and the collection, so that deleting and
     recreating any of them cannot earn the award twice.

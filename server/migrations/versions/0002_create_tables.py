@@ -356,6 +356,7 @@ def upgrade() -> None:
         sa.Column("ref_id", sa.Uuid(), nullable=False),
         sa.Column("subject_title", sa.Text(), nullable=False),
         sa.Column("reversed_event_id", sa.Uuid(), nullable=True),
+        sa.Column("first_earned_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["reversed_event_id"],
@@ -514,6 +515,9 @@ def upgrade() -> None:
             "status", sa.Enum("visible", "hidden", "deleted", name="framiestatus"), nullable=False
         ),
         sa.Column("unavailable_since", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "is_deleted_while_hidden", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
@@ -554,6 +558,13 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_with={"gin_pending_list_limit": 256},
         postgresql_where=sa.text("framie.status = 'visible'"),
+    )
+    op.create_index(
+        op.f("ix_framie_updated_at"),
+        "framie",
+        ["updated_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'deleted'"),
     )
     op.create_index(
         "ix_framie_viewport",

@@ -141,3 +141,15 @@ async def test_unknown_target_answers_404(moderator_client, target_type, action)
     response = await moderator_client.post(f"/moderation/{target_type}/{uuid4()}/{action}")
 
     assert (response.status_code, response.json()["code"]) == (404, f"{target_type}_not_found")
+
+
+async def test_deleting_a_hidden_framie_does_not_reveal_its_title(
+    client, other_client, moderator_client
+):
+    framie = await other_client.create_framie()
+    collection = await client.create_collection([await client.create_match(framie)])
+    await moderate_target(moderator_client, "hide", "framie", framie)
+
+    await other_client.delete(f"/framies/{framie['id']}")
+
+    assert await list_field(client, f"/collections/{collection['id']}", "framieTitle") == [None]

@@ -4,15 +4,11 @@ from tests.support.travel import (
     create_framies,
     create_matches,
     delete_record,
+    get_scores,
     list_reward_points,
 )
 
 SUNDAY_NIGHT = datetime(2027, 1, 10, 23, 59, tzinfo=UTC)
-
-
-async def get_scores(client):
-    user = await client.get_json("/me")
-    return user["pointsWeek"], user["pointsTotal"]
 
 
 async def test_only_the_first_ten_framies_of_a_day_earn_points(client):

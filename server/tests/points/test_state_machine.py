@@ -13,7 +13,7 @@ from hypothesis.stateful import (
 
 from tests.support.api_client import read_json
 from tests.support.records import find_invariant_violations, hide_framie, restore_framie
-from tests.support.travel import create_framies, delete_record, post_copy
+from tests.support.travel import create_framies, delete_record, get_scores, post_copy
 
 FRAMIE_COUNT = 4
 SETTINGS = settings(
@@ -105,10 +105,11 @@ class TravelActions:
         client = self.clients[user]
         if match := await self.find_record(user, "/matches", index):
             impact = (await client.get_json(f"/matches/{match['id']}"))["deletionImpact"]
-            points_total = await client.get_points_total()
+            points_week, points_total = await get_scores(client)
             await delete_record(client, "matches", match)
             assert await client.get_points_total() == points_total - impact["points"]
             await client.post_match({**match, "id": match["framieId"]})
+            assert (await client.get_json("/me"))["pointsWeek"] <= points_week
             assert await client.get_points_total() <= points_total
 
     async def redo_adventure(self, user, index):

@@ -16,8 +16,8 @@ VIOLATION_QUERIES = {
         SELECT id FROM app_user u WHERE points_week <> (
             SELECT coalesce(sum(e.points), 0) FROM point_event e
             LEFT JOIN point_event award ON award.id = e.reversed_event_id
-            WHERE e.user_id = u.id
-                AND coalesce(award.created_at, e.created_at) AT TIME ZONE 'UTC' >= u.week_start)""",
+            WHERE e.user_id = u.id AND u.week_start <= coalesce(award.first_earned_at,
+                award.created_at, e.first_earned_at, e.created_at) AT TIME ZONE 'UTC')""",
     "match_points": """
         SELECT id FROM app_user u WHERE 20 * (SELECT count(*) FROM match WHERE user_id = u.id) <>
             (SELECT coalesce(sum(points), 0) FROM point_event

@@ -69,3 +69,8 @@ async def delete_record(client, resource, record):
 async def block_user(client, blocked_client):
     response = await client.put(f"/users/{blocked_client.user_id}/block")
     assert response.is_success, response.text
+
+
+async def get_scores(client):
+    user = await client.get_json("/me")
+    return user["pointsWeek"], user["pointsTotal"]
