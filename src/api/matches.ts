@@ -1,9 +1,10 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { matchQuery, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import { deleteMatch } from './generated';
 import {
   getLogbookSummaryOptions,
   getMatchOptions,
+  getMatchQueryKey,
   listLogbookPinsOptions,
   listMatchesInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
@@ -35,14 +36,17 @@ export function useMatch(matchId: string) {
   return useQuery(getMatchOptions(createPath(matchId)));
 }
 
-/** `onDeleted` runs first, so that the match's screen closes before its query finds it gone. */
-export function useDeleteMatch(matchId: string, onDeleted: () => void) {
+export function useDeleteMatch(matchId: string) {
   return useMutation({
-    mutationFn: () => deleteMatch(createPath(matchId)),
-    onSuccess: () => {
-      onDeleted();
+    mutationFn: async () => {
+      await deleteMatch(createPath(matchId));
+      // Refetching the match itself would show "not found" on its closing screen.
+      const matchKey = getMatchQueryKey(createPath(matchId));
+      void queryClient.invalidateQueries({ queryKey: matchKey, refetchType: 'none' });
       // A match appears in points, framies, adventures and collections.
-      void queryClient.invalidateQueries();
+      void queryClient.invalidateQueries({
+        predicate: (query) => !matchQuery({ queryKey: matchKey }, query),
+      });
     },
   });
 }

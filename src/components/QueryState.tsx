@@ -15,9 +15,16 @@ interface QueryStateProps<Data> {
 }
 
 /** Cached data wins over a failed refetch, unless the server says that the resource is gone. */
-export function QueryState<Data>({ query, skeleton, children, stateStyle }: QueryStateProps<Data>) {
+export function hasQueryData<Data>(query: {
+  data: Data | undefined;
+  error: unknown;
+}): query is { data: Data; error: unknown } {
   const isGone = query.error instanceof ApiError && query.error.status === 404;
-  if (query.data !== undefined && !isGone) {
+  return query.data !== undefined && !isGone;
+}
+
+export function QueryState<Data>({ query, skeleton, children, stateStyle }: QueryStateProps<Data>) {
+  if (hasQueryData(query)) {
     return children(query.data);
   }
   if (query.fetchStatus === 'paused') {

@@ -1,3 +1,10 @@
 import { Stack } from '../../navigation/Stack';
+import { LogbookScreen } from './LogbookScreen';
+import { MatchDetailScreen } from './MatchDetailScreen';
 
-export const logbookRoutes = <Stack.Group>{null}</Stack.Group>;
+export const logbookRoutes = (
+  <>
+    <Stack.Screen name="Logbook" component={LogbookScreen} />
+    <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
+  </>
+);
