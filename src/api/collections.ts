@@ -37,16 +37,17 @@ function createSlugPath(shareSlug: string) {
   return { path: { share_slug: shareSlug } };
 }
 
-/** The user's collections, private and hidden ones included, newest first. */
-export function useOwnCollections() {
-  return useInfiniteQuery(createPagedOptions(listCollectionsInfiniteOptions()));
-}
-
-/** Any user's public collections, newest first. */
-export function useUserCollections(userId: string) {
-  return useInfiniteQuery(
-    createPagedOptions(listUserCollectionsInfiniteOptions({ path: { user_id: userId } })),
-  );
+/** A user's collections, newest first. Only the owner's list has private and hidden ones. */
+export function useProfileCollections(userId: string, isOwner: boolean) {
+  const ownQuery = useInfiniteQuery({
+    ...createPagedOptions(listCollectionsInfiniteOptions()),
+    enabled: isOwner,
+  });
+  const publicQuery = useInfiniteQuery({
+    ...createPagedOptions(listUserCollectionsInfiniteOptions({ path: { user_id: userId } })),
+    enabled: !isOwner,
+  });
+  return isOwner ? ownQuery : publicQuery;
 }
 
 export function useCollection(collectionId: string) {

@@ -28,6 +28,15 @@ import { createPagedOptions } from './pagination';
 import { queryClient } from './queryClient';
 
 const USER_LIST_OPERATION_IDS = ['listFollowers', 'listFollowing', 'searchUsers'];
+const PROFILE_OPERATION_IDS = [
+  'getCurrentUser',
+  'getLogbookSummary',
+  'getUserProfile',
+  'listCollections',
+  'listLogbookPins',
+  'listUserAdventures',
+  'listUserCollections',
+];
 const FOLLOW_MUTATION_KEY = ['setFollowState'];
 
 export type FollowListKind = 'followers' | 'following';
@@ -44,6 +53,15 @@ function createPath(userId: string) {
 /** Refetches a stale profile whenever its screen regains focus. */
 export function useUserProfile(userId: string) {
   return useQuery({ ...getUserProfileOptions(createPath(userId)), subscribed: useIsFocused() });
+}
+
+/** Refetches what the open profile shows, and rejects if a request fails. */
+export function refetchProfile(): Promise<unknown> {
+  return Promise.all(
+    PROFILE_OPERATION_IDS.map((_id) =>
+      queryClient.invalidateQueries({ queryKey: [{ _id }] }, { throwOnError: true }),
+    ),
+  );
 }
 
 export function useFollowList(userId: string, kind: FollowListKind) {

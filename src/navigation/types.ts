@@ -54,6 +54,8 @@ export type RootStackParamList = {
   MatchDetail: { matchId: string };
 
   UserProfile: { userId: string };
+  UserAdventures: { userId: string };
+  UserCollections: { userId: string };
   EditProfile: undefined;
   FollowList: { userId: string; kind: 'followers' | 'following' };
   PointHistory: undefined;

@@ -12,6 +12,7 @@ export const profile = {
   myFramies: 'My framies',
   myFramiesCaption: 'the places you added',
   seeAll: 'See all',
+  backToProfile: 'Back to profile',
   stats: {
     points_one: 'point',
     points_other: 'points',
@@ -39,7 +40,6 @@ export const profile = {
       emptyMessage: 'Travellers they follow will appear here.',
     },
     findPeople: 'Find people',
-    backToProfile: 'Back to profile',
   },
   block: {
     action: 'Block',
@@ -99,7 +99,6 @@ export const profile = {
   adventures: {
     title: 'Public adventures',
     seeAllLabel: 'See all public adventures',
-    open: 'Go to my adventures',
     emptyTitle: 'No public adventures yet',
     ownEmptyMessage: 'Share an adventure, and others can walk it too.',
     emptyMessage: 'No public adventures yet.',

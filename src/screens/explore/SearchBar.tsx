@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMe } from '../../api/me';
+import { MAX_SEARCH_LENGTH } from '../../api/search';
 import { IconButton } from '../../components/IconButton';
 import { PointsBadge } from '../../components/PointsBadge';
 import { PressableScale } from '../../components/PressableScale';
 import { SearchField } from '../../components/SearchField';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStyles } from '../../theme';
-
-/** The API refuses a longer search text. */
-const MAX_SEARCH_LENGTH = 100;
 
 interface SearchBarProps {
   /** Null while the search is closed. */

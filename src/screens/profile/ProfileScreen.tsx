@@ -1,13 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
+import { OwnProfile } from './OwnProfile';
 
 export function ProfileScreen() {
-  const { t } = useTranslation();
   return (
     <Screen>
-      <ScreenHeader title={t('tabs.Profile')} backButton="none" />
+      <OwnProfile />
     </Screen>
   );
 }
