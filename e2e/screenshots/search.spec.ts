@@ -78,7 +78,7 @@ test('search', async ({ captureScreen, device, page, signInAs }) => {
   await page.getByRole('button', { name: 'Follow @lantern' }).waitFor();
   await captureScreen('search-users');
 
-  await field.fill('mon');
+  await field.fill('monaco');
   await segments.getByRole('tab', { name: 'Adventures' }).click();
   await page.getByRole('button', { name: /stops/ }).first().waitFor();
   await captureScreen('search-adventures');

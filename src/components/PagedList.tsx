@@ -7,8 +7,8 @@ import { ApiError } from '../api/ApiError';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing } from '../theme';
+import { loadNextPage, NextPageFooter } from './NextPageFooter';
 import { QueryState } from './QueryState';
-import { RequestErrorBanner } from './RequestErrorBanner';
 import { ScreenScrollView } from './ScreenScrollView';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<{ pages: { items: Item[] }[] }, unknown>;
@@ -16,7 +16,6 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<{ pages: { items: Item[] }
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'ListHeaderComponent'> {
   query: PagedQuery<Item>;
   renderItem(item: Item): ReactElement;
-  /** Shown for the first page, and under the list while a later page loads. */
   skeleton: ReactElement;
   emptyState: ReactElement;
   /** Separates cards. Rows have their own padding. */
@@ -41,12 +40,6 @@ export function PagedList<Item extends { id: string }>({
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   const isGone = query.error instanceof ApiError && query.error.status === 404;
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  }
-
   if (items.length === 0 || isGone) {
     return (
       <ScreenScrollView refreshControl={refreshControl} keyboardDismissMode="on-drag">
@@ -63,20 +56,13 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item }) => renderItem(item)}
       // The default would hold the old first row in place and hide a new one above it.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={hasGaps ? Gap : undefined}
       ListHeaderComponent={ListHeaderComponent}
-      ListFooterComponent={
-        <View style={styles.footer}>
-          {query.isFetchingNextPage && skeleton}
-          {query.isFetchNextPageError && !query.isFetching && (
-            <RequestErrorBanner error={query.error} onRetry={loadNextPage} />
-          )}
-        </View>
-      }
+      ListFooterComponent={<NextPageFooter query={query} />}
       contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
@@ -85,5 +71,4 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   gap: { height: spacing.md },
-  footer: { paddingTop: spacing.md },
 });
