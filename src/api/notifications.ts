@@ -13,7 +13,10 @@ export function useNotificationPreferences() {
   return useQuery(getNotificationPreferencesOptions());
 }
 
-export function useUpdateNotificationPreference(name: NotificationPreferenceName) {
+export function useUpdateNotificationPreference(
+  name: NotificationPreferenceName,
+  onError: (error: unknown) => void,
+) {
   return useMutation({
     // Mutations of one scope run in order, so the last tap wins.
     scope: { id: 'notificationPreferences' },
@@ -24,5 +27,6 @@ export function useUpdateNotificationPreference(name: NotificationPreferenceName
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, data);
     },
+    onError,
   });
 }

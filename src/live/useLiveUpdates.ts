@@ -4,16 +4,11 @@ import { useThrottledCallback } from 'use-debounce';
 import { invalidateMe } from '../api/me';
 import { useIsForeground } from '../hooks/useIsForeground';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { navigationRef } from '../navigation/navigationRef';
 import { syncNotifications } from '../notifications/syncNotifications';
 import { useServices } from '../services/ServicesContext';
 import { useSessionStore } from '../session/sessionStore';
 import { connectLiveSocket, type LiveEventKind } from './connectLiveSocket';
-import {
-  invalidateEventQueries,
-  invalidateQueriesLoadedBefore,
-  refetchDeferredQueries,
-} from './invalidateLiveQueries';
+import { invalidateEventQueries, invalidateQueriesLoadedBefore } from './invalidateLiveQueries';
 
 export const MOBILE_DATA_INTERVAL_MS = 30_000;
 
@@ -69,6 +64,4 @@ export function useLiveUpdates(): void {
       onSessionEnded: invalidateMe,
     });
   }, [isForeground, isOnline, services, token]);
-
-  useEffect(() => navigationRef.addListener('state', refetchDeferredQueries), []);
 }

@@ -17,4 +17,52 @@ export const moderation = {
     spam: 'Spam or advertising',
     other: 'Something else',
   },
+  title: 'Moderation',
+  caption: 'reported framies and collections',
+  lists: {
+    reported: {
+      name: 'Reported',
+      emptyTitle: 'All clear',
+      emptyMessage: 'No reports are waiting. New ones appear here as they come in.',
+      emptyAction: 'See what’s hidden',
+    },
+    hidden: {
+      name: 'Hidden',
+      emptyTitle: 'Nothing is hidden',
+      emptyMessage: 'Whatever a moderator hides is listed here, and can be restored.',
+      emptyAction: 'See reports',
+    },
+  },
+  forbidden: {
+    title: 'For moderators only',
+    message: 'Seen something wrong? Report it from its menu.',
+    action: 'Go back',
+  },
+  card: {
+    framie: 'framie',
+    collection: 'collection',
+    viewPhotos: 'View photos of {{title}}',
+    reportCount_one: '{{count, number}} report',
+    reportCount_other: '{{count, number}} reports',
+    hidden: 'Hidden',
+    reportedAt: 'first reported {{date}}',
+    hiddenAt: 'hidden {{date}}',
+    quotedReason: '“{{reason}}”',
+  },
+  decisions: {
+    hide: { action: 'Hide', label: 'Hide {{title}}', done: '{{title}} is hidden.' },
+    dismiss: {
+      action: 'Dismiss',
+      label: 'Dismiss reports of {{title}}',
+      done: 'Reports dismissed. {{title}} stays visible.',
+    },
+    restore: { action: 'Restore', label: 'Restore {{title}}', done: '{{title}} is restored.' },
+  },
+  hideConfirmation: {
+    title: 'Hide {{title}}?',
+    framie:
+      'It leaves the map and search, and stops counting in unfinished adventures. Its creator sees that a moderator hid it. You can restore it later.',
+    collection:
+      'It leaves search, and its shared link stops working. Its owner sees that a moderator hid it. You can restore it later.',
+  },
 } as const;

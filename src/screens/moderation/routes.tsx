@@ -1,3 +1,4 @@
 import { Stack } from '../../navigation/Stack';
+import { ModerationScreen } from './ModerationScreen';
 
-export const moderationRoutes = <Stack.Group>{null}</Stack.Group>;
+export const moderationRoutes = <Stack.Screen name="Moderation" component={ModerationScreen} />;

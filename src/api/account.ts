@@ -1,0 +1,63 @@
+import { onlineManager, useIsMutating, useMutation } from '@tanstack/react-query';
+
+import { i18n } from '../i18n';
+import { discardAccountUploads } from '../offline/uploads/enqueue';
+import { deleteAccountDrafts } from '../screens/framie/editor/draftStorage';
+import type { Services } from '../services';
+import { useServices } from '../services/ServicesContext';
+import { endSession } from '../session/sessionLifecycle';
+import { getSession } from '../session/sessionStore';
+import { ApiError } from './ApiError';
+import { deleteExportFile, EXPORT_FILE_NAME } from './exportFile';
+import { deleteCurrentUser, type ExportAccountData } from './generated';
+import { getAuthorizationHeaders } from './mediaUrl';
+
+const EXPORT_PATH: ExportAccountData['url'] = '/me/export';
+const EXPORT_MUTATION_KEY = ['exportAccount'];
+
+/** Streams to a file: the archive can be larger than the memory that axios would need. */
+async function shareExport({ apiUrl, files, share }: Services): Promise<void> {
+  const token = getSession()?.token;
+  if (!token || !onlineManager.isOnline()) {
+    throw new ApiError({ code: token ? 'offline' : 'unauthenticated' });
+  }
+  await files.downloadFile(apiUrl + EXPORT_PATH, EXPORT_FILE_NAME, getAuthorizationHeaders(token));
+  if (getSession()?.token !== token) {
+    // The user signed out during the download, and someone else may hold the phone.
+    await deleteExportFile(files);
+    return;
+  }
+  await share.shareFile({
+    uri: files.getFileUri(EXPORT_FILE_NAME),
+    mimeType: 'application/zip',
+    title: i18n.t('settings:export.shareTitle'),
+  });
+}
+
+/** `isExporting` also covers an export that another screen started. */
+export function useExportAccount(onError: (error: unknown) => void) {
+  const services = useServices();
+  const { mutate } = useMutation({
+    mutationKey: EXPORT_MUTATION_KEY,
+    mutationFn: () => shareExport(services),
+    onError,
+  });
+  const isExporting = useIsMutating({ mutationKey: EXPORT_MUTATION_KEY }) > 0;
+  return { isExporting, startExport: () => mutate() };
+}
+
+/** `onSuccess` runs even though the end of the session unmounts the calling screen. */
+export function useDeleteAccount(userId: string, onSuccess: () => void) {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async () => {
+      await deleteCurrentUser();
+      await Promise.all([
+        endSession(services),
+        discardAccountUploads(userId),
+        deleteAccountDrafts(services, userId),
+      ]);
+    },
+    onSuccess,
+  });
+}
