@@ -44,7 +44,7 @@ export function ModerationCard({ item, isHidden }: ModerationCardProps) {
           title={preview.title}
           caption={joinCaption(
             t(`card.${targetType}`),
-            formatHandle(preview.owner),
+            preview.owner && formatHandle(preview.owner),
             preview.placeLabel,
           )}
           description={preview.description}
