@@ -6,7 +6,7 @@ import { searchFramies } from '../../src/api/generated';
 import { API_URL, offsetPosition, type TestUser } from '../support';
 import { test } from '../support/screenshots';
 
-const LONG_TITLE = 'The extraordinarily long staircase behind the old fish market';
+const LONG_TITLE = 'The extraordinarily long staircase behind our old fish shops';
 const REMOTE_POSITION = { lat: 46.5, lng: 2.5 };
 
 async function findFramieLink({ client }: TestUser, title: string): Promise<string> {
@@ -17,6 +17,11 @@ async function findFramieLink({ client }: TestUser, title: string): Promise<stri
 async function openEditor(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Create a framie' }).click();
   await page.getByLabel('Title').waitFor();
+}
+
+async function openMyFramies(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: /My framies/ }).click();
 }
 
 test('detail', async ({ captureScreen, device, page, signInAs }) => {
@@ -32,7 +37,7 @@ test('detail', async ({ captureScreen, device, page, signInAs }) => {
 test('own, matched framie with long text', async ({ captureScreen, device, page, user }) => {
   const framie = await user.createFramie({
     ...REMOTE_POSITION,
-    title: LONG_TITLE.slice(0, 60),
+    title: LONG_TITLE,
     description: 'Come early, before the stalls open and the light reaches the top step. '.repeat(
       6,
     ),
@@ -123,4 +128,25 @@ test('editor without location', async ({ captureScreen, device, page, signInAs }
   await page.getByRole('button', { name: 'Drop a pin' }).scrollIntoViewIfNeeded();
 
   await captureScreen('framie-editor-no-location');
+});
+
+test('my framies', async ({ captureScreen, device, page, signInAs }) => {
+  await signInAs('atlas');
+  await device.launchApp();
+  await openMyFramies(page);
+  await page
+    .getByRole('button', { name: /matches/ })
+    .first()
+    .waitFor();
+
+  await captureScreen('framie-mine');
+});
+
+test('my framies, empty', async ({ captureScreen, device, page, user }) => {
+  device.storeSession(user.session);
+  await device.launchApp();
+  await openMyFramies(page);
+  await page.getByRole('heading', { name: 'Put a spot on the map' }).waitFor();
+
+  await captureScreen('framie-mine-empty');
 });

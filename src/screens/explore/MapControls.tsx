@@ -7,6 +7,7 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStyles } from '../../theme';
 import { EmptyAreaState, type EmptyAreaStateProps } from './EmptyAreaState';
 
@@ -29,6 +30,7 @@ export function MapControls({
 }: MapControlsProps) {
   const { t } = useTranslation('explore');
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const bottom = useBottomClearance();
   const { area, onCreate } = stateProps;
   const count = area.framies.length;
@@ -45,9 +47,22 @@ export function MapControls({
     onStatusHeightChange(nativeEvent.layout.height);
   }
 
+  const createButton = (
+    <IconButton
+      variant="primary"
+      size={CREATE_BUTTON_SIZE}
+      icon={Plus}
+      label={t('create')}
+      onPress={onCreate}
+      style={styles.createButton}
+    />
+  );
+
   return (
     <View style={[styles.controls, { bottom }]}>
       <IconButton icon={Locate} label={t('locate')} onPress={onLocate} style={styles.locate} />
+      {/* The error card offers Retry instead, and creating needs no server. */}
+      {count === 0 && area.status === 'failed' && createButton}
       <View onLayout={reportStatusHeight} style={styles.status}>
         {count === 0 && !isLoading ? (
           <View style={styles.card}>
@@ -55,7 +70,7 @@ export function MapControls({
           </View>
         ) : (
           <View style={styles.row}>
-            <View style={styles.spacer} />
+            <View style={!isNarrow && styles.spacer} />
             <Button
               variant="floating"
               size="small"
@@ -65,14 +80,7 @@ export function MapControls({
               onPress={onOpenList}
               style={styles.listButton}
             />
-            <IconButton
-              variant="primary"
-              size={CREATE_BUTTON_SIZE}
-              icon={Plus}
-              label={t('create')}
-              onPress={onCreate}
-              style={styles.createButton}
-            />
+            {createButton}
           </View>
         )}
       </View>
@@ -104,7 +112,7 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => (
     pointerEvents: 'box-none',
   },
   // Balances the create button, so that the list button is centred.
-  spacer: { width: CREATE_BUTTON_SIZE, flexShrink: 100 },
+  spacer: { width: CREATE_BUTTON_SIZE },
   listButton: { flexShrink: 1 },
-  createButton: { borderRadius: 20, boxShadow: shadows.floating },
+  createButton: { alignSelf: 'flex-end', borderRadius: 20, boxShadow: shadows.floating },
 }));

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LightStatusBar } from '../../../components/LightStatusBar';
 import { ScreenHeader } from '../../../components/ScreenHeader';
+import { Skeleton } from '../../../components/Skeleton';
 import { StatusBarScrim } from '../../../components/StatusBarScrim';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 
@@ -11,8 +12,8 @@ const COVER_HEIGHT_FRACTION = 0.41;
 const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 interface CoverLayoutProps {
-  /** Fills its parent. */
-  cover: ReactNode;
+  /** Fills its parent. Without it, a skeleton block takes its place. */
+  cover?: ReactNode;
   headerActions?: ReactNode;
   children: ReactNode;
 }
@@ -27,7 +28,7 @@ export function CoverLayout({ cover, headerActions, children }: CoverLayoutProps
   const coverScrollDistance = coverHeight - radii.sheet - headerBottom;
   return (
     <View style={styles.layout}>
-      {isCoverVisible && <LightStatusBar />}
+      {Boolean(cover) && isCoverVisible && <LightStatusBar />}
       <View
         style={[styles.header, !isCoverVisible && styles.opaqueHeader, { paddingTop: insets.top }]}
       >
@@ -41,8 +42,8 @@ export function CoverLayout({ cover, headerActions, children }: CoverLayoutProps
         }
       >
         <View style={{ height: coverHeight }}>
-          {cover}
-          <StatusBarScrim color="cameraBackground" opacity={0.35} />
+          {cover ?? <Skeleton height="100%" radius={0} />}
+          {Boolean(cover) && <StatusBarScrim color="cameraBackground" opacity={0.35} />}
         </View>
         <View style={styles.body}>{children}</View>
       </ScrollView>

@@ -16,7 +16,7 @@ import { useDisplayedFramie } from './useDisplayedFramie';
 
 function FramieSkeleton() {
   return (
-    <CoverLayout cover={<Skeleton height="100%" radius={0} />}>
+    <CoverLayout>
       <SkeletonGroup>
         <Skeleton width={72} height={12} />
         <Skeleton width="70%" height={32} />
