@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { UserListItem } from '../../api/generated';
 import { useIsFollowing, useSetFollowState } from '../../api/users';
@@ -27,6 +28,12 @@ export function FollowButton({ user, size = 'regular' }: FollowButtonProps) {
       size={size}
       icon={size === 'regular' ? icon : undefined}
       onPress={() => setFollowState.mutate({ userId: user.id, isFollowing: !isFollowing })}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // Fits the longer label, so that a press does not resize the button.
+  button: { minWidth: 100 },
+});

@@ -9,11 +9,14 @@ import { Headline } from '../../components/Headline';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../lib/dates';
-import { formatNumber, joinCaption } from '../../lib/format';
+import { formatNumber } from '../../lib/format';
 import { createStyles } from '../../theme';
 import { formatHandle } from './formatHandle';
 
 export const PROFILE_AVATAR_SIZE = 64;
+
+/** A longer name is set smaller, so that its words fit beside the avatar. */
+const MAX_HEADLINE_NAME_LENGTH = 16;
 
 interface ProfileIdentityProps {
   user: UserSummary & Pick<UserProfile, 'createdAt'>;
@@ -23,19 +26,23 @@ interface ProfileIdentityProps {
 export function ProfileIdentity({ user, trailing }: ProfileIdentityProps) {
   const { t } = useTranslation('profile');
   const styles = useStyles();
-  // Non-breaking spaces move the whole phrase to the next line when the handle is long.
-  const since = t('since', { date: formatDate(user.createdAt, 'shortMonthYear') }).replaceAll(
-    ' ',
-    '\u00a0',
-  );
+  const name = user.displayName ?? formatHandle(user);
+  const nameVariant = name.length > MAX_HEADLINE_NAME_LENGTH ? 'title' : 'headline';
   return (
     <View style={styles.identity}>
       <Avatar user={user} size={PROFILE_AVATAR_SIZE} />
       <View style={styles.texts}>
-        <Headline numberOfLines={3}>{user.displayName ?? formatHandle(user)}</Headline>
-        <Text variant="caption" maxFontSizeMultiplier={1.5}>
-          {joinCaption(formatHandle(user), since)}
-        </Text>
+        <Headline variant={nameVariant} numberOfLines={3}>
+          {name}
+        </Headline>
+        <View style={styles.captions}>
+          <Text variant="caption" color="text" maxFontSizeMultiplier={1.5}>
+            {formatHandle(user)}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.5}>
+            {t('since', { date: formatDate(user.createdAt, 'shortMonthYear') })}
+          </Text>
+        </View>
       </View>
       {trailing}
     </View>
@@ -77,4 +84,5 @@ export function ProfileStats({ user, onPressPoints }: ProfileStatsProps) {
 const useStyles = createStyles(({ spacing }) => ({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
+  captions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

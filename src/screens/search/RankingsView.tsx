@@ -18,7 +18,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, radii, spacing } from '../../theme';
 import { SyncBanner } from '../uploads/SyncBanner';
 import { Podium, RankingsSkeleton } from './Podium';
 import { PinnedViewerRow, RankingRow } from './RankingRow';
@@ -29,6 +29,9 @@ const PERIODS: RankingPeriod[] = ['week', 'all'];
 
 /** At the default text size. A narrower row moves the Following filter to its own line. */
 const PERIOD_CONTROL_MIN_WIDTH = 170;
+
+/** The list ends behind the pinned row, just below its rounded corners. */
+const PINNED_ROW_OVERLAP = radii.card;
 
 function EmptyRankings({ period }: { period: RankingPeriod }) {
   const { t } = useTranslation('search');
@@ -55,7 +58,6 @@ export function RankingsView({ onFindPeople }: { onFindPeople(): void }) {
   const { fontScale } = useWindowDimensions();
   const [period, setPeriod] = useState<RankingPeriod>('week');
   const [isFollowingOnly, setIsFollowingOnly] = useState(false);
-  const [pinnedRowHeight, setPinnedRowHeight] = useState(0);
   const query = useRankings(period, isFollowingOnly ? 'following' : 'global');
   const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
 
@@ -123,13 +125,13 @@ export function RankingsView({ onFindPeople }: { onFindPeople(): void }) {
         refreshControl={refreshControl}
         ListHeaderComponent={header}
         ListFooterComponent={hasPodium ? <View style={styles.cardBottom} /> : null}
-        contentContainerStyle={[styles.list, { paddingBottom: bottomClearance + pinnedRowHeight }]}
+        contentContainerStyle={[
+          styles.list,
+          { paddingBottom: hasPodium ? PINNED_ROW_OVERLAP + spacing.sm : bottomClearance },
+        ]}
       />
       {rankings && hasPodium && (
-        <View
-          onLayout={(event) => setPinnedRowHeight(event.nativeEvent.layout.height)}
-          style={[styles.pinnedRow, { bottom: bottomClearance - spacing.sm }]}
-        >
+        <View style={[styles.pinnedRow, { marginBottom: bottomClearance - spacing.sm }]}>
           <PinnedViewerRow entry={rankings.viewer} />
         </View>
       )}
@@ -137,7 +139,7 @@ export function RankingsView({ onFindPeople }: { onFindPeople(): void }) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii }) => ({
+const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1 },
   list: { paddingHorizontal: spacing.gutter },
   header: { gap: spacing.md, paddingTop: spacing.xs },
@@ -156,5 +158,5 @@ const useStyles = createStyles(({ colors, radii }) => ({
     borderBottomRightRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  pinnedRow: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  pinnedRow: { marginTop: -PINNED_ROW_OVERLAP, marginHorizontal: spacing.gutter },
 }));

@@ -1,0 +1,46 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import type { UserListItem } from '../../api/generated';
+import { queryClient } from '../../api/queryClient';
+import { getCurrentRoute, renderScreen } from '../../testing/render';
+import { createMe } from '../../testing/sessionFactories';
+import { createUser } from '../../testing/userFactories';
+
+const ME = createMe();
+
+function renderFollowing(userId: string, items: UserListItem[]) {
+  return renderScreen(
+    'FollowList',
+    { userId, kind: 'following' },
+    {
+      api: {
+        'GET /users/*/following': { items, nextCursor: null },
+        'DELETE /users/*/follow': null,
+      },
+    },
+  );
+}
+
+test('keeps an unfollowed user in the open list', async () => {
+  await renderFollowing(ME.id, [createUser('atlas', { isFollowing: true })]);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Following @atlas' }));
+
+  await waitFor(() => expect(queryClient.isMutating() + queryClient.isFetching()).toBe(0));
+  expect(screen.getByRole('button', { name: 'Follow @atlas' })).toBeVisible();
+});
+
+test('has no Follow button on the row of the viewer', async () => {
+  await renderFollowing('atlas', [createUser('wanderer', { id: ME.id })]);
+
+  await screen.findByText('@wanderer');
+  expect(screen.queryByRole('button', { name: 'Follow @wanderer' })).toBeNull();
+});
+
+test('leads from an empty list to Search', async () => {
+  await renderFollowing(ME.id, []);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Find people' }));
+
+  expect(getCurrentRoute().name).toBe('Search');
+});
