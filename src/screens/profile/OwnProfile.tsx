@@ -104,6 +104,6 @@ export function OwnProfile() {
 const useStyles = createStyles(({ spacing }) => ({
   content: { paddingTop: spacing.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
   links: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 }));

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInput, View } from 'react-native';
+import { Keyboard, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { MAX_SEARCH_LENGTH } from '../../api/search';
 import { Button } from '../../components/Button';
@@ -11,12 +11,17 @@ import { createStyles } from '../../theme';
 import { RankingsView } from './RankingsView';
 import { SearchPanel } from './SearchPanel';
 
+/** On a lower screen, at the default text size, the rankings need the title's room. */
+const MIN_TITLE_SCREEN_HEIGHT = 600;
+
 export function SearchScreen() {
   const { t } = useTranslation(['search', 'common']);
   const styles = useStyles();
   const inputRef = useRef<TextInput>(null);
   /** Null while the search is closed and the rankings show. */
   const [text, setText] = useState<string | null>(null);
+  const { height, fontScale } = useWindowDimensions();
+  const hasTitle = text === null && height / fontScale >= MIN_TITLE_SCREEN_HEIGHT;
 
   // Android keeps the field focused when its back button hides the keyboard, so `onBlur` misses it.
   useEffect(() => {
@@ -39,9 +44,7 @@ export function SearchScreen() {
 
   return (
     <Screen>
-      {text === null && (
-        <ScreenHeader title={t('title')} caption={t('caption')} backButton="none" />
-      )}
+      {hasTitle && <ScreenHeader title={t('title')} caption={t('caption')} backButton="none" />}
       <View style={styles.bar}>
         <SearchField
           ref={inputRef}
