@@ -43,7 +43,7 @@ export const adventure = {
   route: {
     start: 'start',
     walkingTime: 'about {{duration}}',
-    estimateNote: 'Distances and times are straight-line estimates.',
+    estimateLabel: 'straight-line estimates',
     openMap: 'Open the map',
     mapHint: 'tap a stop for details',
     unavailable: 'Unavailable',
@@ -158,7 +158,7 @@ export const adventure = {
     durationLabel: 'Time',
     defaultTitle: 'My walk',
     titleWithPlace: 'Walk around {{place}}',
-    estimateNote: 'Straight-line estimates, with {{minutes}} min at each stop.',
+    timeNote: 'The time includes {{minutes}} min at each stop.',
     saveDraft: 'Save as draft',
     startNow: 'Start now',
     savedButNotStarted: 'Saved as a draft, but not started. {{reason}}',

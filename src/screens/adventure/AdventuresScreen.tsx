@@ -136,6 +136,6 @@ function ListSkeleton() {
 const useStyles = createStyles(({ spacing }) => ({
   banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.xs },
   list: { paddingHorizontal: spacing.gutter },
-  section: { paddingTop: spacing.xs, paddingBottom: 10 },
+  section: { paddingTop: spacing.sm, paddingBottom: 10 },
   cardRow: { paddingBottom: 10 },
 }));

@@ -15,7 +15,6 @@ import { Text } from '../../../components/Text';
 import { joinCaption } from '../../../lib/format';
 import { computeLegsM } from '../../../lib/routing';
 import { createStyles } from '../../../theme';
-import { Footnote } from '../route/Footnote';
 import { RouteMapCard } from '../route/RouteMapCard';
 import { RouteSummary } from '../route/RouteSummary';
 import { StopCard } from '../route/StopCard';
@@ -62,7 +61,6 @@ export function PublicView({ adventure }: { adventure: PublicAdventure }) {
                 />
               ))}
             </View>
-            <Footnote>{t('route.estimateNote')}</Footnote>
           </>
         ) : (
           <EmptyState

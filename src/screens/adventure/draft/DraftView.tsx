@@ -72,7 +72,7 @@ export function DraftView({ adventure }: { adventure: OwnAdventure }) {
         <Footnote>
           {missingStopCount > 0
             ? t('draft.tooFewStops', { count: missingStopCount })
-            : `${t('route.estimateNote')} ${t('draft.startNote')}`}
+            : t('draft.startNote')}
         </Footnote>
       </Animated.ScrollView>
       <ScreenFooter isRow>
@@ -112,6 +112,7 @@ function ShortestOrderButton({ draft }: { draft: DraftStops }) {
 
 const useStyles = createStyles(({ spacing }) => ({
   content: {
+    flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,

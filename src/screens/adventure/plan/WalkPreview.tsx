@@ -37,7 +37,7 @@ export function WalkPreview({ origin, stops }: { origin: Position; stops: Framie
           />
         ))}
       </View>
-      <Footnote>{t('plan.estimateNote', { minutes: MINUTES_PER_STOP })}</Footnote>
+      <Footnote>{t('plan.timeNote', { minutes: MINUTES_PER_STOP })}</Footnote>
     </>
   );
 }

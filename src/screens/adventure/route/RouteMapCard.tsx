@@ -43,6 +43,7 @@ export function RouteMapCard({ adventureId, stops, highlightedStopId }: RouteMap
 }
 
 const useStyles = createStyles(({ radii, spacing }) => ({
-  map: { height: ROUTE_MAP_HEIGHT, borderRadius: radii.card },
+  // Takes the room that a short list of stops leaves.
+  map: { flexGrow: 1, minHeight: ROUTE_MAP_HEIGHT, maxHeight: 320, borderRadius: radii.card },
   button: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

@@ -43,6 +43,7 @@ export function RouteSummary({
             )}
           </Text>
         )}
+        {stopCount > 1 && <Text variant="caption">{t('route.estimateLabel')}</Text>}
       </View>
       {action}
     </View>
@@ -51,5 +52,5 @@ export function RouteSummary({
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  texts: { flexGrow: 1, flexBasis: 110, gap: 2 },
+  texts: { flexGrow: 1, flexBasis: 170, gap: 2 },
 }));
