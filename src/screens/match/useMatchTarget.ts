@@ -63,7 +63,7 @@ export function useMatchTarget(framieId: string, adventureId: string | undefined
     coverUri: queuedFramie?.localUri ?? null,
     isReplacement: isMatched || (pendingMatch !== undefined && pendingMatch.status !== 'failed'),
     matchId,
-    stop,
+    stop: stop && { number: stop.number, stopCount: stop.stopCount },
   };
   return { data, error: queuedFramie ? null : error, fetchStatus, refetch };
 }
