@@ -2,11 +2,19 @@ import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => ({
-  ...require('react-native-reanimated/mock'),
-  // The library's mock omits this hook.
-  useReducedMotion: () => false,
-}));
+jest.mock('react-native-reanimated', () => {
+  const { isSharedValue, LayoutAnimationConfig, makeMutable } = jest.requireActual('react-native-reanimated');
+  return {
+    ...require('react-native-reanimated/mock'),
+    // The library's mock omits these, or has no shared value behind `makeMutable`.
+    isSharedValue,
+    isWorkletFunction: () => false,
+    LayoutAnimationConfig,
+    makeMutable,
+    useFrameCallback: () => ({ setActive: () => {} }),
+    useReducedMotion: () => false,
+  };
+});
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
