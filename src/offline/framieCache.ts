@@ -31,6 +31,24 @@ function selectFramies(database: SqlExecutor, clauses: string, values: SqlValue[
     .map(({ data }): FramieSummary => JSON.parse(data));
 }
 
+/** Adds or replaces `framies`, and evicts those that were viewed longest ago. */
+export function storeFramies(database: SqlExecutor, framies: FramieSummary[]): void {
+  // One statement for all rows: each call blocks the JavaScript thread while the map moves.
+  database.execute(
+    `INSERT OR REPLACE INTO cached_framie (id, category, lat, lng, match_count, viewed_at_ms, data)
+     SELECT value ->> 'id', value ->> 'category', value ->> 'lat', value ->> 'lng',
+            value ->> 'matchCount', ?, value
+     FROM json_each(?)`,
+    [Date.now(), JSON.stringify(framies)],
+  );
+  database.execute(
+    `DELETE FROM cached_framie WHERE rowid IN (
+       SELECT rowid FROM cached_framie ORDER BY viewed_at_ms DESC, rowid DESC LIMIT -1 OFFSET ?
+     )`,
+    [MAX_CACHED_FRAMIE_COUNT],
+  );
+}
+
 /** An untruncated response lists the whole viewport, so framies that it omits are dropped. */
 export function storeViewportFramies(
   database: Database,
@@ -41,20 +59,7 @@ export function storeViewportFramies(
       const [filterSql, values] = buildViewportFilter(viewport);
       database.execute(`DELETE FROM cached_framie WHERE ${filterSql}`, values);
     }
-    // One statement for all rows: each call blocks the JavaScript thread while the map moves.
-    database.execute(
-      `INSERT OR REPLACE INTO cached_framie (id, category, lat, lng, match_count, viewed_at_ms, data)
-       SELECT value ->> 'id', value ->> 'category', value ->> 'lat', value ->> 'lng',
-              value ->> 'matchCount', ?, value
-       FROM json_each(?)`,
-      [Date.now(), JSON.stringify(items)],
-    );
-    database.execute(
-      `DELETE FROM cached_framie WHERE rowid IN (
-         SELECT rowid FROM cached_framie ORDER BY viewed_at_ms DESC, rowid DESC LIMIT -1 OFFSET ?
-       )`,
-      [MAX_CACHED_FRAMIE_COUNT],
-    );
+    storeFramies(database, items);
   });
 }
 
@@ -69,13 +74,6 @@ export function selectCachedFramies(database: SqlExecutor, viewport: Viewport): 
 
 export function findCachedFramie(database: SqlExecutor, framieId: string): FramieSummary | null {
   return selectFramies(database, 'WHERE id = ?', [framieId])[0] ?? null;
-}
-
-export function markCachedFramieMatched(database: SqlExecutor, framieId: string): void {
-  database.execute(
-    `UPDATE cached_framie SET data = json_set(data, '$.isMatched', json('true')) WHERE id = ?`,
-    [framieId],
-  );
 }
 
 export function deleteCachedFramie(database: SqlExecutor, framieId: string): void {

@@ -11,6 +11,9 @@ export const MAX_QUERY_COUNT = 200;
 const MAX_PAGE_COUNT = 10;
 const MAX_JSON_LENGTH = 500_000;
 
+/** For a fetch without a screen. By default it would pause while offline or in the background. */
+export const FAIL_FAST = { networkMode: 'always', retry: false } as const;
+
 /** Operations that follow typing or panning. Their results would evict everything else. */
 const UNSTORED_OPERATION_PATTERN = /^(search|listFramies$|listDuplicateFramies$|getPlaceLabel$)/;
 
@@ -122,14 +125,15 @@ export function persistQueryCache(database: SqlExecutor): Unsubscribe {
   });
 }
 
-/** The `id` of each stored result of `operation` that contains one of `searchedIds`. */
+/** The `id` of each stored result of `operation` that contains `searchedId`. */
 export function listCachedIdsMentioning(
   database: SqlExecutor,
   operation: string,
-  searchedIds: string[],
+  searchedId: string,
 ): string[] {
-  return database
-    .selectRows<{ data: string }>('SELECT data FROM cached_query WHERE operation = ?', [operation])
-    .filter(({ data }) => searchedIds.some((id) => data.includes(id)))
-    .map(({ data }) => JSON.parse(data).id);
+  const rows = database.selectRows<{ id: string }>(
+    `SELECT data ->> 'id' AS id FROM cached_query WHERE operation = ? AND instr(data, ?) > 0`,
+    [operation, searchedId],
+  );
+  return rows.map(({ id }) => id);
 }

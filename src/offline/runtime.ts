@@ -1,5 +1,6 @@
 import type { Services } from '../services';
 import type { Unsubscribe } from '../services/subscription';
+import { createSerialRunner } from './createSerialRunner';
 import { migrateDatabase } from './migrations';
 import { persistQueryCache } from './queryCache';
 import { loadStoredMedia } from './storedMedia';
@@ -15,6 +16,12 @@ class OfflineRuntime {
   readonly queue: UploadQueue;
   private readonly subscriptions: Unsubscribe[];
   private idleWork: Promise<unknown> = Promise.resolve();
+
+  private readonly settleUploads = createSerialRunner(async () => {
+    // After a failure the uploads stay accepted, and the queue's next run settles them.
+    await settleAcceptedUploads(this.services).catch(() => {});
+    this.queue.publishUploads();
+  });
 
   constructor(readonly services: Services) {
     migrateDatabase(services.database);
@@ -44,15 +51,6 @@ class OfflineRuntime {
   stop(): void {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.queue.stop();
-  }
-
-  private async settleUploads(): Promise<void> {
-    try {
-      await settleAcceptedUploads(this.services);
-      this.queue.publishUploads();
-    } catch {
-      // The uploads stay accepted, and the queue's next run settles them.
-    }
   }
 }
 

@@ -8,16 +8,13 @@ import type { Services } from '../../services';
 import type { Unsubscribe } from '../../services/subscription';
 import { getSession } from '../../session/sessionStore';
 import { createSerialRunner } from '../createSerialRunner';
-import { getQueryOperation } from '../queryCache';
+import { FAIL_FAST, getQueryOperation } from '../queryCache';
 import { pruneStoredMedia } from '../storedMedia';
 import { computeSignature, getMapPackPrefix, listDownloadSteps } from './downloadSteps';
 import { addResource, deleteDownload, saveDownload, selectDownloads } from './downloadTable';
 import { type AdventureDownload, useDownloadStore } from './useAdventureDownload';
 
 const MAX_DOWNLOAD_COUNT = 20;
-
-/** The default mode would pause a request while offline, and with it every later run. */
-const FAIL_WHEN_OFFLINE = { networkMode: 'always' } as const;
 
 /** Keeps a copy of each active adventure of one signed-in account on the device. */
 export class AdventureDownloader {
@@ -145,7 +142,7 @@ export class AdventureDownloader {
     this.requireToken();
     const options = {
       ...getAdventureOptions({ path: { adventure_id: adventureId } }),
-      ...FAIL_WHEN_OFFLINE,
+      ...FAIL_FAST,
     };
     const cachedAdventure = await queryClient.ensureQueryData(options);
     const token = this.requireToken();
@@ -160,7 +157,7 @@ export class AdventureDownloader {
     this.publishProgress(adventureId, 0);
     const [adventure, { streetTiles }] = await Promise.all([
       queryClient.fetchQuery(options),
-      queryClient.fetchQuery({ ...getTileCoverageQuery(), ...FAIL_WHEN_OFFLINE }),
+      queryClient.fetchQuery({ ...getTileCoverageQuery(), ...FAIL_FAST }),
     ]);
     if (adventure.view !== 'owner') {
       return;

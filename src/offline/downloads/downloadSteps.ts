@@ -9,6 +9,7 @@ import { computeBounds, containsPosition } from '../../lib/mapBounds';
 import { WORLD_DETAIL_MAX_ZOOM } from '../../lib/mapCoverage';
 import { listCircleExtremes } from '../../lib/mapGeometry';
 import type { Services } from '../../services';
+import { FAIL_FAST } from '../queryCache';
 import { hasStoredMedia, registerStoredMedia } from '../storedMedia';
 import { addResource, hasResource } from './downloadTable';
 
@@ -38,7 +39,7 @@ export function computeSignature({ stops }: OwnAdventure): string {
 async function downloadFramie({ services, adventureId }: DownloadContext, { framieId }: OwnStop) {
   const options = getFramieOptions({ path: { framie_id: framieId } });
   addResource(services.database, adventureId, hashKey(options.queryKey));
-  await queryClient.ensureQueryData({ ...options, networkMode: 'always' }).catch(ignoreRefusal);
+  await queryClient.ensureQueryData({ ...options, ...FAIL_FAST }).catch(ignoreRefusal);
 }
 
 async function downloadImage({ services, token, adventureId }: DownloadContext, path: string) {

@@ -6,65 +6,55 @@ import {
 import { queryClient } from '../../api/queryClient';
 import type { Services } from '../../services';
 import { getSession } from '../../session/sessionStore';
-import { markCachedFramieMatched } from '../framieCache';
-import { listCachedIdsMentioning } from '../queryCache';
+import { storeFramies } from '../framieCache';
+import { FAIL_FAST, listCachedIdsMentioning } from '../queryCache';
 import { pruneStoredMedia, registerStoredMedia } from '../storedMedia';
 import type { PendingUpload } from './types';
 import { deleteUpload, selectUploads } from './uploadTable';
 
-/** Refetches what is on screen, and the stored queries that would show an empty slot offline. */
-async function refreshQueries({ database }: Services, framieIds: string[]): Promise<void> {
-  const adventureIds = listCachedIdsMentioning(database, 'getAdventure', framieIds);
-  const activeRefetches = queryClient.invalidateQueries();
-  await Promise.all([
-    activeRefetches,
-    ...adventureIds.map((id) =>
-      queryClient
-        .fetchQuery(getAdventureOptions({ path: { adventure_id: id } }))
-        .catch(ignoreRefusal),
-    ),
-    ...[...new Set(framieIds)].map((id) =>
-      queryClient.fetchQuery(getFramieOptions({ path: { framie_id: id } })).catch(ignoreRefusal),
-    ),
-  ]);
+/** Refreshes the stored queries that would otherwise show an empty slot on an offline launch. */
+async function refreshStoredQueries({ database }: Services, framieId: string) {
+  for (const adventureId of listCachedIdsMentioning(database, 'getAdventure', framieId)) {
+    const options = getAdventureOptions({ path: { adventure_id: adventureId } });
+    await queryClient.fetchQuery({ ...options, ...FAIL_FAST }).catch(ignoreRefusal);
+  }
+  const options = getFramieOptions({ path: { framie_id: framieId } });
+  return queryClient.fetchQuery({ ...options, ...FAIL_FAST }).catch(ignoreRefusal);
 }
 
-/** The file becomes the local copy of its media path, so the photo needs no download. */
-function retireUpload({ database }: Services, upload: PendingUpload): void {
+async function settleUpload(services: Services, upload: PendingUpload): Promise<void> {
+  const { database } = services;
+  const framie = await refreshStoredQueries(services, upload.framieId);
+  if (getSession()?.user.id !== upload.userId) {
+    throw new Error(`The owner of the upload id=${upload.id} has signed out`);
+  }
   database.runTransaction(() => {
+    if (framie?.status === 'visible') {
+      storeFramies(database, [framie]);
+    }
+    // The file becomes the local copy of its media path, so the photo needs no download.
     if (upload.mediaPath !== null) {
       registerStoredMedia(database, upload.mediaPath, upload.fileName, 'upload');
-    }
-    if (upload.kind === 'match') {
-      markCachedFramieMatched(database, upload.framieId);
     }
     deleteUpload(database, upload.id);
   });
 }
 
 /**
- * Removes accepted uploads once the cached queries show them. Until then screens draw the upload,
- * so a slot never turns empty. Rejects when the queries cannot be refreshed.
+ * Removes each accepted upload once the cached queries show it. Until then screens draw the upload,
+ * so a slot never turns empty. Rejects at the first one whose queries cannot be refreshed.
  */
 export async function settleAcceptedUploads(services: Services): Promise<void> {
-  const userId = getSession()?.user.id;
-  const listAcceptedUploads = () =>
-    userId && userId === getSession()?.user.id
-      ? selectUploads(services.database, userId).filter(({ status }) => status === 'accepted')
-      : [];
-
-  const uploads = listAcceptedUploads();
-  if (uploads.length === 0) {
+  const session = getSession();
+  const uploads = session ? selectUploads(services.database, session.user.id) : [];
+  const acceptedUploads = uploads.filter(({ status }) => status === 'accepted');
+  if (acceptedUploads.length === 0) {
     return;
   }
-  await refreshQueries(
-    services,
-    uploads.map(({ framieId }) => framieId),
-  );
-  // The account can change, and further uploads can be accepted, during the refresh.
-  const refreshedIds = new Set(uploads.map(({ id }) => id));
-  listAcceptedUploads()
-    .filter(({ id }) => refreshedIds.has(id))
-    .forEach((upload) => retireUpload(services, upload));
+  // Points, medals and counts appear in most resources.
+  await queryClient.invalidateQueries();
+  for (const upload of acceptedUploads) {
+    await settleUpload(services, upload);
+  }
   await pruneStoredMedia(services);
 }
