@@ -77,6 +77,7 @@ export const match = {
     west: 'west',
     northWest: 'north-west',
   },
+  northInitial: 'N',
   openInMaps: 'Open in maps',
   openInMapsFailed: 'No maps app could be opened.',
   arrived: 'You’re here. Take the photo.',

@@ -100,16 +100,17 @@ function TooFarNotice({ target, gate }: TooFarNoticeProps) {
       header={
         <View style={styles.header}>
           <ReferenceThumbnail target={target} />
-          <PinMap
+          <PhotoFrame borderWidth={3} radius={radii.md} style={[styles.fill, { height: mapHeight }]}>
+<PinMap
             pin={{ lat, lng, title, photoPath: coverPath, localUri: coverUri }}
             radiusM={MATCH_RADIUS_M}
             userPosition={gate.fix}
-            style={[styles.map, { height: mapHeight }]}
-          />
+            style={styles.fill}
+/></PhotoFrame>
         </View>
       }
       icon={Navigation2}
-      iconRotationDegrees={gate.bearingDegrees}
+      bearingDegrees={gate.bearingDegrees}
       title={formatDistance(displayedDistanceM)}
       titleVariant="hero"
       message={t('tooFar', {
@@ -190,6 +191,5 @@ const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     backgroundColor: colors.primary,
   },
   pillText: { flexShrink: 1 },
-  header: { flexDirection: 'row', gap: spacing.md },
-  map: { flex: 1, borderRadius: radii.md },
+  header: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.md },
 }));

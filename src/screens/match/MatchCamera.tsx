@@ -66,7 +66,7 @@ export function MatchCamera({ target, capture, onCaptureChange, onClose }: Match
         isLocked={gate.state !== 'in_range'}
         onShutterPress={takePhoto}
         leading={
-          <IconButton
+          camera.problem === null && <IconButton
             icon={Layers}
             label={t('guide')}
             variant="onDark"
@@ -121,5 +121,5 @@ export function MatchCamera({ target, capture, onCaptureChange, onClose }: Match
 
 const useStyles = createStyles(({ colors }) => ({
   guide: { opacity: 0.4, pointerEvents: 'none' },
-  photo: { backgroundColor: colors.surface },
+  photo: { backgroundColor: colors.cameraBackground },
 }));

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
@@ -14,7 +15,8 @@ export function useIsCompactWindow(): boolean {
 
 interface ViewfinderNoticeProps {
   icon: IconComponent;
-  iconRotationDegrees?: number;
+  /** Turns the ring into a north-up compass, with `icon` as its needle. */
+  bearingDegrees?: number;
   title: string;
   titleVariant?: 'title' | 'hero';
   message: string;
@@ -26,13 +28,14 @@ interface ViewfinderNoticeProps {
 /** Dims the viewfinder and says why no photo can be taken. */
 export function ViewfinderNotice({
   icon,
-  iconRotationDegrees = 0,
+  bearingDegrees,
   title,
   titleVariant = 'title',
   message,
   action,
   header,
 }: ViewfinderNoticeProps) {
+  const { t } = useTranslation('match');
   const styles = useStyles();
   const isCompact = useIsCompactWindow();
   return (
@@ -40,9 +43,16 @@ export function ViewfinderNotice({
       {header}
       <View style={[styles.content, !isCompact && styles.spaciousContent]}>
         <View style={[styles.ring, isCompact && styles.compactRing]}>
-          <View style={{ transform: [{ rotate: `${iconRotationDegrees}deg` }] }}>
+          <View style={{ transform: [{ rotate: `${bearingDegrees ?? 0}deg` }] }}>
             <Icon icon={icon} size={isCompact ? 26 : 44} color="onPhoto" />
           </View>
+          {bearingDegrees !== undefined && (
+            <View aria-hidden style={styles.northMark}>
+              <Text variant="tag" color="onInverse" allowFontScaling={false}>
+                {t('northInitial')}
+              </Text>
+            </View>
+          )}
         </View>
         <Text role="heading" variant={titleVariant} color="onPhoto" align="center">
           {title}
@@ -58,7 +68,7 @@ export function ViewfinderNotice({
 
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   scrim: { backgroundColor: colors.photoScrim },
-  page: { flexGrow: 1, padding: spacing.lg },
+  page: { flexGrow: 1, padding: spacing.lg, paddingBottom: spacing.sm },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   spaciousContent: { gap: spacing.sm, paddingBottom: spacing.xxl },
   ring: {
@@ -73,5 +83,15 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.backdrop,
   },
   compactRing: { width: 56, height: 56 },
+  northMark: {
+    position: 'absolute',
+    top: -10,
+    width: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.inverse,
+  },
   action: { marginTop: spacing.sm },
 }));

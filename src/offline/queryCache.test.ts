@@ -1,0 +1,107 @@
+import { QueryObserver } from '@tanstack/react-query';
+
+import {
+  getFramieOptions,
+  listFramiesOptions,
+  listMatchesInfiniteOptions,
+} from '../api/generated/@tanstack/react-query.gen';
+import { queryClient } from '../api/queryClient';
+import { endSession } from '../session/sessionLifecycle';
+import { saveSession } from '../session/sessionStore';
+import { createErrorResponse } from '../testing/FakeApi';
+import { createTestContext } from '../testing/render';
+import { createMe } from '../testing/sessionFactories';
+import { restartApp } from '../testing/uploadHelpers';
+import { MAX_QUERY_COUNT } from './queryCache';
+
+const createOptions = (id = 'mill') => getFramieOptions({ path: { framie_id: id } });
+
+/** What a screen gets on its first render. */
+const getFirstResult = (options) => new QueryObserver(queryClient, options).getCurrentResult();
+
+async function fetchFramie() {
+  const context = await createTestContext({ api: { 'GET /framies/*': { title: 'Old mill' } } });
+  await queryClient.fetchQuery(createOptions());
+  return context;
+}
+
+test('restores a query on its first render after a restart, as stale', async () => {
+  const { services } = await fetchFramie();
+
+  await restartApp(services);
+
+  expect(getFirstResult(createOptions())).toMatchObject({
+    data: { title: 'Old mill' },
+    isStale: true,
+  });
+});
+
+test('writes only the row of the query that changed', async () => {
+  const { services } = await fetchFramie();
+  const execute = jest.spyOn(services.database, 'execute');
+
+  queryClient.setQueryData(createOptions('bridge').queryKey, { title: 'Bridge' });
+
+  expect(JSON.stringify(execute.mock.calls)).toContain('Bridge');
+  expect(JSON.stringify(execute.mock.calls)).not.toContain('Old mill');
+});
+
+test('evicts the oldest query', async () => {
+  const { services } = await fetchFramie();
+
+  for (let index = 0; index < MAX_QUERY_COUNT; index++) {
+    queryClient.setQueryData(createOptions(`${index}`).queryKey, { title: `${index}` });
+  }
+  await restartApp(services);
+
+  expect(getFirstResult(createOptions()).data).toBeUndefined();
+  expect(getFirstResult(createOptions('0')).data).toEqual({ title: '0' });
+});
+
+test('stores the first ten pages of a list', async () => {
+  const { services } = await createTestContext();
+  const { queryKey } = listMatchesInfiniteOptions();
+  const pages = Array.from({ length: 12 }, (_, index) => index);
+
+  queryClient.setQueryData(queryKey, { pages, pageParams: pages });
+  await restartApp(services);
+
+  expect(getFirstResult({ queryKey }).data.pages).toEqual(pages.slice(0, 10));
+});
+
+test('does not store a viewport query', async () => {
+  const { services } = await createTestContext();
+  const options = listFramiesOptions({ query: { bbox: '0,0,1,1' } });
+
+  queryClient.setQueryData(options.queryKey, { items: [], isTruncated: false });
+  await restartApp(services);
+
+  expect(getFirstResult(options).data).toBeUndefined();
+});
+
+test('forgets a resource that answers 404', async () => {
+  const { api, services } = await fetchFramie();
+  api.stub({ 'GET /framies/*': createErrorResponse(404, 'framie_not_found') });
+
+  await queryClient.prefetchQuery({ ...createOptions(), staleTime: 0 });
+  await restartApp(services);
+
+  expect(getFirstResult(createOptions()).data).toBeUndefined();
+});
+
+test('deletes every stored query at sign-out', async () => {
+  const { services } = await fetchFramie();
+
+  await endSession(services);
+
+  expect(services.database.selectRows('SELECT * FROM cached_query')).toEqual([]);
+});
+
+test('does not restore the query of another account', async () => {
+  const { services } = await fetchFramie();
+
+  await saveSession(services.keyValueStorage, { token: 'other', user: createMe({ id: 'other' }) });
+  await restartApp(services);
+
+  expect(getFirstResult(createOptions()).data).toBeUndefined();
+});
