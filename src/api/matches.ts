@@ -18,10 +18,12 @@ function createPath(matchId: string) {
 }
 
 /** The user's matches, latest capture first. */
+export function createMatchListOptions(countryCode?: string) {
+  return createPagedOptions(listMatchesInfiniteOptions({ query: { countryCode, limit: PAGE_SIZE } }));
+}
+
 export function useMatches(countryCode?: string) {
-  return useInfiniteQuery(
-    createPagedOptions(listMatchesInfiniteOptions({ query: { countryCode, limit: PAGE_SIZE } })),
-  );
+  return useInfiniteQuery(createMatchListOptions(countryCode));
 }
 
 export function useLogbookSummary() {

@@ -9,6 +9,7 @@ import { runBackgroundSync } from './backgroundSync';
 import { AdventureDownloader } from './downloads/AdventureDownloader';
 import { deleteCompletion, findNextCompletion } from './uploads/completionTable';
 import { useUploadStore } from './uploads/uploadStore';
+import { usePrefetchOwnQueries } from './usePrefetchOwnQueries';
 
 /** Screens with no capture and no typing to interrupt. */
 const INTERRUPTIBLE_ROUTES = [
@@ -53,6 +54,7 @@ function useOpenPendingCompletion(): void {
 export function useOfflineEffects(): void {
   const services = useServices();
   useOpenPendingCompletion();
+  usePrefetchOwnQueries();
 
   useEffect(() => new AdventureDownloader(services).start(), [services]);
 
