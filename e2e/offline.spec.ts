@@ -69,7 +69,12 @@ test('a match whose response is lost is stored once and shows its original rewar
 test.describe('in Tokyo', () => {
   test.use({ timezoneId: 'Asia/Tokyo' });
 
-  test('a match keeps the UTC offset of the capture site', async ({ device, origin, page, user }) => {
+  test('a match keeps the UTC offset of the capture site', async ({
+    device,
+    origin,
+    page,
+    user,
+  }) => {
     const mill = await user.createFramie(origin);
     await device.launchApp(`framewalk://f/${mill.id}`);
 

@@ -52,7 +52,12 @@ test('replacement', async ({ captureScreen, device, origin, page, user }) => {
   const match = await user.createMatch(framie);
   await createCollection({
     client: user.client,
-    body: { id: crypto.randomUUID(), title: 'Old stones', matchIds: [match.id], visibility: 'public' },
+    body: {
+      id: crypto.randomUUID(),
+      title: 'Old stones',
+      matchIds: [match.id],
+      visibility: 'public',
+    },
   });
   await openCamera(device, framie);
   await page.getByRole('button', { name: 'Take photo' }).click();

@@ -19,7 +19,9 @@ function createPath(matchId: string) {
 
 /** The user's matches, latest capture first. */
 export function createMatchListOptions(countryCode?: string) {
-  return createPagedOptions(listMatchesInfiniteOptions({ query: { countryCode, limit: PAGE_SIZE } }));
+  return createPagedOptions(
+    listMatchesInfiniteOptions({ query: { countryCode, limit: PAGE_SIZE } }),
+  );
 }
 
 export function useMatches(countryCode?: string) {

@@ -147,7 +147,9 @@ class Simulation {
         enqueueTestFramie(title).catch(() => {});
         newFramieId = this.listRows().at(-1).framieId;
       } else {
-        enqueueTestMatch(title, index % FRAMIE_INTERVAL === 1 ? newFramieId : title).catch(() => {});
+        enqueueTestMatch(title, index % FRAMIE_INTERVAL === 1 ? newFramieId : title).catch(
+          () => {},
+        );
       }
       this.services.device.configure({ connectivity: this.random() < 0.3 ? 'offline' : 'wifi' });
       await jest.advanceTimersByTimeAsync(Math.floor(this.random() * 20_000));
@@ -192,7 +194,10 @@ test.each([20_260_302, 77_002_911])(
     expect(simulation.listRows()).toEqual([]);
     expect(simulation.prematureMatchCount).toBe(0);
     expect([...simulation.injectedFaults]).toEqual(
-      expect.arrayContaining([...NETWORK_FAULTS, ...STEP_NAMES.map((name) => `kill after ${name}`)]),
+      expect.arrayContaining([
+        ...NETWORK_FAULTS,
+        ...STEP_NAMES.map((name) => `kill after ${name}`),
+      ]),
     );
   },
 );

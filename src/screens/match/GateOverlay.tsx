@@ -100,13 +100,18 @@ function TooFarNotice({ target, gate }: TooFarNoticeProps) {
       header={
         <View style={styles.header}>
           <ReferenceThumbnail target={target} />
-          <PhotoFrame borderWidth={3} radius={radii.md} style={[styles.fill, { height: mapHeight }]}>
-<PinMap
-            pin={{ lat, lng, title, photoPath: coverPath, localUri: coverUri }}
-            radiusM={MATCH_RADIUS_M}
-            userPosition={gate.fix}
-            style={styles.fill}
-/></PhotoFrame>
+          <PhotoFrame
+            borderWidth={3}
+            radius={radii.md}
+            style={[styles.fill, { height: mapHeight }]}
+          >
+            <PinMap
+              pin={{ lat, lng, title, photoPath: coverPath, localUri: coverUri }}
+              radiusM={MATCH_RADIUS_M}
+              userPosition={gate.fix}
+              style={styles.fill}
+            />
+          </PhotoFrame>
         </View>
       }
       icon={Navigation2}

@@ -66,14 +66,16 @@ export function MatchCamera({ target, capture, onCaptureChange, onClose }: Match
         isLocked={gate.state !== 'in_range'}
         onShutterPress={takePhoto}
         leading={
-          camera.problem === null && <IconButton
-            icon={Layers}
-            label={t('guide')}
-            variant="onDark"
-            size={sizes.control}
-            isChecked={isGuideShown}
-            onPress={() => setIsGuideShown(!isGuideShown)}
-          />
+          camera.problem === null && (
+            <IconButton
+              icon={Layers}
+              label={t('guide')}
+              variant="onDark"
+              size={sizes.control}
+              isChecked={isGuideShown}
+              onPress={() => setIsGuideShown(!isGuideShown)}
+            />
+          )
         }
       />
     </>
