@@ -9,6 +9,7 @@ async function submitPhoto(page) {
 
 /** Waits for the three adventure lists, the profile, the logbook and its summary. */
 async function waitForPrefetch(page) {
+  await page.getByRole('tab', { name: 'Explore' }).waitFor();
   const sql = `SELECT 1 FROM cached_query WHERE operation IN
     ('listAdventures', 'getUserProfile', 'listMatches', 'getLogbookSummary')`;
   await page.waitForFunction(

@@ -1,4 +1,4 @@
-import { CanceledError } from 'axios';
+import { type AxiosAdapter, type AxiosProgressEvent, CanceledError } from 'axios';
 
 import { createTestContext } from '../testing/render';
 import { client } from './generated/client.gen';
@@ -10,16 +10,23 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 /** Reports progress every 30 s for `progressDurationMs`, and responds after `totalDurationMs`. */
-async function startSlowUpload(progressDurationMs, totalDurationMs) {
+async function startSlowUpload(progressDurationMs: number, totalDurationMs: number) {
   await createTestContext();
-  const adapter = (config) =>
+  const adapter: AxiosAdapter = (config) =>
     new Promise((resolve, reject) => {
       for (let timeMs = 0; timeMs < progressDurationMs; timeMs += MINUTE_MS / 2) {
-        setTimeout(() => config.onUploadProgress({ progress: timeMs / totalDurationMs }), timeMs);
+        const event = { progress: timeMs / totalDurationMs } as AxiosProgressEvent;
+        setTimeout(() => config.onUploadProgress?.(event), timeMs);
       }
-      const response = { status: 201, headers: {}, config, data: { path: 'photo.jpg' } };
+      const response = {
+        status: 201,
+        statusText: '',
+        headers: {},
+        config,
+        data: { path: 'photo.jpg' },
+      };
       setTimeout(() => resolve(response), totalDurationMs);
-      config.signal.addEventListener('abort', () => reject(new CanceledError()));
+      config.signal?.addEventListener?.('abort', () => reject(new CanceledError()));
     });
   client.setConfig({ adapter });
   return { result: uploadPhoto(new Blob(['photo'])).catch((error) => error) };

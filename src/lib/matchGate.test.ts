@@ -1,10 +1,12 @@
-import { evaluateMatchGate, getCompassDirection } from './matchGate';
+import { evaluateMatchGate, getCompassDirection, type MatchGateInput } from './matchGate';
 
 const NOW_MS = 1_000_000;
 const METRES_PER_DEGREE = (6_371_008.8 * Math.PI) / 180;
 
+type Scenario = Partial<MatchGateInput & { distanceM: number; accuracyM: number; ageMs: number }>;
+
 /** The device stands `distanceM` south of the framie. */
-function evaluate({ distanceM = 0, accuracyM = 10, ageMs = 0, ...overrides }) {
+function evaluate({ distanceM = 0, accuracyM = 10, ageMs = 0, ...overrides }: Scenario) {
   const lat = -distanceM / METRES_PER_DEGREE;
   return evaluateMatchGate({
     target: { lat: 0, lng: 0 },
@@ -17,7 +19,7 @@ function evaluate({ distanceM = 0, accuracyM = 10, ageMs = 0, ...overrides }) {
   });
 }
 
-test.each([
+test.each<[Scenario, string]>([
   [{ distanceM: 149.99 }, 'in_range'],
   [{ distanceM: 150.01 }, 'too_far'],
   [{ distanceM: 160, accuracyM: 90 }, 'too_far'],

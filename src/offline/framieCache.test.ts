@@ -1,3 +1,6 @@
+import type { FramieSummary } from '../api/generated';
+import type { Bounds } from '../lib/geo';
+import type { Database } from '../services/storage';
 import { endSession } from '../session/sessionLifecycle';
 import { createFramieSummary } from '../testing/framieFactories';
 import { createTestContext } from '../testing/render';
@@ -9,19 +12,21 @@ import {
   selectCachedFramies,
   storeFramies,
   storeViewportFramies,
+  type Viewport,
 } from './framieCache';
 
-const WORLD = [-180, -90, 180, 90];
+const WORLD: Bounds = [-180, -90, 180, 90];
 const MURAL = createFramieSummary({ id: 'mural', category: 'art', lat: 10, lng: 20 });
 const BAKERY = createFramieSummary({ id: 'bakery', category: 'food', lat: 10, lng: 21 });
 
-async function createCache(framies) {
+async function createCache(framies: FramieSummary[]) {
   const { services } = await createTestContext();
   storeFramies(services.database, framies);
   return services;
 }
 
-const listIds = (database, viewport) => selectCachedFramies(database, viewport).map(({ id }) => id);
+const listIds = (database: Database, viewport: Viewport) =>
+  selectCachedFramies(database, viewport).map(({ id }) => id);
 
 test('selects by bounds', async () => {
   const { database } = await createCache([MURAL, BAKERY]);
@@ -54,7 +59,7 @@ test('selects the 200 most matched', async () => {
   expect([ids.length, ids[0], ids.at(-1)]).toEqual([200, '200', '1']);
 });
 
-test.each([
+test.each<[string, Partial<Viewport> & { isTruncated: boolean }, string[]]>([
   ['drops what a complete response omits', { isTruncated: false }, []],
   ['keeps what a truncated response omits', { isTruncated: true }, ['bakery', 'mural']],
   ['keeps the other categories', { isTruncated: false, category: 'art' }, ['bakery']],

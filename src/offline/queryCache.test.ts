@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { type QueryKey, QueryObserver } from '@tanstack/react-query';
 
 import {
   getFramieOptions,
@@ -9,6 +9,7 @@ import { queryClient } from '../api/queryClient';
 import { endSession } from '../session/sessionLifecycle';
 import { saveSession } from '../session/sessionStore';
 import { createErrorResponse } from '../testing/FakeApi';
+import { createFramieDetail } from '../testing/framieFactories';
 import { createTestContext } from '../testing/render';
 import { createMe } from '../testing/sessionFactories';
 import { restartApp } from '../testing/uploadHelpers';
@@ -17,7 +18,9 @@ import { MAX_QUERY_COUNT } from './queryCache';
 const createOptions = (id = 'mill') => getFramieOptions({ path: { framie_id: id } });
 
 /** What a screen gets on its first render. */
-const getFirstResult = (options) => new QueryObserver(queryClient, options).getCurrentResult();
+function getFirstResult({ queryKey }: { queryKey: QueryKey }) {
+  return new QueryObserver(queryClient, { queryKey }).getCurrentResult();
+}
 
 async function fetchFramie() {
   const context = await createTestContext({ api: { 'GET /framies/*': { title: 'Old mill' } } });
@@ -40,7 +43,10 @@ test('writes only the row of the query that changed', async () => {
   const { services } = await fetchFramie();
   const execute = jest.spyOn(services.database, 'execute');
 
-  queryClient.setQueryData(createOptions('bridge').queryKey, { title: 'Bridge' });
+  queryClient.setQueryData(
+    createOptions('bridge').queryKey,
+    createFramieDetail({ title: 'Bridge' }),
+  );
 
   expect(JSON.stringify(execute.mock.calls)).toContain('Bridge');
   expect(JSON.stringify(execute.mock.calls)).not.toContain('Old mill');
@@ -50,23 +56,23 @@ test('evicts the oldest query', async () => {
   const { services } = await fetchFramie();
 
   for (let index = 0; index < MAX_QUERY_COUNT; index++) {
-    queryClient.setQueryData(createOptions(`${index}`).queryKey, { title: `${index}` });
+    queryClient.setQueryData(createOptions(`${index}`).queryKey, createFramieDetail());
   }
   await restartApp(services);
 
   expect(getFirstResult(createOptions()).data).toBeUndefined();
-  expect(getFirstResult(createOptions('0')).data).toEqual({ title: '0' });
+  expect(getFirstResult(createOptions('0')).data).toEqual(createFramieDetail());
 });
 
 test('stores the first ten pages of a list', async () => {
   const { services } = await createTestContext();
-  const { queryKey } = listMatchesInfiniteOptions();
+  const queryKey: QueryKey = listMatchesInfiniteOptions().queryKey;
   const pages = Array.from({ length: 12 }, (_, index) => index);
 
   queryClient.setQueryData(queryKey, { pages, pageParams: pages });
   await restartApp(services);
 
-  expect(getFirstResult({ queryKey }).data.pages).toEqual(pages.slice(0, 10));
+  expect(getFirstResult({ queryKey }).data).toMatchObject({ pages: pages.slice(0, 10) });
 });
 
 test('does not store a viewport query', async () => {

@@ -18,6 +18,11 @@ export function createErrorResponse(status: number, code: ErrorCode): Failure {
   return new Failure({ status, data: { code, message: code } });
 }
 
+/** An error page from something between the app and the API. */
+export function createProxyErrorResponse(status: number): Failure {
+  return new Failure({ status, data: '<html></html>' });
+}
+
 export function createNetworkFailure(): Failure {
   return new Failure(null);
 }

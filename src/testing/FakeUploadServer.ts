@@ -42,6 +42,10 @@ export class FakeUploadServer {
     'POST /matches': this.createMatch,
   };
 
+  listPhotoContents(): string[] {
+    return [...this.records.values()].map(({ photoContent }) => photoContent);
+  }
+
   private createOnce({ authorization, ...request }: RecordedRequest, rewards: Rewards) {
     const body = request.body as FramieCreate | MatchCreate;
     if (!this.records.has(body.id)) {

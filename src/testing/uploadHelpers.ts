@@ -1,9 +1,16 @@
+import type { DeviceSettings } from '../../dev/fakes/deviceState';
 import { queryClient } from '../api/queryClient';
 import { initializeApp } from '../initializeApp';
 import { stopOfflineRuntime } from '../offline/runtime';
 import { type EnqueuedUpload, enqueueFramie, enqueueMatch } from '../offline/uploads/enqueue';
 import type { MatchPayload } from '../offline/uploads/types';
+import { useUploadStore } from '../offline/uploads/uploadStore';
 import type { Services } from '../services';
+import type { RecordedRequest } from './FakeApi';
+import { FakeUploadServer } from './FakeUploadServer';
+import { createTestContext } from './render';
+
+export const HOUR_MS = 3_600_000;
 
 export const TEST_CAPTURE: MatchPayload = {
   takenLat: 43.7362,
@@ -33,4 +40,24 @@ export async function restartApp(services: Services): Promise<void> {
   stopOfflineRuntime();
   queryClient.clear();
   await initializeApp(services);
+}
+
+export async function createQueueContext(connectivity: DeviceSettings['connectivity'] = 'wifi') {
+  const server = new FakeUploadServer();
+  const context = await createTestContext({ api: server.stubs, device: { connectivity } });
+  return { ...context, server };
+}
+
+/** Needs Jest's fake timers. Also runs the promises that are ready. */
+export function advanceTime(durationMs = 0): Promise<void> {
+  return jest.advanceTimersByTimeAsync(durationMs);
+}
+
+export function listUploads() {
+  return useUploadStore.getState().uploads;
+}
+
+/** A stub that answers the first request with `failure`. */
+export function failOnce(failure: unknown, handleRequest: (request: RecordedRequest) => unknown) {
+  return jest.fn(handleRequest).mockReturnValueOnce(failure);
 }

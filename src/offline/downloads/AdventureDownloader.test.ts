@@ -1,6 +1,7 @@
 import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
+import type { FakeServices } from '../../../dev/fakes';
 import {
   getAdventureQueryKey,
   getFramieOptions,
@@ -9,7 +10,7 @@ import { queryClient } from '../../api/queryClient';
 import { endSession } from '../../session/sessionLifecycle';
 import { createOwnAdventure, createStop } from '../../testing/adventureFactories';
 import { createFramieDetail } from '../../testing/framieFactories';
-import { createTestContext } from '../../testing/render';
+import { createTestContext, type TestOptions } from '../../testing/render';
 import { restartApp } from '../../testing/uploadHelpers';
 import { MAX_QUERY_COUNT } from '../queryCache';
 import { AdventureDownloader } from './AdventureDownloader';
@@ -33,13 +34,13 @@ const STREET_TILES = {
   maxZoom: 15,
 };
 
-let stopDownloader;
+let stopDownloader: () => void;
 afterEach(() => stopDownloader());
 
 const getStatus = () => useDownloadStore.getState().walk?.status;
-const listMapPacks = (services) => services.device.getActivity().mapPacks;
+const listMapPacks = (services: FakeServices) => services.device.getActivity().mapPacks;
 
-async function startDownloader({ api = {}, prepare = () => {} } = {}) {
+async function startDownloader({ api, prepare }: TestOptions = {}) {
   const context = await createTestContext({
     api: {
       'GET /adventures': { items: [ADVENTURE] },
@@ -80,10 +81,10 @@ test('is available without a pack when the server has no street tiles', async ()
 
 test('keeps the framie details however much else is browsed', async () => {
   const { services } = await startDownloader();
-  const createOptions = (id) => getFramieOptions({ path: { framie_id: id } });
+  const createOptions = (id: string) => getFramieOptions({ path: { framie_id: id } });
 
   for (let index = 0; index <= MAX_QUERY_COUNT; index++) {
-    queryClient.setQueryData(createOptions(`${index}`).queryKey, {});
+    queryClient.setQueryData(createOptions(`${index}`).queryKey, createFramieDetail());
   }
   await restartApp(services);
 
@@ -105,7 +106,7 @@ test('resumes on reconnect without repeating finished steps', async () => {
     prepare: ({ map }) => jest.spyOn(map, 'downloadPack').mockRejectedValue(new Error('Offline')),
   });
   expect(getStatus()).toBe('waiting');
-  services.map.downloadPack.mockRestore();
+  jest.mocked(services.map.downloadPack).mockRestore();
   const downloadFile = jest.spyOn(services.files, 'downloadFile');
 
   services.device.configure({ connectivity: 'offline' });

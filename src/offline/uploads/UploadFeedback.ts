@@ -11,6 +11,7 @@ import type { Services } from '../../services';
 import type { LocalNotification } from '../../services/notifications';
 import { getSession } from '../../session/sessionStore';
 import type { PendingUpload, UploadErrorCode } from './types';
+import { useUploadStore } from './uploadStore';
 
 export function getUploadErrorMessage(errorCode: UploadErrorCode): string {
   return errorCode === 'photo_missing'
@@ -84,7 +85,8 @@ export class UploadFeedback {
   async reportIdle(): Promise<void> {
     const uploads = this.acceptedAfterWaiting;
     this.acceptedAfterWaiting = [];
-    this.newUploadIds.clear();
+    // An upload that is still being stored is not listed, and stays new.
+    useUploadStore.getState().uploads.forEach(({ id }) => this.newUploadIds.delete(id));
     const lastUpload = uploads.at(-1);
     if (lastUpload && usePreferencesStore.getState().isUploadAcceptedNotificationOn) {
       await this.displayNotification({

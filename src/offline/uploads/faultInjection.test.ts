@@ -1,6 +1,15 @@
-import { createErrorResponse, createNetworkFailure, neverRespond } from '../../testing/FakeApi';
+import type { FakeServices } from '../../../dev/fakes';
+import type { MatchCreate } from '../../api/generated';
+import type { Services } from '../../services';
+import type { Database, FileStorage } from '../../services/storage';
+import {
+  createErrorResponse,
+  createNetworkFailure,
+  neverRespond,
+  type RecordedRequest,
+} from '../../testing/FakeApi';
 import { FakeUploadServer } from '../../testing/FakeUploadServer';
-import { createTestContext } from '../../testing/render';
+import { createTestContext, type TestContext } from '../../testing/render';
 import { createMe } from '../../testing/sessionFactories';
 import {
   enqueueTestFramie,
@@ -22,7 +31,7 @@ const NETWORK_FAULTS = ['droppedRequest', 'lostResponse', 'serverError', 'portal
 const STEP_NAMES = ['write', 'transaction', 'resize', 'copy', 'delete', 'request'];
 
 /** A Park-Miller generator. */
-function createRandom(seed) {
+function createRandom(seed: number) {
   let state = seed;
   return () => {
     state = (state * 48_271) % 2_147_483_647;
@@ -30,14 +39,20 @@ function createRandom(seed) {
   };
 }
 
+interface Process {
+  isAlive: boolean;
+}
+
 /** Runs the real queue on storage that outlives each process, behind a faulty network. */
 class Simulation {
   server = new FakeUploadServer();
   injectedFaults = new Set();
   prematureMatchCount = 0;
-  process = { isAlive: false };
+  private process: Process = { isAlive: false };
+  private readonly random: () => number;
+  private readonly services: FakeServices;
 
-  constructor(seed, { api, services }) {
+  constructor(seed: number, { api, services }: TestContext) {
     this.random = createRandom(seed);
     this.services = services;
     api.stub({
@@ -49,16 +64,16 @@ class Simulation {
     });
   }
 
-  createMatch(request) {
-    const { framieId } = request.body;
+  private createMatch(request: RecordedRequest) {
+    const { framieId } = request.body as MatchCreate;
     if (!framieId.startsWith('Capture') && !this.server.records.has(framieId)) {
       this.prematureMatchCount += 1;
     }
     return this.server.createMatch(request);
   }
 
-  addNetworkFaults(handleRequest) {
-    return async (request) => {
+  private addNetworkFaults(handleRequest: (request: RecordedRequest) => unknown) {
+    return async (request: RecordedRequest) => {
       const { process } = this;
       // Half of the indexes are past the end of the list, and inject nothing.
       const fault = NETWORK_FAULTS[Math.floor(this.random() * NETWORK_FAULTS.length * 2)];
@@ -83,7 +98,7 @@ class Simulation {
     };
   }
 
-  survivesStep(process, stepName) {
+  private survivesStep(process: Process, stepName: string) {
     if (process.isAlive && this.random() < KILL_PROBABILITY) {
       process.isAlive = false;
       this.injectedFaults.add(`kill after ${stepName}`);
@@ -92,42 +107,45 @@ class Simulation {
     return process.isAlive;
   }
 
+  private runWrite(process: Process, stepName: string, write: () => void) {
+    if (process.isAlive) {
+      write();
+    }
+    if (!this.survivesStep(process, stepName)) {
+      throw new Error('The process was killed');
+    }
+  }
+
+  private async runStep<Result>(process: Process, stepName: string, run: () => Promise<Result>) {
+    const result = await (process.isAlive ? run() : neverRespond());
+    return this.survivesStep(process, stepName) ? result : neverRespond();
+  }
+
   /** The process can die after any durable effect, and has no effect once it is dead. */
-  createProcessServices(process) {
+  private createProcessServices(process: Process): Services {
     const { database, files, photos } = this.services;
-    const wrapSyncStep = (stepName, target, methodName) => ({
-      [methodName]: (...parameters) => {
-        if (process.isAlive) {
-          target[methodName](...parameters);
-        }
-        if (!this.survivesStep(process, stepName)) {
-          throw new Error('The process was killed');
-        }
-      },
-    });
-    const wrapAsyncStep = (stepName, target, methodName) => ({
-      [methodName]: async (...parameters) => {
-        const result = process.isAlive && (await target[methodName](...parameters));
-        return this.survivesStep(process, stepName) ? result : neverRespond();
-      },
-    });
+    const processDatabase: Database = Object.create(database);
+    processDatabase.execute = (sql, values) =>
+      this.runWrite(process, 'write', () => database.execute(sql, values));
+    processDatabase.runTransaction = (task) =>
+      this.runWrite(process, 'transaction', () => database.runTransaction(task));
+    const processFiles: FileStorage = Object.create(files);
+    processFiles.copyFile = (uri, fileName) =>
+      this.runStep(process, 'copy', () => files.copyFile(uri, fileName));
+    processFiles.deleteFile = (fileName) =>
+      this.runStep(process, 'delete', () => files.deleteFile(fileName));
+    const processPhotos = { ...photos };
+    processPhotos.resizePhoto = (uri, options) =>
+      this.runStep(process, 'resize', () => photos.resizePhoto(uri, options));
     return {
       ...this.services,
-      database: Object.assign(
-        Object.create(database),
-        wrapSyncStep('write', database, 'execute'),
-        wrapSyncStep('transaction', database, 'runTransaction'),
-      ),
-      files: Object.assign(
-        Object.create(files),
-        wrapAsyncStep('copy', files, 'copyFile'),
-        wrapAsyncStep('delete', files, 'deleteFile'),
-      ),
-      photos: { ...photos, ...wrapAsyncStep('resize', photos, 'resizePhoto') },
+      database: processDatabase,
+      files: processFiles,
+      photos: processPhotos,
     };
   }
 
-  async launchIfKilled() {
+  private async launchIfKilled() {
     while (!this.process.isAlive) {
       this.process = { isAlive: true };
       await restartApp(this.createProcessServices(this.process));
@@ -138,14 +156,14 @@ class Simulation {
     return selectUploads(this.services.database, createMe().id);
   }
 
-  async runCaptures(titles) {
-    let newFramieId;
+  async runCaptures(titles: string[]) {
+    let newFramieId: string | undefined;
     for (const [index, title] of titles.entries()) {
       await this.launchIfKilled();
       // A killed process never settles these promises, or rejects them.
       if (index % FRAMIE_INTERVAL === 0) {
         enqueueTestFramie(title).catch(() => {});
-        newFramieId = this.listRows().at(-1).framieId;
+        newFramieId = this.listRows().at(-1)?.framieId;
       } else {
         enqueueTestMatch(title, index % FRAMIE_INTERVAL === 1 ? newFramieId : title).catch(
           () => {},
@@ -188,8 +206,7 @@ test.each([20_260_302, 77_002_911])(
     await simulation.runCaptures(titles);
     await simulation.drainQueue();
 
-    const records = [...simulation.server.records.values()];
-    const deliveredPhotos = records.map(({ photoContent }) => photoContent);
+    const deliveredPhotos = simulation.server.listPhotoContents();
     expect(deliveredPhotos.sort()).toEqual(titles.map(getTestPhotoUri).sort());
     expect(simulation.listRows()).toEqual([]);
     expect(simulation.prematureMatchCount).toBe(0);

@@ -1,10 +1,12 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import type { FakeServices } from '../../../dev/fakes';
 import { getAdventureOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { queryClient } from '../../api/queryClient';
 import { MediaImage } from '../../components/MediaImage';
 import { navigationRef } from '../../navigation/navigationRef';
+import { createMatchPhoto, createOwnAdventure, createStop } from '../../testing/adventureFactories';
 import { createErrorResponse, createNetworkFailure } from '../../testing/FakeApi';
 import { FakeUploadServer } from '../../testing/FakeUploadServer';
 import { createFramieDetail } from '../../testing/framieFactories';
@@ -25,7 +27,7 @@ import { useUploadStore } from './uploadStore';
 const COMPLETED_ADVENTURE = { id: 'walk', title: 'Harbour walk', stopCount: 2, points: 60 };
 
 const synchronize = () => getOfflineRuntime().synchronize();
-const listNotifications = (services) => services.device.getActivity().notifications;
+const listNotifications = (services: FakeServices) => services.device.getActivity().notifications;
 
 async function sendMatch() {
   await enqueueTestMatch('Old mill');
@@ -43,8 +45,8 @@ describe('cached data', () => {
   });
 
   test('refreshes a stored adventure that no screen shows', async () => {
-    const stops = [{ framieId: 'Old mill' }];
-    const adventure = { id: 'walk', matchedCount: 1, stops };
+    const stops = [createStop('Old mill', 0, { match: createMatchPhoto() })];
+    const adventure = createOwnAdventure({ id: 'walk', stops });
     const { services } = await createTestContext({
       api: { ...new FakeUploadServer().stubs, 'GET /adventures/walk': adventure },
     });

@@ -4,16 +4,16 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MONACO_POSITION } from '../../../dev/fakes/deviceState';
 import { navigationRef } from '../../navigation/navigationRef';
 import { storeFramies } from '../../offline/framieCache';
-import { useUploadStore } from '../../offline/uploads/uploadStore';
+import { ADVENTURE_ID, createOwnAdventure } from '../../testing/adventureFactories';
 import { createErrorResponse } from '../../testing/FakeApi';
 import { createFramieDetail, createFramieSummary } from '../../testing/framieFactories';
-import { getCurrentRoute, renderApp, renderScreen } from '../../testing/render';
-import { enqueueTestFramie } from '../../testing/uploadHelpers';
+import { getCurrentRoute, renderApp, renderScreen, type TestOptions } from '../../testing/render';
+import { enqueueTestFramie, listUploads } from '../../testing/uploadHelpers';
 
 const FRAMIE = createFramieDetail({ title: 'Old mill', ...MONACO_POSITION });
 const FAR_POSITION = { ...MONACO_POSITION, lat: MONACO_POSITION.lat - 500 / 111_195 };
 
-function renderCamera({ api = {}, ...options } = {}) {
+function renderCamera({ api, ...options }: TestOptions = {}) {
   return renderScreen(
     'MatchCamera',
     { framieId: FRAMIE.id },
@@ -22,9 +22,8 @@ function renderCamera({ api = {}, ...options } = {}) {
 }
 
 const getShutter = () => screen.getByRole('button', { name: 'Take photo' });
-const listUploads = () => useUploadStore.getState().uploads;
 
-async function pressButton(name) {
+async function pressButton(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
@@ -43,12 +42,15 @@ describe('gate', () => {
     expect(getShutter()).toBeDisabled();
   });
 
-  test.each([
+  test.each<[string, TestOptions['device']]>([
     ['Framewalk needs your camera', { permissions: { camera: 'requestable' } }],
     ['Camera access is off', { permissions: { camera: 'blocked' } }],
     ['No camera found', { permissions: { camera: 'unavailable' } }],
     ['The camera didn’t start', { isCameraAvailable: false }],
-    ['Where are you standing?', { permissions: { location: 'requestable' } }],
+    [
+      'Where are you standing?',
+      { permissions: { location: 'requestable' }, promptResult: 'requestable' },
+    ],
     ['Location access is off', { permissions: { location: 'blocked' } }],
     ['Turn on precise location', { permissions: { location: 'approximate' } }],
     ['Location is switched off', { gpsStatus: 'disabled' }],
@@ -67,7 +69,7 @@ describe('gate', () => {
 
     act(() => focusManager.setFocused(false));
     act(() => services.device.configure({ permissions: { camera: 'granted' } }));
-    act(() => focusManager.setFocused(true));
+    await act(async () => focusManager.setFocused(true));
 
     await waitFor(() => expect(getShutter()).toBeEnabled());
   });
@@ -133,7 +135,7 @@ describe('confirming', () => {
     await pressButton('Use photo');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Explore'));
-    expect(listUploads()[0].payload).toEqual({
+    expect(listUploads()[0]?.payload).toEqual({
       takenLat: MONACO_POSITION.lat,
       takenLng: MONACO_POSITION.lng,
       accuracyM: 10,
@@ -191,6 +193,14 @@ describe('confirming', () => {
 });
 
 describe('offline', () => {
+  test('names the stop from the adventure when the framie cannot be loaded', async () => {
+    const api = { 'GET /adventures/*': createOwnAdventure() };
+
+    await renderScreen('MatchCamera', { framieId: 'Tower', adventureId: ADVENTURE_ID }, { api });
+
+    expect(await screen.findByText('stop 2 of 2')).toBeOnTheScreen();
+  });
+
   test('matches a framie that only the map cache holds', async () => {
     await renderCamera({
       device: { connectivity: 'offline' },

@@ -3,18 +3,18 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { updatePreferences } from '../../preferences/preferencesStore';
 import { createErrorResponse, neverRespond } from '../../testing/FakeApi';
 import { FakeUploadServer } from '../../testing/FakeUploadServer';
-import { renderScreen } from '../../testing/render';
+import { renderScreen, type TestOptions } from '../../testing/render';
 import { enqueueTestMatch } from '../../testing/uploadHelpers';
 
 const REFUSING_API = { 'POST /media': createErrorResponse(404, 'framie_not_found') };
 
-async function renderUploads(options) {
+async function renderUploads(options: TestOptions) {
   const context = await renderScreen('Uploads', undefined, options);
   await act(() => enqueueTestMatch('Old mill'));
   return context;
 }
 
-async function pressButton(name) {
+async function pressButton(name: string) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 

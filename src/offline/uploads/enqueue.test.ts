@@ -1,0 +1,116 @@
+import type { DeviceSettings } from '../../../dev/fakes/deviceState';
+import { type ApiStubs, createErrorResponse, neverRespond } from '../../testing/FakeApi';
+import { createMe } from '../../testing/sessionFactories';
+import {
+  advanceTime,
+  createQueueContext,
+  enqueueTestFramie,
+  enqueueTestMatch,
+  getTestPhotoUri,
+  listUploads,
+  restartApp,
+} from '../../testing/uploadHelpers';
+import { discardUpload, waitForUploadOutcome } from './enqueue';
+import { selectUploads } from './uploadTable';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('storing', () => {
+  test('commits the row and the file before the first request', async () => {
+    const { api, services } = await createQueueContext();
+    let storedFileCount = 0;
+    api.stub({
+      'POST /media': () => {
+        const rows = selectUploads(services.database, createMe().id);
+        storedFileCount = rows.filter(({ fileName }) => services.files.hasFile(fileName)).length;
+        return neverRespond();
+      },
+    });
+
+    await enqueueTestMatch();
+    await advanceTime();
+
+    expect(storedFileCount).toBe(1);
+  });
+
+  test('resizes to 1600 px at quality 0.8', async () => {
+    const { services } = await createQueueContext('offline');
+    const resizePhoto = jest.spyOn(services.photos, 'resizePhoto');
+
+    await enqueueTestMatch();
+
+    expect(resizePhoto).toHaveBeenCalledWith(expect.any(String), { maxEdgePx: 1600, quality: 0.8 });
+  });
+
+  test('rejects and keeps no row when the disk is full', async () => {
+    const { services } = await createQueueContext();
+    jest.spyOn(services.files, 'copyFile').mockRejectedValue(new Error('No space left'));
+
+    await expect(enqueueTestMatch()).rejects.toThrow('No space left');
+
+    expect(selectUploads(services.database, createMe().id)).toEqual([]);
+  });
+
+  test('recovers a photo when the app is killed during the resize', async () => {
+    const { server, services } = await createQueueContext();
+    jest.spyOn(services.photos, 'resizePhoto').mockImplementationOnce(neverRespond);
+    void enqueueTestMatch('Old mill');
+
+    await restartApp(services);
+    await advanceTime();
+
+    expect(server.listPhotoContents()).toEqual([getTestPhotoUri('Old mill')]);
+  });
+
+  test('uploads after the documents directory moves and the cache is cleared', async () => {
+    const { server, services } = await createQueueContext('offline');
+    await enqueueTestMatch('Old mill');
+    services.files.documentsUri = 'file:///moved/';
+    jest.spyOn(services.photos, 'resizePhoto').mockRejectedValue(new Error('No such file'));
+
+    await restartApp(services);
+    services.device.configure({ connectivity: 'wifi' });
+    await advanceTime();
+
+    expect(server.listPhotoContents()).toEqual([getTestPhotoUri('Old mill')]);
+  });
+
+  test('stops an upload whose file is missing', async () => {
+    const { services } = await createQueueContext('offline');
+    await enqueueTestMatch();
+    services.files.blobsByFileName.clear();
+
+    services.device.configure({ connectivity: 'wifi' });
+    await advanceTime();
+
+    expect(listUploads()).toMatchObject([{ status: 'failed', errorCode: 'photo_missing' }]);
+  });
+});
+
+describe('outcome', () => {
+  test.each<[string, DeviceSettings['connectivity'], ApiStubs]>([
+    ['accepted', 'wifi', {}],
+    ['waiting', 'offline', {}],
+    ['waiting', 'wifi', { 'POST /media': neverRespond }],
+    ['failed', 'wifi', { 'POST /media': createErrorResponse(422, 'image_corrupt') }],
+  ])('resolves with %s on %s', async (status, connectivity, stubs) => {
+    const { api } = await createQueueContext(connectivity);
+    api.stub(stubs);
+
+    const outcome = waitForUploadOutcome((await enqueueTestFramie()).id);
+    await advanceTime(10_000);
+
+    expect(await outcome).toMatchObject({ status });
+  });
+
+  test('deletes the row and the file on Discard', async () => {
+    const { services } = await createQueueContext('offline');
+    const { id } = await enqueueTestMatch();
+
+    await discardUpload(id);
+
+    expect(listUploads()).toEqual([]);
+    expect(services.files.blobsByFileName.size).toBe(0);
+  });
+});
