@@ -14,6 +14,10 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+XML_NONCHARACTERS = "\ufffe\uffff"
+# The Unicode categories of letters, numbers, punctuation and symbols.
+VISIBLE_CATEGORIES = ("L", "N", "P", "S")
+
 
 class ResponseModel(BaseModel):
     model_config = ConfigDict(
@@ -31,8 +35,15 @@ class RequestModel(BaseModel):
 def reject_control_characters(text: str) -> str:
     """PostgreSQL cannot store NUL, and XML exports cannot hold the other control characters."""
     for char in text:
-        if unicodedata.category(char) == "Cc" and char not in "\t\n\r":
+        is_control = unicodedata.category(char) == "Cc" and char not in "\t\n\r"
+        if is_control or char in XML_NONCHARACTERS:
             raise ValueError(f"text contains the control character U+{ord(char):04X}")
+    return text
+
+
+def reject_invisible_text(text: str) -> str:
+    if not any(unicodedata.category(char).startswith(VISIBLE_CATEGORIES) for char in text):
+        raise ValueError("text has no visible character")
     return text
 
 
@@ -42,9 +53,10 @@ def normalize_spaces(value: object) -> object:
 
 PrintableText = AfterValidator(reject_control_characters)
 SingleLineText = BeforeValidator(normalize_spaces)
+VisibleText = AfterValidator(reject_invisible_text)
 
 Title = Annotated[
-    str, StringConstraints(min_length=3, max_length=60), SingleLineText, PrintableText
+    str, StringConstraints(min_length=3, max_length=60), SingleLineText, PrintableText, VisibleText
 ]
 SearchText = Annotated[
     str, StringConstraints(strip_whitespace=True, min_length=1, max_length=100), PrintableText

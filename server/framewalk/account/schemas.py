@@ -5,7 +5,14 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
-from framewalk.schemas import MediaPath, PrintableText, RequestModel, ResponseModel, SingleLineText
+from framewalk.schemas import (
+    MediaPath,
+    PrintableText,
+    RequestModel,
+    ResponseModel,
+    SingleLineText,
+    VisibleText,
+)
 from framewalk.users.models import Role
 
 HANDLE_PATTERN = r"^[a-z0-9_]{3,20}$"
@@ -22,7 +29,7 @@ Handle = Annotated[
     str, AfterValidator(normalize_handle), Field(json_schema_extra={"pattern": HANDLE_PATTERN})
 ]
 DisplayName = Annotated[
-    str, StringConstraints(min_length=1, max_length=50), SingleLineText, PrintableText
+    str, StringConstraints(min_length=1, max_length=50), SingleLineText, PrintableText, VisibleText
 ]
 Password = Annotated[str, StringConstraints(min_length=1, max_length=128), PrintableText]
 NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128), PrintableText]

@@ -6,7 +6,7 @@ from framewalk.adventures.models import Adventure
 from framewalk.adventures.queries import fetch_adventure_detail
 from framewalk.adventures.schemas import OwnAdventure
 from framewalk.adventures.service import insert_adventure
-from framewalk.adventures.stops import fetch_public_stops
+from framewalk.adventures.stops import fetch_own_stops, fetch_public_stops
 from framewalk.framies.models import FramieStatus
 from framewalk.idempotency import create_once
 from framewalk.locking import lock_framies
@@ -21,11 +21,17 @@ async def copy_adventure(
 ) -> OwnAdventure:
     """Create a private draft from the visible stops of a public or own adventure."""
     session = transaction.session
-    stops = (await fetch_public_stops(session, [source_id], user_id))[source_id]
-    framies = await lock_framies(session, [stop.framie_id for stop in stops], is_shared=True)
     source_owner_id = (
         await session.scalar(select(Adventure.owner_id).where(Adventure.id == source_id)) or user_id
     )
+    # The owner's view keeps the stops whose creator the user has blocked.
+    stops_by_adventure_id = (
+        await fetch_own_stops(session, [source_id])
+        if source_owner_id == user_id
+        else await fetch_public_stops(session, [source_id], user_id)
+    )
+    framie_ids = [stop.framie_id for stop in stops_by_adventure_id[source_id]]
+    framies = await lock_framies(session, framie_ids, is_shared=True)
     await lock_users(session, [user_id, source_owner_id])
     await lock_caller(session, user_id)
 
@@ -35,7 +41,7 @@ async def copy_adventure(
         copy = await insert_adventure(
             transaction,
             Adventure(id=copy_id, owner_id=user_id, title=source.title, copied_from_id=source_id),
-            [stop.framie_id for stop in stops if stop.framie_id in visible_ids],
+            [framie_id for framie_id in framie_ids if framie_id in visible_ids],
         )
         await notify_user(
             transaction,

@@ -183,3 +183,12 @@ async def test_upload_during_deletion_leaves_no_file(resources, clock, settings)
     await delete_expired_media(resources)
 
     assert list_stored_media_ids(settings) == set()
+
+
+async def test_other_users_replay_still_returns_its_original_result(client, other_client):
+    framies = [await client.create_framie()]
+    adventure = await other_client.create_adventure(framies)
+
+    await delete_account(client)
+
+    assert await other_client.create_adventure(framies, id=adventure["id"]) == adventure

@@ -167,3 +167,12 @@ async def test_gpx_holds_the_available_stops_in_order(client, framies, resources
 
 async def test_adventures_of_an_unknown_user_are_not_found(client):
     assert read_error(await client.get(f"/users/{uuid4()}/adventures")) == (404, "user_not_found")
+
+
+async def test_duplicate_keeps_the_stops_of_a_blocked_creator(client, other_client, framies):
+    adventure = await client.create_adventure(framies)
+    await block_user(client, other_client)
+
+    duplicate = read_json(await post_copy(client, adventure))
+
+    assert duplicate["stopCount"] == 3

@@ -123,3 +123,12 @@ async def test_pasted_title_becomes_one_line(client):
     framie = await client.create_framie(title="Old \t harbour\r\nsteps")
 
     assert framie["title"] == "Old harbour steps"
+
+
+@pytest.mark.parametrize("title", ["\u200b" * 3, "\u0301" * 3], ids=["zero_width", "accents"])
+async def test_title_without_a_visible_character_is_refused(client, title):
+    assert read_error(await client.post_framie(title=title)) == (422, "invalid_request")
+
+
+async def test_title_that_a_gpx_export_cannot_hold_is_refused(client):
+    assert read_error(await client.post_framie(title="Old pier\ufffe")) == (422, "invalid_request")
