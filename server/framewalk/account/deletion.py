@@ -2,10 +2,10 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
+from framewalk.account.travel_records import delete_travel_records, lock_account
 from framewalk.auth.models import MagicLink
 from framewalk.auth.sessions import revoke_sessions
 from framewalk.collections.service import delete_user_collections
-from framewalk.framies.account_removal import delete_travel_records, lock_account
 from framewalk.live.events import LiveEventKind, publish_event
 from framewalk.media.attachments import release_user_media
 from framewalk.transaction import Transaction

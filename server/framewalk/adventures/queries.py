@@ -35,7 +35,7 @@ _SELECT_OWN_ADVENTURES = select(
 )
 
 
-def build_not_found_error(adventure_id: UUID) -> NotFoundError:
+def build_adventure_not_found_error(adventure_id: UUID) -> NotFoundError:
     message = f"adventure_id={adventure_id} is not available"
     return NotFoundError(ErrorCode.ADVENTURE_NOT_FOUND, message)
 
@@ -49,7 +49,7 @@ async def fetch_adventure_detail(
         return await _build_own_adventure(session, row)
     adventure = await find_public_adventure(session, adventure_id=adventure_id, viewer_id=viewer_id)
     if adventure is None:
-        raise build_not_found_error(adventure_id)
+        raise build_adventure_not_found_error(adventure_id)
     return adventure
 
 

@@ -7,7 +7,7 @@ from sqlalchemy.orm import aliased
 
 from framewalk.adventures.models import Adventure, AdventureStatus, AdventureStop
 from framewalk.adventures.progress import update_progress
-from framewalk.adventures.queries import build_not_found_error, fetch_own_adventure
+from framewalk.adventures.queries import build_adventure_not_found_error, fetch_own_adventure
 from framewalk.adventures.schemas import (
     MAX_STOP_COUNT,
     MIN_STOP_COUNT,
@@ -16,8 +16,8 @@ from framewalk.adventures.schemas import (
     OwnAdventure,
 )
 from framewalk.errors import ConflictError, ErrorCode, ForbiddenError
-from framewalk.framies import queries as framie_queries
 from framewalk.framies.models import Framie, FramieStatus
+from framewalk.framies.queries import build_framie_not_found_error
 from framewalk.idempotency import create_once
 from framewalk.locking import lock_framies, lock_selected_rows
 from framewalk.matches.models import Match
@@ -137,7 +137,7 @@ async def _lock_own_adventure(
         return adventure
     if adventure is not None and adventure.visibility is Visibility.PUBLIC:
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"adventure_id={adventure_id} has another owner")
-    raise build_not_found_error(adventure_id)
+    raise build_adventure_not_found_error(adventure_id)
 
 
 def _validate_draft_status(adventure: Adventure) -> None:
@@ -150,7 +150,7 @@ def _validate_framies(framie_ids: Sequence[UUID], locked_framies: Mapping[UUID, 
     for framie_id in framie_ids:
         framie = locked_framies.get(framie_id)
         if framie is None or framie.status is not FramieStatus.VISIBLE:
-            raise framie_queries.build_not_found_error(framie_id)
+            raise build_framie_not_found_error(framie_id)
 
 
 async def _fetch_stop_positions(session: AsyncSession, adventure_id: UUID) -> dict[UUID, int]:

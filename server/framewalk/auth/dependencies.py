@@ -35,6 +35,3 @@ async def require_moderator(caller: SignedInCaller) -> Caller:
     if caller.role is not Role.MODERATOR:
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"role={caller.role} is not moderator")
     return caller
-
-
-ModeratorCaller = Annotated[Caller, Depends(require_moderator)]

@@ -48,7 +48,7 @@ IS_DELETED_AND_UNREFERENCED = (
 )
 
 
-def build_not_found_error(framie_id: UUID) -> NotFoundError:
+def build_framie_not_found_error(framie_id: UUID) -> NotFoundError:
     return NotFoundError(ErrorCode.FRAMIE_NOT_FOUND, f"framie_id={framie_id} is not available")
 
 
@@ -119,7 +119,7 @@ async def fetch_framie_detail(
     parameters = {"framie_id": framie_id, "viewer_id": viewer_id}
     row = (await session.execute(_select_detail(), parameters)).first()
     if row is None:
-        raise build_not_found_error(framie_id)
+        raise build_framie_not_found_error(framie_id)
     return FramieDetail.model_validate(row)
 
 

@@ -9,7 +9,7 @@ from framewalk.adventures.models import Adventure, AdventureStop
 from framewalk.adventures.progress import update_stop_availability
 from framewalk.database import build_id_filter
 from framewalk.framies.models import Framie, FramieStatus
-from framewalk.framies.queries import build_not_found_error
+from framewalk.framies.queries import build_framie_not_found_error
 from framewalk.framies.service import lock_own_framie
 from framewalk.live.events import LiveEventKind, publish_events
 from framewalk.locking import lock_framie
@@ -47,7 +47,7 @@ async def _set_moderation_status(
     session = transaction.session
     framie = await lock_framie(session, framie_id)
     if framie is None or framie.status is FramieStatus.DELETED:
-        raise build_not_found_error(framie_id)
+        raise build_framie_not_found_error(framie_id)
     if framie.status is status:
         return
     await lock_users(session, await session.scalars(select_stop_owner_ids(Framie.id == framie_id)))

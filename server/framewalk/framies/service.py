@@ -5,7 +5,11 @@ from sqlalchemy.dialects.postgresql import insert
 
 from framewalk.errors import ConflictError, ErrorCode, ForbiddenError
 from framewalk.framies.models import Framie, FramieStatus
-from framewalk.framies.queries import IS_POSITION_LOCKED, build_not_found_error, fetch_framie_detail
+from framewalk.framies.queries import (
+    IS_POSITION_LOCKED,
+    build_framie_not_found_error,
+    fetch_framie_detail,
+)
 from framewalk.framies.quota import fetch_framie_quota
 from framewalk.framies.schemas import CreatedFramie, FramieCreate, FramieUpdate
 from framewalk.geo import Position
@@ -93,7 +97,7 @@ async def lock_own_framie(transaction: Transaction, *, framie_id: UUID, user_id:
         return framie
     if framie is not None and framie.status is FramieStatus.VISIBLE:
         raise ForbiddenError(ErrorCode.FORBIDDEN, f"framie_id={framie_id} has another creator")
-    raise build_not_found_error(framie_id)
+    raise build_framie_not_found_error(framie_id)
 
 
 async def update_framie(

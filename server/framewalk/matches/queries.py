@@ -4,7 +4,8 @@ from sqlalchemy import Uuid, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
-from framewalk.collections.models import Collection, CollectionItem, CollectionStatus
+from framewalk.collections.models import Collection, CollectionItem
+from framewalk.collections.visibility import IS_PUBLIC
 from framewalk.errors import ErrorCode, NotFoundError
 from framewalk.framies.models import Framie
 from framewalk.framies.queries import IS_VISIBLE
@@ -19,7 +20,6 @@ from framewalk.matches.schemas import (
 )
 from framewalk.pagination import Page, fetch_page_rows
 from framewalk.places.countries import COUNTRY_NAMES
-from framewalk.schemas import Visibility
 
 MAX_PIN_COUNT = 10_000
 MAX_LISTED_COLLECTION_COUNT = 100
@@ -101,19 +101,16 @@ async def fetch_match_collections(session: AsyncSession, match_id: UUID) -> list
     """Return the collections that hold the match, public ones first."""
     item = aliased(CollectionItem)
     item_count = select(func.count()).where(item.collection_id == Collection.id).scalar_subquery()
-    is_public = (Collection.visibility == Visibility.PUBLIC) & (
-        Collection.status == CollectionStatus.VISIBLE
-    )
     rows = await session.execute(
         select(
             Collection.id,
             Collection.title,
-            is_public.label("is_public"),
+            IS_PUBLIC.label("is_public"),
             item_count.label("item_count"),
         )
         .join(CollectionItem)
         .where(CollectionItem.match_id == match_id)
-        .order_by(is_public.desc(), Collection.title)
+        .order_by(IS_PUBLIC.desc(), Collection.title)
         .limit(MAX_LISTED_COLLECTION_COUNT)
     )
     return [MatchCollection.model_validate(row) for row in rows]

@@ -7,7 +7,7 @@ from framewalk.adventures.models import Adventure, AdventureStop
 from framewalk.adventures.progress import update_progress
 from framewalk.errors import ErrorCode, InvalidInputError
 from framewalk.framies.models import Framie
-from framewalk.framies.queries import build_not_found_error
+from framewalk.framies.queries import build_framie_not_found_error
 from framewalk.geo import Position, compute_distance_m
 from framewalk.idempotency import create_once
 from framewalk.locking import lock_framie
@@ -52,7 +52,7 @@ async def _store_capture(
     taken_at = min(capture.taken_at, transaction.now)
     # A photo taken while the framie was visible counts, however long it waited offline.
     if framie is None or (framie.unavailable_since and taken_at >= framie.unavailable_since):
-        raise build_not_found_error(capture.framie_id)
+        raise build_framie_not_found_error(capture.framie_id)
     distance_m = compute_distance_m(framie.position, Position(capture.taken_lat, capture.taken_lng))
     _validate_fix(distance_m=distance_m, accuracy_m=capture.accuracy_m)
     await attach_media(transaction, owner_id=user.id, path=capture.photo_path)

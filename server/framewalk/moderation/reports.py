@@ -8,7 +8,7 @@ from framewalk.collections.queries import build_collection_not_found_error
 from framewalk.collections.visibility import IS_PUBLIC
 from framewalk.errors import ErrorCode, InvalidInputError
 from framewalk.framies.models import Framie
-from framewalk.framies.queries import IS_VISIBLE, build_not_found_error
+from framewalk.framies.queries import IS_VISIBLE, build_framie_not_found_error
 from framewalk.idempotency import create_once
 from framewalk.live.events import LiveEventKind, publish_events
 from framewalk.locking import lock_framies
@@ -73,7 +73,7 @@ async def _lock_target(session: AsyncSession, fields: ReportCreate) -> UUID | No
         )
         framie = result.first()
         if framie is None:
-            raise build_not_found_error(fields.target_id)
+            raise build_framie_not_found_error(fields.target_id)
         return framie[0]
 
     owner_id = await session.scalar(

@@ -6,11 +6,14 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Row, SQLColumnExpression, func, literal, select, text
 
 from framewalk.clock import compute_week_start
-from framewalk.errors import ErrorCode, UnauthorizedError
 from framewalk.rankings.schemas import RankingEntry, RankingPeriod, Rankings, RankingScope
 from framewalk.transaction import Transaction
 from framewalk.users.models import HAS_POINTS_TOTAL, HAS_POINTS_WEEK, Follow, User
-from framewalk.users.queries import USER_SUMMARY_COLUMNS, build_points_week_column
+from framewalk.users.queries import (
+    USER_SUMMARY_COLUMNS,
+    build_deleted_caller_error,
+    build_points_week_column,
+)
 from framewalk.users.schemas import UserSummary
 from framewalk.users.visibility import build_not_blocked_filter
 
@@ -48,7 +51,7 @@ async def fetch_rankings(
         statement = select(*USER_SUMMARY_COLUMNS, current_points.label("points"))
         row = (await session.execute(statement.where(User.id == viewer_id))).first()
         if row is None:
-            raise UnauthorizedError(ErrorCode.UNAUTHENTICATED, f"user_id={viewer_id} was deleted")
+            raise build_deleted_caller_error(viewer_id)
         # A count reads only the index; a rank() window would read and sort every user.
         rank = await session.execute(
             select(func.count() + 1).select_from(User).where(*filters, points > row.points)

@@ -5,31 +5,16 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from framewalk.errors import ErrorCode, ForbiddenError, InvalidInputError, UnauthorizedError
+from framewalk.errors import ErrorCode, ForbiddenError
 from framewalk.live.events import LiveEventKind, publish_events
 from framewalk.notifications.models import NotificationKind
 from framewalk.notifications.service import notify_user
 from framewalk.pagination import Page, PageParameters, fetch_page_rows
 from framewalk.transaction import Transaction
-from framewalk.users.locking import lock_users
 from framewalk.users.models import Block, Follow, User
-from framewalk.users.queries import build_user_not_found_error, require_user, select_user_list_items
+from framewalk.users.queries import require_user, select_user_list_items
 from framewalk.users.schemas import UserListItem
 from framewalk.users.visibility import build_not_blocked_filter
-
-
-async def lock_user_pair(
-    session: AsyncSession, *, caller_id: UUID, target_id: UUID
-) -> tuple[User, User]:
-    """Serialise this transaction with every other follow or block between the two users."""
-    if caller_id == target_id:
-        raise InvalidInputError(ErrorCode.SELF_TARGET, f"user_id={target_id} is the caller")
-    users = await lock_users(session, [caller_id, target_id])
-    if caller_id not in users:
-        raise UnauthorizedError(ErrorCode.UNAUTHENTICATED, f"user_id={caller_id} was deleted")
-    if target_id not in users:
-        raise build_user_not_found_error(target_id)
-    return users[caller_id], users[target_id]
 
 
 async def create_follow(transaction: Transaction, *, follower: User, followee: User) -> None:

@@ -5,8 +5,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from framewalk.database import build_id_filter
-from framewalk.errors import ErrorCode, UnauthorizedError
+from framewalk.errors import ErrorCode, InvalidInputError
 from framewalk.users.models import User
+from framewalk.users.queries import build_deleted_caller_error, build_user_not_found_error
 
 
 async def lock_users(session: AsyncSession, user_ids: Iterable[UUID]) -> dict[UUID, User]:
@@ -25,5 +26,19 @@ async def lock_caller(session: AsyncSession, user_id: UUID) -> User:
     """Serialise this transaction with every other one that changes the caller's records."""
     users = await lock_users(session, [user_id])
     if user_id not in users:
-        raise UnauthorizedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} was deleted")
+        raise build_deleted_caller_error(user_id)
     return users[user_id]
+
+
+async def lock_user_pair(
+    session: AsyncSession, *, caller_id: UUID, target_id: UUID
+) -> tuple[User, User]:
+    """Serialise this transaction with every other follow or block between the two users."""
+    if caller_id == target_id:
+        raise InvalidInputError(ErrorCode.SELF_TARGET, f"user_id={target_id} is the caller")
+    users = await lock_users(session, [caller_id, target_id])
+    if caller_id not in users:
+        raise build_deleted_caller_error(caller_id)
+    if target_id not in users:
+        raise build_user_not_found_error(target_id)
+    return users[caller_id], users[target_id]

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Bundle, aliased
 
 from framewalk.bundles import NullableBundle
 from framewalk.clock import compute_week_start
-from framewalk.errors import ErrorCode, NotFoundError
+from framewalk.errors import ErrorCode, NotFoundError, UnauthorizedError
 from framewalk.users.models import Follow, User
 
 USER_SUMMARY_COLUMNS = (User.id, User.handle, User.display_name, User.avatar_path)
@@ -21,6 +21,10 @@ def build_user_bundle(name: str) -> Bundle[Any]:
 
 def build_user_not_found_error(user_id: UUID) -> NotFoundError:
     return NotFoundError(ErrorCode.USER_NOT_FOUND, f"user_id={user_id} does not exist")
+
+
+def build_deleted_caller_error(user_id: UUID) -> UnauthorizedError:
+    return UnauthorizedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} was deleted")
 
 
 async def require_user(session: AsyncSession, user_id: UUID) -> None:

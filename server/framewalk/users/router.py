@@ -7,6 +7,7 @@ from framewalk.auth.dependencies import SignedInCaller
 from framewalk.pagination import Page, PageQuery
 from framewalk.transaction import RequestTransaction
 from framewalk.users import blocks, follows
+from framewalk.users.locking import lock_user_pair
 from framewalk.users.models import Follow
 from framewalk.users.profiles import fetch_profile
 from framewalk.users.schemas import UserListItem, UserProfile, UserSummary
@@ -25,7 +26,7 @@ async def get_user_profile(
 async def follow_user(
     user_id: UUID, caller: SignedInCaller, transaction: RequestTransaction
 ) -> None:
-    follower, followee = await follows.lock_user_pair(
+    follower, followee = await lock_user_pair(
         transaction.session, caller_id=caller.id, target_id=user_id
     )
     await follows.create_follow(transaction, follower=follower, followee=followee)
@@ -35,7 +36,7 @@ async def follow_user(
 async def unfollow_user(
     user_id: UUID, caller: SignedInCaller, transaction: RequestTransaction
 ) -> None:
-    follower, followee = await follows.lock_user_pair(
+    follower, followee = await lock_user_pair(
         transaction.session, caller_id=caller.id, target_id=user_id
     )
     await follows.delete_follow(transaction.session, follower=follower, followee=followee)
@@ -73,7 +74,7 @@ async def list_following(
 async def block_user(
     user_id: UUID, caller: SignedInCaller, transaction: RequestTransaction
 ) -> None:
-    blocker, blocked = await follows.lock_user_pair(
+    blocker, blocked = await lock_user_pair(
         transaction.session, caller_id=caller.id, target_id=user_id
     )
     await blocks.create_block(transaction, blocker=blocker, blocked=blocked)

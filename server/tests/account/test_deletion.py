@@ -8,6 +8,7 @@ from framewalk.media.models import Media
 from framewalk.models import metadata
 from tests.support.accounts import build_authorization, post_sign_in, post_sign_up, sign_up
 from tests.support.images import create_jpeg
+from tests.support.records import find_invariant_violations
 
 
 async def delete_account(client):
@@ -74,6 +75,13 @@ async def test_follow_counts_are_corrected(client, other_client):
 
     peer = await other_client.get_json("/me")
     assert (peer["followerCount"], peer["followingCount"]) == (0, 0)
+
+
+@pytest.mark.usefixtures("history")
+async def test_every_counter_still_equals_its_rows(client, engine):
+    await delete_account(client)
+
+    assert await find_invariant_violations(engine) == []
 
 
 async def test_match_count_is_corrected(client, other_client, history):

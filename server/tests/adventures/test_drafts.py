@@ -147,12 +147,19 @@ async def test_second_start_changes_nothing(client, framies):
     assert (result["status"], list_reward_points(result)) == ("completed", [])
 
 
+async def test_deleted_adventure_is_not_found(client, framies):
+    adventure = await client.create_adventure(framies)
+
+    await delete_record(client, "adventures", adventure)
+
+    assert (await client.get(f"/adventures/{adventure['id']}")).status_code == 404
+
+
 async def test_deletion_keeps_the_matches_and_the_collection(client, framies):
     adventure, matches = await complete_adventure(client, framies)
     collection = await client.create_collection(matches, adventureId=adventure["id"])
 
     await delete_record(client, "adventures", adventure)
 
-    assert (await client.get(f"/adventures/{adventure['id']}")).status_code == 404
     detail = await client.get_json(f"/matches/{matches[0]['id']}")
     assert list_ids(detail["collections"]) == [collection["id"]]

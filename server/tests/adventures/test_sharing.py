@@ -7,8 +7,8 @@ from tests.support.api_client import MONACO, read_json
 from tests.support.records import (
     hide_framie,
 )
+from tests.support.social import block_user
 from tests.support.travel import (
-    block_user,
     complete_adventure,
     delete_record,
     get_adventure,

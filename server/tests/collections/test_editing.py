@@ -7,7 +7,7 @@ from framewalk.collections.service import delete_user_collections
 from framewalk.transaction import open_transaction
 from tests.support.social import (
     create_filled_collection,
-    create_matches,
+    create_own_matches,
     list_field,
     patch_collection,
 )
@@ -18,7 +18,7 @@ def list_match_ids(collection):
 
 
 async def test_photos_keep_the_order_of_match_ids(client):
-    matches = (await create_matches(client, 3))[::-1]
+    matches = (await create_own_matches(client, 3))[::-1]
 
     collection = await client.create_collection(matches)
 
@@ -26,7 +26,7 @@ async def test_photos_keep_the_order_of_match_ids(client):
 
 
 async def test_collection_is_private_unless_stated(client):
-    [match] = await create_matches(client)
+    [match] = await create_own_matches(client)
 
     response = await client.post("/collections", json={"title": "Steps", "matchIds": [match["id"]]})
 
@@ -34,7 +34,7 @@ async def test_collection_is_private_unless_stated(client):
 
 
 async def test_share_slugs_are_long_and_distinct(client):
-    matches = await create_matches(client)
+    matches = await create_own_matches(client)
 
     slugs = {(await client.create_collection(matches))["shareSlug"] for _ in range(2)}
 
@@ -42,7 +42,7 @@ async def test_share_slugs_are_long_and_distinct(client):
 
 
 async def test_fifty_photos_are_accepted(client):
-    collection = await client.create_collection(await create_matches(client, 50))
+    collection = await client.create_collection(await create_own_matches(client, 50))
 
     assert collection["photoCount"] == 50
 
@@ -66,7 +66,7 @@ async def test_invalid_field_is_named(client, fields):
 
 
 async def test_another_users_match_is_refused(client, other_client):
-    response = await client.post_collection(await create_matches(other_client))
+    response = await client.post_collection(await create_own_matches(other_client))
 
     assert (response.status_code, response.json()["code"]) == (404, "match_not_found")
 
@@ -75,14 +75,14 @@ async def test_another_users_adventure_is_refused(client, other_client):
     adventure = await other_client.create_adventure([await other_client.create_framie()])
 
     response = await client.post_collection(
-        await create_matches(client), adventureId=adventure["id"]
+        await create_own_matches(client), adventureId=adventure["id"]
     )
 
     assert (response.status_code, response.json()["code"]) == (404, "adventure_not_found")
 
 
 async def test_concurrent_replays_return_the_original_result(client):
-    matches, collection_id = await create_matches(client), str(uuid4())
+    matches, collection_id = await create_own_matches(client), str(uuid4())
 
     results = await asyncio.gather(
         *(client.create_collection(matches, id=collection_id) for _ in range(6))
@@ -93,7 +93,7 @@ async def test_concurrent_replays_return_the_original_result(client):
 
 
 async def test_replay_after_deletion_creates_nothing(client):
-    matches = await create_matches(client)
+    matches = await create_own_matches(client)
     collection = await client.create_collection(matches)
     await client.delete(f"/collections/{collection['id']}")
 
@@ -106,7 +106,7 @@ async def test_another_users_id_answers_409(client, other_client):
     collection = await create_filled_collection(client)
 
     response = await other_client.post_collection(
-        await create_matches(other_client), id=collection["id"]
+        await create_own_matches(other_client), id=collection["id"]
     )
 
     assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
@@ -121,7 +121,7 @@ async def test_patch_changes_only_the_given_field(client):
 
 
 async def test_patch_replaces_and_reorders_photos(client):
-    first, second, third = await create_matches(client, 3)
+    first, second, third = await create_own_matches(client, 3)
     collection = await client.create_collection([first, second])
 
     updated = await patch_collection(client, collection, matchIds=[third["id"], first["id"]])
@@ -139,7 +139,7 @@ async def test_refused_patch_changes_nothing(client):
 
 
 async def test_deleting_a_collection_keeps_its_matches(client):
-    [match] = await create_matches(client)
+    [match] = await create_own_matches(client)
     collection = await client.create_collection([match])
 
     await client.delete(f"/collections/{collection['id']}")
@@ -148,7 +148,7 @@ async def test_deleting_a_collection_keeps_its_matches(client):
 
 
 async def test_deleted_match_leaves_a_collection_that_stays_public(client):
-    first, second = await create_matches(client, 2)
+    first, second = await create_own_matches(client, 2)
     collection = await client.create_collection([first, second])
 
     await client.delete(f"/matches/{first['id']}")
@@ -158,7 +158,7 @@ async def test_deleted_match_leaves_a_collection_that_stays_public(client):
 
 
 async def test_emptied_collection_becomes_private(client):
-    [match] = await create_matches(client)
+    [match] = await create_own_matches(client)
     collection = await client.create_collection([match])
 
     await client.delete(f"/matches/{match['id']}")
@@ -167,7 +167,7 @@ async def test_emptied_collection_becomes_private(client):
 
 
 async def test_empty_collection_cannot_be_published(client):
-    [match] = await create_matches(client)
+    [match] = await create_own_matches(client)
     collection = await client.create_collection([match])
     await client.delete(f"/matches/{match['id']}")
 
@@ -176,7 +176,7 @@ async def test_empty_collection_cannot_be_published(client):
     assert (response.status_code, response.json()["code"]) == (409, "collection_empty")
 
 
-async def test_replaced_photo_keeps_its_place_in_the_collection(client):
+async def test_replaced_photo_keeps_its_position_in_the_collection(client):
     framie = await client.create_framie()
     collection = await client.create_collection([await client.create_match(framie)])
     photo_path = await client.upload_photo()

@@ -12,7 +12,7 @@ from framewalk.collections.poster.typesetting import (
     remove_missing_glyphs,
 )
 from tests.support.images import create_jpeg
-from tests.support.social import create_filled_collection, create_matches, patch_collection
+from tests.support.social import create_filled_collection, create_own_matches, patch_collection
 
 
 def draw_titled_poster(title):
@@ -21,7 +21,7 @@ def draw_titled_poster(title):
 
 @pytest.mark.parametrize("photo_count", [1, 2, 3, 4, 5, 6])
 async def test_poster_is_a_jpeg_for_any_photo_count(client, anonymous_client, photo_count):
-    collection = await client.create_collection(await create_matches(client, photo_count))
+    collection = await client.create_collection(await create_own_matches(client, photo_count))
 
     response = await anonymous_client.get(collection["posterUrl"])
 

@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.social import (
     create_filled_collection,
-    create_matches,
+    create_own_matches,
     create_report,
     list_field,
     list_field_of_all_pages,
@@ -35,7 +35,7 @@ async def test_item_has_no_capture_time_or_coordinates(client, other_client):
 
 
 async def test_detail_names_each_country_once(client):
-    collection = await client.create_collection(await create_matches(client, 2))
+    collection = await client.create_collection(await create_own_matches(client, 2))
 
     assert collection["countryNames"] == ["Monaco"]
 
@@ -126,7 +126,7 @@ async def test_deleted_framie_keeps_its_title_without_a_link(client, other_clien
 
 
 async def test_own_list_is_paginated_newest_first(client, clock):
-    matches = await create_matches(client)
+    matches = await create_own_matches(client)
     for title in ["First", "Second", "Third"]:
         await client.create_collection(matches, title=title, visibility="private")
         clock.advance_time(timedelta(minutes=1))
@@ -139,7 +139,7 @@ async def test_own_list_is_paginated_newest_first(client, clock):
 async def test_users_list_holds_only_public_visible_collections(
     client, other_client, moderator_client
 ):
-    matches = await create_matches(client)
+    matches = await create_own_matches(client)
     await client.create_collection(matches, title="Shown")
     await client.create_collection(matches, visibility="private")
     hidden_collection = await client.create_collection(matches)
@@ -151,7 +151,7 @@ async def test_users_list_holds_only_public_visible_collections(
 
 
 async def test_each_summary_previews_its_own_first_four_photos(client, clock):
-    matches = await create_matches(client, 5)
+    matches = await create_own_matches(client, 5)
     await client.create_collection(matches[:1])
     clock.advance_time(timedelta(minutes=1))
     await client.create_collection(matches[::-1])

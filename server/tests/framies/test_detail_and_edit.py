@@ -2,8 +2,8 @@ from tests.support.api_client import MONACO, read_json
 from tests.support.records import (
     hide_framie,
 )
+from tests.support.social import block_user
 from tests.support.travel import (
-    block_user,
     read_error,
 )
 

@@ -8,8 +8,8 @@ from tests.support.records import (
     hide_framie,
     insert_framies,
 )
+from tests.support.social import block_user
 from tests.support.travel import (
-    block_user,
     list_ids,
     read_error,
 )

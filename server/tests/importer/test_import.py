@@ -2,7 +2,7 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select, update
+from sqlalchemy import update
 from typer.testing import CliRunner
 
 from framewalk.__main__ import cli
@@ -12,6 +12,7 @@ from framewalk.media.models import Media
 from framewalk.points.models import PointEvent
 from tests.support.api_client import MONACO
 from tests.support.images import create_jpeg
+from tests.support.records import count_rows
 
 HEADER = "title,lat,lng,cover,credit"
 TOWER = "Belém Tower,38.6916,-9.216,tower.jpg,Ana (CC BY 4.0)"
@@ -49,11 +50,6 @@ def run_import(engine, settings, photo_directory, tmp_path):
         )
 
     return run
-
-
-async def count_rows(engine, model):
-    async with engine.connect() as connection:
-        return await connection.scalar(select(func.count()).select_from(model))
 
 
 async def fetch_only_framie(client):

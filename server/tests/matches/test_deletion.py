@@ -46,7 +46,7 @@ async def test_detail_names_what_the_deletion_takes(client, framies):
     }
 
 
-async def test_detail_tells_public_collections_from_private_ones(client, framies):
+async def test_detail_distinguishes_public_collections_from_private_ones(client, framies):
     matches = await create_matches(client, framies)
     await client.create_collection(matches, visibility="private")
     await client.create_collection(matches[:1])

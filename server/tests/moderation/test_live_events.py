@@ -3,13 +3,15 @@ import pytest
 from tests.support.social import create_report, moderate_target
 
 
-async def test_report_tells_only_moderators(other_client, moderator_client, target, collect_events):
+async def test_report_publishes_events_to_only_moderators(
+    other_client, moderator_client, target, collect_events
+):
     events = await collect_events(create_report(other_client, *target))
 
     assert events == {("moderation_changed", moderator_client.user_id)}
 
 
-async def test_dismissal_tells_only_moderators(
+async def test_dismissal_publishes_events_to_only_moderators(
     other_client, moderator_client, target, collect_events
 ):
     await create_report(other_client, *target)
@@ -20,7 +22,9 @@ async def test_dismissal_tells_only_moderators(
 
 
 @pytest.mark.parametrize("action", ["hide", "restore"])
-async def test_status_change_tells_everyone(moderator_client, target, collect_events, action):
+async def test_status_change_publishes_events_to_everyone(
+    moderator_client, target, collect_events, action
+):
     events = await collect_events(moderate_target(moderator_client, action, *target))
 
     assert events == {("moderation_changed", None)}

@@ -2,20 +2,15 @@ import asyncio
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import func, select
 
 from framewalk.moderation.models import HiddenTarget, Report
+from tests.support.records import count_rows
 from tests.support.social import (
     create_filled_collection,
     create_report,
     moderate_target,
     post_report,
 )
-
-
-async def count_rows(engine, model):
-    async with engine.connect() as connection:
-        return await connection.scalar(select(func.count()).select_from(model))
 
 
 async def test_report_is_stored_open_with_its_trimmed_reason(other_client, target):

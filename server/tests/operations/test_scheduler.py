@@ -2,7 +2,7 @@ import asyncio
 from datetime import UTC, datetime, timedelta
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from framewalk import maintenance
 from framewalk.auth.models import AuthSession, MagicLink
@@ -14,6 +14,7 @@ from framewalk.rate_limits.models import RateLimitWindow
 from framewalk.scheduler import JOB_TRIGGERS, run_job_exclusively
 from framewalk.users.models import User
 from tests.support.accounts import EMAIL
+from tests.support.records import count_rows
 
 NEXT_MONDAY = datetime(2027, 1, 11, tzinfo=UTC)
 
@@ -26,11 +27,6 @@ def push_gateway():
 async def fetch_stored_points(engine):
     async with engine.connect() as connection:
         return (await connection.execute(select(User.points_week, User.points_total))).all()
-
-
-async def count_rows(engine, model):
-    async with engine.connect() as connection:
-        return await connection.scalar(select(func.count()).select_from(model))
 
 
 def test_weekly_reset_is_due_on_monday_at_midnight_utc(clock):

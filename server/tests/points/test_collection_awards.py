@@ -1,6 +1,8 @@
+import asyncio
+
 import pytest
 
-from tests.support.api_client import read_json
+from tests.support.social import patch_collection
 from tests.support.travel import (
     create_matches,
     delete_record,
@@ -14,10 +16,6 @@ AWARD = [("collection_shared", 15)]
 @pytest.fixture
 async def matches(client, framies):
     return await create_matches(client, framies)
-
-
-async def patch_collection(client, collection, **fields):
-    return read_json(await client.patch(f"/collections/{collection['id']}", json=fields))
 
 
 async def test_award_waits_for_the_first_publication(client, matches):
@@ -89,5 +87,11 @@ async def test_reverted_award_can_be_earned_again(client, framies, matches):
     await delete_record(client, "matches", matches[0])
 
     await client.create_collection([await client.create_match(framies[0])])
+
+    assert await client.get_points_total() == 3 * 20 + 15
+
+
+async def test_concurrent_collections_of_the_same_photos_earn_once(client, matches):
+    await asyncio.gather(*(client.create_collection(matches) for _ in range(5)))
 
     assert await client.get_points_total() == 3 * 20 + 15

@@ -18,10 +18,16 @@ async def test_only_the_first_ten_framies_of_a_day_earn_points(client):
     assert [list_reward_points(framie) for framie in framies] == expected
 
 
+async def test_exhausted_quota_names_its_reset_time(client):
+    await create_framies(client, 10)
+
+    quota = await client.get_json("/me/framie-quota")
+
+    assert quota == {"nextPoints": 0, "remainingCount": 0, "resetsAt": "2027-01-07T00:00:00Z"}
+
+
 async def test_quota_renews_at_midnight_utc(client, clock):
     await create_framies(client, 10)
-    quota = await client.get_json("/me/framie-quota")
-    assert quota == {"nextPoints": 0, "remainingCount": 0, "resetsAt": "2027-01-07T00:00:00Z"}
 
     clock.advance_time(timedelta(hours=12))
 

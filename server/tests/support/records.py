@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import func, select, text
 
 from framewalk.framies import removal
 from framewalk.transaction import open_transaction
@@ -59,6 +59,11 @@ async def execute_sql(engine, statement, **parameters):
     async with engine.begin() as connection:
         result = await connection.execute(text(statement), parameters)
         return result.all() if result.returns_rows else None
+
+
+async def count_rows(engine, model):
+    async with engine.connect() as connection:
+        return await connection.scalar(select(func.count()).select_from(model))
 
 
 async def find_invariant_violations(engine):

@@ -18,7 +18,7 @@ async def block_user(blocker, blocked):
     require_success(await blocker.put(f"/users/{blocked.user_id}/block"))
 
 
-async def create_matches(client, match_count=1, **framie_fields):
+async def create_own_matches(client, match_count=1, **framie_fields):
     """Create `match_count` framies titled "Spot 0", "Spot 1"... and match each."""
     return [
         await client.create_match(
@@ -29,7 +29,7 @@ async def create_matches(client, match_count=1, **framie_fields):
 
 
 async def create_filled_collection(client, **fields):
-    return await client.create_collection(await create_matches(client), **fields)
+    return await client.create_collection(await create_own_matches(client), **fields)
 
 
 async def patch_collection(client, collection, **fields):

@@ -66,11 +66,6 @@ async def delete_record(client, resource, record):
     assert response.status_code == 204, response.text
 
 
-async def block_user(client, blocked_client):
-    response = await client.put(f"/users/{blocked_client.user_id}/block")
-    assert response.is_success, response.text
-
-
 async def get_scores(client):
     user = await client.get_json("/me")
     return user["pointsWeek"], user["pointsTotal"]

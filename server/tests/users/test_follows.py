@@ -21,7 +21,7 @@ async def test_follow_raises_both_counters(client, other_client):
     assert await get_follow_counts(other_client) == {"followers": 1, "following": 0}
 
 
-async def test_profile_tells_the_follower_that_they_follow(client, other_client):
+async def test_profile_reports_that_the_viewer_follows(client, other_client):
     await follow_user(client, other_client)
 
     assert (await client.get_json(f"/users/{other_client.user_id}"))["isFollowing"] is True
@@ -95,7 +95,7 @@ async def test_following_list_holds_the_followees(client, other_client):
     assert await list_field(client, f"/users/{client.user_id}/following", "handle") == ["bob"]
 
 
-async def test_list_item_tells_whether_the_viewer_follows(client, other_client, create_client):
+async def test_list_item_reports_whether_the_viewer_follows(client, other_client, create_client):
     viewer = await create_client()
     await follow_user(other_client, client)
     await follow_user(viewer, other_client)

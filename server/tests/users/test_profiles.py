@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from tests.support.social import create_matches
+from tests.support.social import create_own_matches
 
 
 def find_medal(profile, code):
@@ -18,7 +18,7 @@ async def test_profile_has_only_public_fields(client, other_client):
 
 
 async def test_owner_sees_medal_progress(client):
-    await create_matches(client, 2)
+    await create_own_matches(client, 2)
 
     medal = find_medal(await client.get_json(f"/users/{client.user_id}"), "explorer_10")
 
@@ -26,7 +26,7 @@ async def test_owner_sees_medal_progress(client):
 
 
 async def test_other_user_sees_which_medals_are_awarded(client, other_client):
-    await create_matches(client)
+    await create_own_matches(client)
 
     profile = await other_client.get_json(f"/users/{client.user_id}")
 
@@ -34,7 +34,7 @@ async def test_other_user_sees_which_medals_are_awarded(client, other_client):
 
 
 async def test_other_user_sees_no_medal_progress_or_time(client, other_client):
-    await create_matches(client)
+    await create_own_matches(client)
 
     profile = await other_client.get_json(f"/users/{client.user_id}")
 
@@ -42,7 +42,7 @@ async def test_other_user_sees_no_medal_progress_or_time(client, other_client):
 
 
 async def test_private_collection_counts_for_its_owner_only(client, other_client):
-    matches = await create_matches(client)
+    matches = await create_own_matches(client)
     await client.create_collection(matches, visibility="public")
     await client.create_collection(matches, visibility="private")
     url = f"/users/{client.user_id}"
