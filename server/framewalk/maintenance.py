@@ -3,7 +3,7 @@
 from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import ColumnElement, Delete, Update, delete, select, text, update
+from sqlalchemy import ColumnElement, Delete, Update, delete, func, insert, select, text, update
 from sqlalchemy.orm import InstrumentedAttribute
 
 from framewalk.auth.models import AuthSession, MagicLink
@@ -12,6 +12,7 @@ from framewalk.framies.models import Framie
 from framewalk.framies.queries import IS_DELETED_AND_UNREFERENCED
 from framewalk.live.events import LiveEventKind, publish_event
 from framewalk.notifications.models import Notification
+from framewalk.rankings.models import ScoreCount
 from framewalk.rate_limits.models import RateLimitWindow
 from framewalk.resources import Resources
 from framewalk.transaction import open_transaction
@@ -33,6 +34,20 @@ async def reset_weekly_points(resources: Resources) -> None:
     )
     async with open_transaction(resources) as transaction:
         await publish_event(transaction.session, LiveEventKind.RANKINGS_CHANGED, user_id=None)
+
+
+async def merge_score_counts(resources: Resources) -> None:
+    """Replace the rows of each score with their sum. One statement, so that no rank changes."""
+    columns = (ScoreCount.week_start, ScoreCount.points, ScoreCount.user_count)
+    deleted = delete(ScoreCount).returning(*columns).cte()
+    user_count = func.sum(deleted.c.user_count)
+    sums = (
+        select(deleted.c.week_start, deleted.c.points, user_count)
+        .group_by(deleted.c.week_start, deleted.c.points)
+        .having(user_count != 0)
+    )
+    async with open_transaction(resources) as transaction:
+        await transaction.session.execute(insert(ScoreCount).from_select(columns, sums))
 
 
 async def delete_expired_rows(resources: Resources) -> None:

@@ -10,6 +10,7 @@ import framewalk.media.models
 import framewalk.moderation.models
 import framewalk.notifications.models
 import framewalk.points.models
+import framewalk.rankings.models
 import framewalk.rate_limits.models
 import framewalk.users.models  # noqa: F401
 from framewalk.database import Base

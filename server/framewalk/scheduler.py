@@ -7,7 +7,7 @@ from apscheduler.triggers.cron import CronTrigger
 from sqlalchemy import func, select
 
 from framewalk.clock import get_system_time
-from framewalk.maintenance import delete_expired_rows, reset_weekly_points
+from framewalk.maintenance import delete_expired_rows, merge_score_counts, reset_weekly_points
 from framewalk.media.cleanup import delete_expired_media
 from framewalk.resources import Resources
 from framewalk.transaction import open_transaction
@@ -16,6 +16,7 @@ Job = Callable[[Resources], Awaitable[None]]
 
 JOB_TRIGGERS: dict[Job, CronTrigger] = {
     reset_weekly_points: CronTrigger(day_of_week="mon", hour=0, timezone=UTC),
+    merge_score_counts: CronTrigger(second=30, timezone=UTC),
     delete_expired_rows: CronTrigger(minute=20, timezone=UTC),
     delete_expired_media: CronTrigger(minute=40, timezone=UTC),
 }

@@ -48,8 +48,8 @@ class S3Settings(BaseModel):
 
 class DatabaseSettings(EnvironmentSettings):
     database_url: str
-    # Each of the three scheduled jobs keeps a connection for its lock, and needs one more.
-    database_pool_size: int = Field(default=10, ge=4)
+    # Each of the four scheduled jobs keeps a connection for its lock, and needs one more.
+    database_pool_size: int = Field(default=10, ge=5)
     database_timeout_s: float = Field(default=10, gt=0)
     database_query_timeout_s: float = Field(default=60, gt=0)
 

@@ -47,7 +47,8 @@ async def engine(shared_engine):
     async with shared_engine.begin() as connection:
         # On nearly empty tables, DELETE is many times faster than TRUNCATE.
         deletes = "".join(f'DELETE FROM "{t.name}";' for t in reversed(metadata.sorted_tables))
-        await connection.execute(text(f"DO $$ BEGIN {deletes} END $$"))
+        # Deleting a user appends to score_count.
+        await connection.execute(text(f"DO $$ BEGIN {deletes} DELETE FROM score_count; END $$"))
     return shared_engine
 
 

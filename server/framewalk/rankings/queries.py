@@ -1,11 +1,12 @@
 from collections.abc import Sequence
-from datetime import UTC, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, SQLColumnExpression, func, literal, select, text
+from sqlalchemy import ColumnElement, Row, Select, SQLColumnExpression, func, literal, select, text
 
 from framewalk.clock import compute_week_start
+from framewalk.rankings.models import ScoreCount
 from framewalk.rankings.schemas import RankingEntry, RankingPeriod, Rankings, RankingScope
 from framewalk.transaction import Transaction
 from framewalk.users.models import HAS_POINTS_TOTAL, HAS_POINTS_WEEK, Follow, User
@@ -52,14 +53,21 @@ async def fetch_rankings(
         row = (await session.execute(statement.where(User.id == viewer_id))).first()
         if row is None:
             raise build_deleted_caller_error(viewer_id)
-        # A count reads only the index; a rank() window would read and sort every user.
-        rank = await session.execute(
-            select(func.count() + 1).select_from(User).where(*filters, points > row.points)
-        )
-        viewer = _build_entry(row, rank.scalar_one())
+        if scope is RankingScope.FOLLOWING:
+            count_ahead = select(func.count()).where(*filters, points > row.points)
+        else:
+            count_ahead = _count_users_above(row.points, week_start if is_weekly else None)
+        viewer = _build_entry(row, (await session.execute(count_ahead)).scalar_one() + 1)
 
     week_resets_at = datetime.combine(week_start + timedelta(weeks=1), time.min, UTC)
     return Rankings(items=items, viewer=viewer, week_resets_at=week_resets_at)
+
+
+def _count_users_above(points: int, week_start: date | None) -> Select[int]:
+    """Reads about one row for each distinct score, where a count would read one for each user."""
+    return select(func.coalesce(func.sum(ScoreCount.user_count), 0)).where(
+        ScoreCount.week_start == week_start, ScoreCount.points > points
+    )
 
 
 def _build_following_filter(viewer_id: UUID) -> ColumnElement[bool]:

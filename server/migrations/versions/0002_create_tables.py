@@ -115,6 +115,14 @@ def upgrade() -> None:
         op.f("ix_rate_limit_window_expires_at"), "rate_limit_window", ["expires_at"], unique=False
     )
     op.create_table(
+        "score_count",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=True),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("user_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_score_count")),
+    )
+    op.create_table(
         "adventure",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),

@@ -1,9 +1,13 @@
+from collections import Counter
 from datetime import UTC, date, datetime
+from uuid import UUID
 
 import pytest
-from sqlalchemy import insert
+from sqlalchemy import insert, literal, select
 
-from framewalk.users.models import User
+from framewalk.maintenance import merge_score_counts
+from framewalk.rankings.models import ScoreCount
+from framewalk.users.models import Follow, User
 from tests.support.social import block_user, follow_user, update_user
 
 CURRENT_MONDAY = date(2027, 1, 4)
@@ -83,6 +87,63 @@ async def test_viewer_without_points_ranks_after_every_scorer(client, insert_riv
     rankings = await client.get_json("/rankings")
 
     assert (len(rankings["items"]), rankings["viewer"]["rank"]) == (2, 3)
+
+
+async def fetch_viewer_rank(client, period):
+    return (await client.get_json("/rankings", period=period))["viewer"]["rank"]
+
+
+@pytest.mark.parametrize("period", ["week", "all"])
+@pytest.mark.parametrize("changes", [{"points_total": 0, "points_week": 0}, {"handle": None}])
+async def test_viewer_moves_up_when_a_rival_leaves_the_board(
+    client, other_client, set_points, engine, period, changes
+):
+    await set_points(other_client, 80)
+
+    await update_user(engine, other_client, **changes)
+
+    assert await fetch_viewer_rank(client, period) == 1
+
+
+async def test_viewer_moves_up_when_a_rival_deletes_their_account(client, other_client):
+    await other_client.create_framie()
+
+    await other_client.delete("/me")
+
+    assert await fetch_viewer_rank(client, "all") == 1
+
+
+async def test_viewers_weekly_rank_ignores_last_weeks_scores(client, other_client, set_points):
+    await set_points(other_client, 80, week_start=PREVIOUS_MONDAY)
+
+    assert await fetch_viewer_rank(client, "week") == 1
+
+
+async def test_viewer_below_100_followees_gets_their_rank(client, insert_rivals, engine, clock):
+    await insert_rivals(range(1, 121))
+    follows = select(literal(UUID(client.user_id)), User.id, literal(clock.now))
+    async with engine.begin() as connection:
+        await connection.execute(
+            insert(Follow).from_select(
+                ["follower_id", "followee_id", "created_at"], follows.where(User.points_total > 10)
+            )
+        )
+
+    assert (await client.get_json("/rankings", scope="following"))["viewer"]["rank"] == 111
+
+
+async def test_merging_leaves_one_row_for_each_score(client, insert_rivals, set_points, resources):
+    await insert_rivals([50, 50])
+    await set_points(client, 10)
+    await set_points(client, 50)
+
+    await merge_score_counts(resources)
+
+    async with resources.engine.connect() as connection:
+        rows = await connection.execute(
+            select(ScoreCount.week_start, ScoreCount.points, ScoreCount.user_count)
+        )
+    assert Counter(map(tuple, rows)) == {(None, 50, 3): 1, (CURRENT_MONDAY, 50, 3): 1}
 
 
 async def test_last_weeks_score_counts_for_all_time_only(client, set_points):
