@@ -1,5 +1,7 @@
 """The production entry point: `uvicorn --factory framewalk.main:create_production_app`."""
 
+import gc
+
 from fastapi import FastAPI
 
 from framewalk.app import create_app
@@ -27,4 +29,7 @@ def create_production_resources(settings: ProductionSettings) -> Resources:
 def create_production_app() -> FastAPI:
     settings = load_settings(ProductionSettings)
     configure_logging(settings.log_level)
-    return create_app(create_production_resources(settings))
+    app = create_app(create_production_resources(settings))
+    # Each full garbage collection would otherwise stop the event loop to scan every imported class.
+    gc.freeze()
+    return app

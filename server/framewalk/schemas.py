@@ -24,6 +24,8 @@ class ResponseModel(BaseModel):
         alias_generator=to_camel,
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
+        # Trying the alias first would raise and catch an AttributeError for each field of a row.
+        validate_by_alias=False,
         validate_by_name=True,
     )
 

@@ -12,9 +12,8 @@ from framewalk.adventures.schemas import (
     PREVIEW_STOP_COUNT,
     PublicAdventure,
     PublicAdventureSummary,
-    PublicStop,
 )
-from framewalk.adventures.stops import compute_route_length_m, fetch_public_stops
+from framewalk.adventures.stops import StopRow, compute_route_length_m, fetch_public_stops
 from framewalk.pagination import Page, PageParameters, fetch_page_rows
 from framewalk.schemas import Visibility
 from framewalk.users.models import User
@@ -66,7 +65,7 @@ async def fetch_user_adventures(
     return Page(items=items, next_cursor=next_cursor)
 
 
-def _build_summary(row: AdventureRow, stops: list[PublicStop]) -> PublicAdventureSummary:
+def _build_summary(row: AdventureRow, stops: list[StopRow]) -> PublicAdventureSummary:
     return PublicAdventureSummary(
         id=row.id,
         title=row.title,

@@ -13,9 +13,8 @@ from framewalk.adventures.schemas import (
     OwnAdventure,
     OwnAdventurePage,
     OwnAdventureSummary,
-    OwnStop,
 )
-from framewalk.adventures.stops import compute_route_length_m, fetch_own_stops
+from framewalk.adventures.stops import StopRow, compute_route_length_m, fetch_own_stops
 from framewalk.errors import ErrorCode, NotFoundError
 from framewalk.pagination import fetch_page_rows
 
@@ -91,7 +90,7 @@ async def fetch_own_adventures(
 
 
 def _build_summary(
-    row: AdventureRow, stops: list[OwnStop], framie_id: UUID | None
+    row: AdventureRow, stops: list[StopRow], framie_id: UUID | None
 ) -> OwnAdventureSummary:
     available_stops = [stop for stop in stops if stop.is_available]
     return OwnAdventureSummary(
