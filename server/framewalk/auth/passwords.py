@@ -8,8 +8,8 @@ from passlib.context import CryptContext
 _CONTEXT = CryptContext(
     schemes=["argon2"], argon2__memory_cost=19_456, argon2__rounds=2, argon2__parallelism=1
 )
-# A separate, small pool bounds the memory of a burst of sign-ins and leaves threads for uploads.
-_EXECUTOR = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
+# Each thread keeps the memory of one hash. A separate pool keeps sign-ins from waiting for uploads.
+_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="argon2")
 
 
 async def hash_password(password: str) -> str:

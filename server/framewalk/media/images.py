@@ -23,6 +23,8 @@ class ImageSize(enum.StrEnum):
 JPEG_SIGNATURE = b"\xff\xd8\xff"
 JPEG_QUALITY = 82
 MAX_PIXEL_COUNT = 25_000_000
+# The decoder holds all of a progressive JPEG in memory, where it reads any other row by row.
+MAX_PROGRESSIVE_PIXEL_COUNT = 13_000_000
 FULL_LONG_EDGE_PX = 1600
 # The app crops cards to fill their frame, so the short edge sets their sharpness.
 CARD_SHORT_EDGE_PX = 480
@@ -58,7 +60,8 @@ def _decode_jpeg(file: BinaryIO) -> Image.Image:
     file.seek(0)
     try:
         image = Image.open(file, formats=["JPEG"])
-        if image.width * image.height > MAX_PIXEL_COUNT:
+        max_count = MAX_PROGRESSIVE_PIXEL_COUNT if "progressive" in image.info else MAX_PIXEL_COUNT
+        if image.width * image.height > max_count:
             raise Image.DecompressionBombError
         # draft() lets the decoder skip pixels, which saves most of a camera original's memory.
         scale = min(1, FULL_LONG_EDGE_PX / max(image.size))
@@ -68,7 +71,9 @@ def _decode_jpeg(file: BinaryIO) -> Image.Image:
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
         raise InvalidInputError(
-            ErrorCode.IMAGE_TOO_MANY_PIXELS, f"image has more than {MAX_PIXEL_COUNT:,} pixels"
+            ErrorCode.IMAGE_TOO_MANY_PIXELS,
+            f"image has more than {MAX_PIXEL_COUNT:,} pixels, "
+            f"or is progressive and has more than {MAX_PROGRESSIVE_PIXEL_COUNT:,}",
         ) from error
     except (OSError, SyntaxError, TypeError, ValueError, struct.error) as error:
         raise InvalidInputError(

@@ -141,6 +141,14 @@ async def test_image_over_the_pixel_limit_is_refused(client):
     assert (response.status_code, response.json()["code"]) == (422, "image_too_many_pixels")
 
 
+async def test_progressive_image_has_a_lower_pixel_limit(client):
+    content = encode_image(Image.new("L", (4001, 3250)), progressive=True)
+
+    response = await post_file(client, content)
+
+    assert (response.status_code, response.json()["code"]) == (422, "image_too_many_pixels")
+
+
 async def test_file_at_the_size_limit_is_accepted(client):
     response = await post_file(client, create_jpeg().ljust(MAX_FILE_BYTES, b"\0"))
 
