@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ApiError } from '../api/ApiError';
 import { useBottomClearance } from '../hooks/useBottomClearance';
@@ -20,6 +20,8 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'ListHeaderCom
   emptyState: ReactElement;
   /** Separates cards. Rows have their own padding. */
   hasGaps?: boolean;
+  /** Applied to the error and offline states. */
+  stateStyle?: StyleProp<ViewStyle>;
 }
 
 function Gap() {
@@ -33,6 +35,7 @@ export function PagedList<Item extends { id: string }>({
   skeleton,
   emptyState,
   hasGaps = false,
+  stateStyle,
   ListHeaderComponent,
 }: PagedListProps<Item>) {
   const paddingBottom = useBottomClearance();
@@ -43,7 +46,7 @@ export function PagedList<Item extends { id: string }>({
   if (items.length === 0 || isGone) {
     return (
       <ScreenScrollView refreshControl={refreshControl} keyboardDismissMode="on-drag">
-        <QueryState query={query} skeleton={skeleton}>
+        <QueryState query={query} skeleton={skeleton} stateStyle={stateStyle}>
           {() => emptyState}
         </QueryState>
       </ScreenScrollView>

@@ -73,6 +73,7 @@ export function SearchPanel({ text, onClear, onClose }: SearchPanelProps) {
         <ResultList
           key={debouncedText}
           text={debouncedText}
+          stateStyle={styles.aboveKeyboard}
           emptyState={
             <EmptyState
               {...ILLUSTRATIONS[segment]}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAdventureSearch, useCollectionSearch, useUserSearch } from '../../api/search';
 import { PagedList } from '../../components/PagedList';
@@ -11,38 +12,39 @@ import { FollowableUserRow } from '../profile/UserRow';
 interface ResultListProps {
   text: string;
   emptyState: ReactElement;
+  stateStyle: StyleProp<ViewStyle>;
 }
 
-export function UserResults({ text, emptyState }: ResultListProps) {
+export function UserResults({ text, ...stateProps }: ResultListProps) {
   return (
     <PagedList
       query={useUserSearch(text)}
       renderItem={(user) => <FollowableUserRow user={user} />}
       skeleton={<SkeletonRows leading="avatar" />}
-      emptyState={emptyState}
+      {...stateProps}
     />
   );
 }
 
-export function AdventureResults({ text, emptyState }: ResultListProps) {
+export function AdventureResults({ text, ...stateProps }: ResultListProps) {
   return (
     <PagedList
       query={useAdventureSearch(text)}
       renderItem={(adventure) => <PublicAdventureCard adventure={adventure} />}
       skeleton={<AdventureListSkeleton />}
-      emptyState={emptyState}
+      {...stateProps}
       hasGaps
     />
   );
 }
 
-export function CollectionResults({ text, emptyState }: ResultListProps) {
+export function CollectionResults({ text, ...stateProps }: ResultListProps) {
   return (
     <PagedList
       query={useCollectionSearch(text)}
       renderItem={(collection) => <CollectionCard collection={collection} />}
       skeleton={<CollectionListSkeleton />}
-      emptyState={emptyState}
+      {...stateProps}
       hasGaps
     />
   );
