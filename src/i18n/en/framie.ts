@@ -54,7 +54,7 @@ export const framie = {
     title: 'Title',
     titlePlaceholder: 'What will people find here?',
     description: 'Description',
-    descriptionPlaceholder: 'Optional: the story, the best angle, the best hour',
+    descriptionPlaceholder: 'Optional: the story or the best angle',
     duplicate: '“{{title}}” is {{distance}} away. You can still save yours.',
     quotaReached: 'no more points today',
     draftRestored: 'We kept your draft.',

@@ -7,8 +7,8 @@ import { StyleSheet } from 'react-native';
 import { useOwnFramies } from '../../api/framies';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { loadNextPage, NextPageFooter } from '../../components/NextPageFooter';
 import { QueryState } from '../../components/QueryState';
-import { RequestErrorBanner } from '../../components/RequestErrorBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/Skeleton';
@@ -38,23 +38,12 @@ export function MyFramiesScreen({ navigation }: RootScreenProps<'MyFramies'>) {
     navigation.navigate('FramieEditor');
   }
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
-      void query.fetchNextPage();
-    }
-  }
-
   const emptyState = (
     <EmptyState
       title={t('mine.emptyTitle')}
       message={t('mine.emptyMessage')}
       action={{ label: t('mine.emptyAction'), icon: Plus, onPress: openEditor }}
     />
-  );
-  const footer = query.isFetchingNextPage ? (
-    <SkeletonRows rowCount={2} style={styles.footer} />
-  ) : (
-    <RequestErrorBanner error={query.isFetchNextPageError && query.error} onRetry={loadNextPage} />
   );
 
   return (
@@ -84,9 +73,9 @@ export function MyFramiesScreen({ navigation }: RootScreenProps<'MyFramies'>) {
                 />
               )}
               maintainVisibleContentPosition={{ disabled: true }}
-              onEndReached={loadNextPage}
+              onEndReached={() => loadNextPage(query)}
               refreshControl={refreshControl}
-              ListFooterComponent={footer}
+              ListFooterComponent={<NextPageFooter query={query} />}
               contentContainerStyle={[styles.list, { paddingBottom }]}
             />
           )
@@ -98,5 +87,4 @@ export function MyFramiesScreen({ navigation }: RootScreenProps<'MyFramies'>) {
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-  footer: { paddingTop: spacing.sm },
 });

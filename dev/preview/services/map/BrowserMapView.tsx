@@ -84,6 +84,11 @@ export function BrowserMapView(props: BrowserMapViewProps) {
     map.on('moveend', () => reportRegion(map));
     map.on('render', () => (container.dataset.mapState = 'rendering'));
     map.on('idle', () => (container.dataset.mapState = 'idle'));
+    // A tile that fails triggers no repaint, so `idle` would never follow the last one.
+    map.on('error', ({ error }) => {
+      console.warn(error);
+      map.triggerRepaint();
+    });
     map.once('style.load', () => setLoadedMap(map));
     reportRegion(map);
     const unregister = isInteractive ? addSetMember(device.interactiveMaps, handle) : undefined;
