@@ -1,0 +1,62 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { MatchDetail } from '../../api/generated';
+import { createMatchDetail } from '../../testing/collectionFactories';
+import { getCurrentRoute, renderScreen } from '../../testing/render';
+
+async function renderMatch(overrides: Partial<MatchDetail> = {}) {
+  const api = { 'GET /matches/match-1': createMatchDetail(overrides) };
+  await renderScreen('MatchDetail', { matchId: 'match-1' }, { api });
+  await screen.findByRole('heading', { name: 'Pont du Gard' });
+}
+
+function pressButton(name: string) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+test('opens the camera for a retake', async () => {
+  await renderMatch();
+
+  pressButton('Retake photo');
+
+  expect(getCurrentRoute()).toEqual({ name: 'MatchCamera', params: { framieId: 'framie-1' } });
+});
+
+test('explains why a removed framie cannot be retaken', async () => {
+  await renderMatch({ isFramieVisible: false });
+
+  expect(screen.getByText(/no longer on the map/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retake photo' })).toBeNull();
+});
+
+test('names the points and albums that a deletion affects', async () => {
+  const reopenedAdventures = [{ id: 'adventure-1', title: 'Stones of France' }];
+  await renderMatch({ deletionImpact: { points: 80, reopenedAdventures } });
+
+  pressButton('Delete match');
+
+  expect(screen.getByText('You lose 80 points.')).toBeOnTheScreen();
+  expect(screen.getByText('The album “Stones of France” is no longer complete.')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ itemCount: 3, isPublic: true }, 'The photo leaves “Bridges”.'],
+  [{ itemCount: 1, isPublic: false }, '“Bridges” loses its only photo.'],
+  [{ itemCount: 1, isPublic: true }, '“Bridges” loses its only photo and becomes private.'],
+])('names the effect of a deletion on a collection with %j', async (fields, expectedText) => {
+  await renderMatch({ collections: [{ id: 'collection-1', title: 'Bridges', ...fields }] });
+
+  pressButton('Delete match');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('stays on the match and shows the error when the deletion fails', async () => {
+  await renderMatch();
+
+  pressButton('Delete match');
+  pressButton('Delete');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Can’t reach Framewalk/);
+  expect(getCurrentRoute().name).toBe('MatchDetail');
+});
