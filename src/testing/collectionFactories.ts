@@ -85,6 +85,7 @@ export function createSavedCollection({
     kind: 'collection_shared',
     points,
     refId: collection.id,
+    subjectTitle: collection.title,
     createdAt: collection.createdAt,
   } as const;
   const pointEvents = points === 0 ? [] : [pointEvent];
