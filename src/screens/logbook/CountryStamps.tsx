@@ -71,7 +71,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   },
   selectedStamp: { backgroundColor: colors.primary },
   outline: {
-    minWidth: 68,
+    minWidth: 72,
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
     paddingVertical: 5,

@@ -104,3 +104,11 @@ test('opens a match from its pin', async () => {
 
   expect(getCurrentRoute()).toEqual({ name: 'MatchDetail', params: { matchId: 'match-1' } });
 });
+
+test('mounts only the first rows of 5,000 matches', async () => {
+  const matches = Array.from({ length: 5000 }, (_, index) => ({ ...BRIDGE, id: `match-${index}` }));
+
+  await renderLogbook({ 'GET /matches': createPage(matches) });
+
+  expect((await screen.findAllByText('Pont du Gard')).length).toBeLessThan(30);
+});
