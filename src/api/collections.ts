@@ -24,6 +24,7 @@ import { queryClient } from './queryClient';
 
 const DEPENDENT_OPERATION_IDS = [
   'getMatch',
+  'getUserProfile',
   'listCollections',
   'listUserCollections',
   'searchCollections',

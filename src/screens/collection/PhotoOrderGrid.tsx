@@ -49,7 +49,7 @@ export function PhotoOrderGrid({ photos, onChange, scrollRef }: PhotoOrderGridPr
             menu.open();
           }}
           // A long press starts a drag. Handling it keeps the release from counting as a tap.
-          onLongPress={() => haptics.playFeedback('tap')}
+          onLongPress={() => {}}
           delayLongPress={DRAG_DELAY_MS}
           style={styles.tile}
         >
@@ -120,6 +120,7 @@ export function PhotoOrderGrid({ photos, onChange, scrollRef }: PhotoOrderGridPr
         columnGap={spacing.sm}
         dragActivationDelay={DRAG_DELAY_MS}
         scrollableRef={scrollRef}
+        onDragStart={() => haptics.playFeedback('tap')}
         onDragEnd={({ data }) => onChange(data)}
       />
       {target && renderMenu(target.photo, target.index)}

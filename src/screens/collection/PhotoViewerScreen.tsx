@@ -17,7 +17,7 @@ import { createStyles, spacing } from '../../theme';
 import { ViewerImage } from './ViewerImage';
 
 const MAX_SCALE = 4;
-const CLOSE_DISTANCE = 120;
+const CLOSE_DISTANCE = 160;
 
 function renderPhoto(photo: ViewerPhoto) {
   return <ViewerImage photo={photo} />;
@@ -35,12 +35,16 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
   const hasSeveralPhotos = photos.length > 1;
 
   function closeViewer() {
-    navigation.goBack();
+    // A pull calls this on every frame past its threshold.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   }
 
-  function handleVerticalPull({ translateY, released }: VerticalPullOptions) {
+  // The gallery never reports `released` under reduced motion, so the distance alone decides.
+  function handleVerticalPull({ translateY }: VerticalPullOptions) {
     'worklet';
-    if (released && Math.abs(translateY) > CLOSE_DISTANCE) {
+    if (Math.abs(translateY) > CLOSE_DISTANCE) {
       scheduleOnRN(closeViewer);
     }
   }
