@@ -4,6 +4,7 @@ import { getErrorCodeMessage } from '../../api/errorMessages';
 import type { Rewards } from '../../api/generated';
 import { showToast } from '../../components/toast';
 import { i18n } from '../../i18n';
+import { sumRewardPoints } from '../../lib/rewards';
 import { APP_LINK_PREFIX, linkPaths } from '../../navigation/links';
 import { navigationRef } from '../../navigation/navigationRef';
 import { usePreferencesStore } from '../../preferences/preferencesStore';
@@ -20,7 +21,7 @@ export function getUploadErrorMessage(errorCode: UploadErrorCode): string {
 }
 
 function showRewardToast({ kind, title }: PendingUpload, rewards: Rewards): void {
-  const points = rewards.pointEvents.reduce((sum, event) => sum + event.points, 0);
+  const points = sumRewardPoints(rewards);
   const messageKey = kind === 'match' && points === 0 ? 'replacement' : kind;
   const message = i18n.t(`uploads:accepted.${messageKey}`, { title });
   const medals = rewards.newMedals.map((code) => i18n.t(`medals.${code}.name`));
