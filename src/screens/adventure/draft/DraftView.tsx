@@ -4,6 +4,7 @@ import Route from 'lucide-react-native/icons/route';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { useStartAdventure } from '../../../api/adventures';
@@ -69,12 +70,13 @@ export function DraftView({ adventure }: { adventure: OwnAdventure }) {
           action={availableStops.length > MIN_STOP_COUNT && <ShortestOrderButton draft={draft} />}
         />
         <DraftStopList draft={draft} scrollViewRef={scrollViewRef} />
-        <Footnote>
-          {missingStopCount > 0
-            ? t('draft.tooFewStops', { count: missingStopCount })
-            : t('draft.startNote')}
-        </Footnote>
+        {missingStopCount <= 0 && <Footnote>{t('draft.startNote')}</Footnote>}
       </Animated.ScrollView>
+      {missingStopCount > 0 && (
+        <View style={styles.reason}>
+          <Footnote>{t('draft.tooFewStops', { count: missingStopCount })}</Footnote>
+        </View>
+      )}
       <ScreenFooter isRow>
         <Button
           label={t('draft.addStops')}
@@ -118,6 +120,7 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.md,
   },
+  reason: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
   addStops: { flexShrink: 1, maxWidth: '60%' },
   start: { flex: 1 },
 }));

@@ -24,7 +24,7 @@ import { createStyles } from '../../../theme';
 import { FramieOption } from './FramieOption';
 
 const SEARCH_DEBOUNCE_MS = 250;
-const NEARBY_RADIUS_M = 600;
+const NEARBY_RADIUS_M = 450;
 const ZOOM_OUT_LEVELS = 2;
 const CAMERA_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 

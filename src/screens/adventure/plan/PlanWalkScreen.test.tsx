@@ -1,10 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import type { Position } from '../../../lib/geo';
 import { createOwnAdventure, createPosition } from '../../../testing/adventureFactories';
 import { createErrorResponse, type RecordedRequest } from '../../../testing/FakeApi';
 import { createFramieSummary } from '../../../testing/framieFactories';
 import { getCurrentRoute, renderScreen, type TestOptions } from '../../../testing/render';
-import type { Position } from '../../../lib/geo';
 
 const FRAMIES = [
   createFramieSummary({

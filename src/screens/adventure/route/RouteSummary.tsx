@@ -9,6 +9,8 @@ import { estimateWalkingMinutes } from '../../../lib/routing';
 import { createStyles } from '../../../theme';
 
 const ROUNDING_MINUTES = 5;
+/** A longer route is a trip rather than a walk, so its walking time is left out. */
+const MAX_WALK_MINUTES = 12 * 60;
 
 interface RouteSummaryProps {
   stopCount: number;
@@ -39,18 +41,21 @@ export function RouteSummary({
           <Text variant="caption">
             {joinCaption(
               formatDistance(lengthM),
-              t('route.walkingTime', { duration: formatDuration(roundedMinutes) }),
+              roundedMinutes <= MAX_WALK_MINUTES &&
+                t('route.walkingTime', { duration: formatDuration(roundedMinutes) }),
             )}
           </Text>
         )}
         {stopCount > 1 && <Text variant="caption">{t('route.estimateLabel')}</Text>}
       </View>
-      {action}
+      {Boolean(action) && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  texts: { flexGrow: 1, flexBasis: 170, gap: 2 },
+  // The action keeps its own width beside the texts, and fills the row when it wraps.
+  texts: { flexGrow: 100, flexBasis: 170, gap: 2 },
+  action: { flexGrow: 1 },
 }));
