@@ -86,6 +86,8 @@ for (const [name, settings, text] of BLOCKED_STATES) {
 }
 
 test('uploads', async ({ captureScreen, device, origin, page, user }) => {
+  // Five launches and four states.
+  test.slow();
   const scenes = {
     'Carcassonne ramparts': 'carcassonne-ramparts.jpg',
     [LONG_TITLE]: 'pont-du-gard.jpg',

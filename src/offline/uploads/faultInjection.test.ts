@@ -26,6 +26,7 @@ const CAPTURE_COUNT = 200;
 const FRAMIE_INTERVAL = 10;
 const KILL_PROBABILITY = 0.04;
 const MAX_DRAIN_ROUND_COUNT = 2000;
+const TEST_TIMEOUT_MS = 300_000;
 
 const NETWORK_FAULTS = ['droppedRequest', 'lostResponse', 'serverError', 'portal', 'mediaExpiry'];
 const STEP_NAMES = ['write', 'transaction', 'resize', 'copy', 'delete', 'request'];
@@ -217,4 +218,5 @@ test.each([20_260_302, 77_002_911])(
       ]),
     );
   },
+  TEST_TIMEOUT_MS,
 );

@@ -28,7 +28,7 @@ function useStop(framieId: string, adventureId: string | undefined) {
     ...getAdventureOptions({ path: { adventure_id: adventureId ?? '' } }),
     enabled: adventureId !== undefined,
   });
-  const stops = data?.view === 'owner' ? data.stops : [];
+  const stops = data?.view === 'owner' ? data.stops.filter(({ isAvailable }) => isAvailable) : [];
   const index = stops.findIndex((stop) => stop.framieId === framieId);
   const stop = stops[index];
   return stop ? { ...stop, number: index + 1, stopCount: stops.length } : null;
