@@ -28,6 +28,8 @@ class TextRun(NamedTuple):
 @cache
 def load_code_points(font_path: Path) -> frozenset[int]:
     with TTFont(font_path, lazy=True) as font:
+        # Reading the real glyph names of the CJK font would take about 15 MB.
+        font.setGlyphOrder([""] * font["maxp"].numGlyphs)
         return frozenset(font.getBestCmap())
 
 
