@@ -23,6 +23,7 @@ import {
   listAdventuresInfiniteOptions,
   listUserAdventuresInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
+import { zAdventureStatus } from './generated/zod.gen';
 import { createPagedOptions } from './pagination';
 import { queryClient } from './queryClient';
 
@@ -62,6 +63,10 @@ export function useAdventure(adventureId: string) {
 function invalidateAdventureLists(): void {
   for (const _id of LIST_OPERATION_IDS) {
     void queryClient.invalidateQueries({ queryKey: [{ _id }] });
+  }
+  // The Adventures tab may not be mounted yet, and must show the change if it first opens offline.
+  for (const status of zAdventureStatus.options) {
+    void queryClient.prefetchInfiniteQuery(createAdventureListOptions(status));
   }
 }
 

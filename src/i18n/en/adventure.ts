@@ -10,10 +10,10 @@ export const adventure = {
   list: {
     new: 'New',
     counts: {
-      active: '{{count}} active',
-      draft_one: '{{count}} draft',
-      draft_other: '{{count}} drafts',
-      completed: '{{count}} completed',
+      active: '{{count}}\u00a0active',
+      draft_one: '{{count}}\u00a0draft',
+      draft_other: '{{count}}\u00a0drafts',
+      completed: '{{count}}\u00a0completed',
     },
     nextStop: 'next: {{title}}',
     completedOn: 'completed {{date}}',

@@ -1,7 +1,14 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StackActions } from '@react-navigation/native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { Position } from '../../../lib/geo';
-import { createOwnAdventure, createPosition } from '../../../testing/adventureFactories';
+import { navigationRef } from '../../../navigation/navigationRef';
+import {
+  createAdventureListStub,
+  createAdventureSummary,
+  createOwnAdventure,
+  createPosition,
+} from '../../../testing/adventureFactories';
 import { createErrorResponse, type RecordedRequest } from '../../../testing/FakeApi';
 import { createFramieSummary } from '../../../testing/framieFactories';
 import { getCurrentRoute, renderScreen, type TestOptions } from '../../../testing/render';
@@ -62,6 +69,22 @@ test('a walk that fails to start opens as a draft', async () => {
 
   expect(await screen.findByText(/^Saved as a draft, but not started/)).toBeOnTheScreen();
   await waitFor(() => expect(getCurrentRoute().name).toBe('AdventureDetail'));
+});
+
+test('a saved walk is in the Adventures tab when that first opens offline', async () => {
+  const { api, services } = await renderPlanner({
+    api: { 'GET /adventures': createAdventureListStub([]) },
+  });
+  api.stub({ 'GET /adventures': createAdventureListStub([createAdventureSummary()]) });
+  await pressButton('Save as draft');
+  await screen.findByRole('button', { name: 'Start' });
+
+  await act(async () => services.device.configure({ connectivity: 'offline' }));
+  await act(async () =>
+    navigationRef.dispatch(StackActions.popTo('Tabs', { screen: 'Adventures' })),
+  );
+
+  expect(await screen.findByText('2 stops · 300 m')).toBeOnTheScreen();
 });
 
 test('offers more time when too few framies fit', async () => {

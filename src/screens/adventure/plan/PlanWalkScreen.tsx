@@ -73,4 +73,4 @@ export function PlanWalkScreen({ route }: RootScreenProps<'PlanWalk'>) {
   );
 }
 
-const useStyles = createStyles(() => ({ button: { flex: 1 } }));
+const useStyles = createStyles(() => ({ button: { flexGrow: 1, flexShrink: 1 } }));
