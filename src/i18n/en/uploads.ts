@@ -11,8 +11,8 @@ export const uploads = {
   state: {
     uploading: 'Uploading',
     queued: 'In line',
-    offline: 'Waiting for a connection',
-    unreachable: 'Waiting for a connection',
+    offline: 'Waiting for signal',
+    unreachable: 'Waiting for signal',
     wifi_required: 'Waiting for Wi-Fi',
     prerequisite: 'Waiting for its framie',
     retrying: 'Trying again soon',

@@ -105,12 +105,9 @@ export function UploadCard({ upload, onDiscard }: { upload: Upload; onDiscard():
         <MediaImage localUri={upload.localUri} style={styles.photo} />
         <View style={styles.texts}>
           <View style={styles.row}>
-            <View style={styles.texts}>
-              <Text variant="subheading" numberOfLines={2}>
-                {title}
-              </Text>
-              <Text variant="caption">{joinCaption(t(`kind.${kind}`), createdAtText)}</Text>
-            </View>
+            <Text variant="subheading" numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
             <IconButton
               icon={Trash}
               label={t('discard.label', { title })}
@@ -119,6 +116,7 @@ export function UploadCard({ upload, onDiscard }: { upload: Upload; onDiscard():
               style={styles.discard}
             />
           </View>
+          <Text variant="caption">{joinCaption(t(`kind.${kind}`), createdAtText)}</Text>
           <StateTag state={state} />
         </View>
       </View>
@@ -139,7 +137,8 @@ const useStyles = createStyles(({ radii, spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.md },
   photo: { width: 76, height: 76, borderRadius: radii.md },
   texts: { flex: 1, gap: spacing.xs },
-  discard: { marginTop: -spacing.sm, marginHorizontal: -spacing.sm },
+  title: { flex: 1 },
+  discard: { marginVertical: -spacing.md, marginHorizontal: -spacing.sm },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
 }));

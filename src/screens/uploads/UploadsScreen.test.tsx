@@ -21,7 +21,7 @@ async function pressButton(name: string) {
 test('says that a photo waits for a connection', async () => {
   await renderUploads({ device: { connectivity: 'offline' } });
 
-  expect(await screen.findByText('Waiting for a connection')).toBeOnTheScreen();
+  expect(await screen.findByText('Waiting for signal')).toBeOnTheScreen();
 });
 
 test('shows the progress of the photo being sent', async () => {
