@@ -137,11 +137,28 @@ test.describe('photo viewer', () => {
     await page.getByRole('img', { name: 'Stone bridge' }).locator('img').waitFor();
   });
 
+  /**
+   * The gallery picks a drag's axis from its initial velocity. `page.mouse` sends events too far
+   * apart in time to have one, so these carry the timestamps of a finger's.
+   */
   async function dragPointer(page: Page, from: typeof CENTER, to: typeof CENTER) {
-    await page.mouse.move(from.x, from.y);
-    await page.mouse.down();
-    await page.mouse.move(to.x, to.y, { steps: 10 });
-    await page.mouse.up();
+    const stepCount = 75;
+    const stepDurationSeconds = 0.008;
+    const startTimeSeconds = Date.now() / 1000;
+    const session = await page.context().newCDPSession(page);
+    const sendEvent = (type: 'mousePressed' | 'mouseMoved' | 'mouseReleased', step: number) =>
+      session.send('Input.dispatchMouseEvent', {
+        type,
+        button: 'left',
+        x: from.x + ((to.x - from.x) * step) / stepCount,
+        y: from.y + ((to.y - from.y) * step) / stepCount,
+        timestamp: startTimeSeconds + step * stepDurationSeconds,
+      });
+    await sendEvent('mousePressed', 0);
+    for (let step = 1; step <= stepCount; step++) {
+      await sendEvent('mouseMoved', step);
+    }
+    await sendEvent('mouseReleased', stepCount);
   }
 
   test('a swipe shows the next photo', async ({ page }) => {
