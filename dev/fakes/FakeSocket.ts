@@ -14,6 +14,10 @@ export class FakeSocket implements Socket {
     this.sentTexts.push(text);
   }
 
+  receiveKind(kind: string): void {
+    this.listener.onMessage(JSON.stringify({ kind }));
+  }
+
   close(): void {
     this.isClosed = true;
   }

@@ -7,6 +7,7 @@ import { ApiError } from '../api/ApiError';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing } from '../theme';
+import { ListCell } from './ListCell';
 import { loadNextPage, NextPageFooter } from './NextPageFooter';
 import { QueryState } from './QueryState';
 import { ScreenScrollView } from './ScreenScrollView';
@@ -56,6 +57,7 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       data={items}
       keyExtractor={({ id }) => id}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => renderItem(item)}
       // The default would hold the old first row in place and hide a new one above it.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -10,12 +10,13 @@ import { useSessionStore } from '../session/sessionStore';
 import { connectLiveSocket, type LiveEventKind } from './connectLiveSocket';
 import { invalidateEventQueries, invalidateQueriesLoadedBefore } from './invalidateLiveQueries';
 
-export const MOBILE_DATA_INTERVAL_MS = 30_000;
+const MOBILE_DATA_INTERVAL_MS = 30_000;
 
 /** For a kind that every user receives: on mobile data it refetches at most once per interval. */
 function useBroadcastHandler(kind: LiveEventKind): () => Promise<void> {
   const { connectivity } = useServices();
   const invalidateThrottled = useThrottledCallback(invalidateEventQueries, MOBILE_DATA_INTERVAL_MS);
+  useEffect(() => () => invalidateThrottled.cancel(), [invalidateThrottled]);
   return async () => {
     const { isWifi } = await connectivity.getState();
     if (isWifi) {

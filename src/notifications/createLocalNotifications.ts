@@ -4,7 +4,7 @@ import { APP_LINK_PREFIX, linkPaths } from '../navigation/links';
 import type { LocalNotification } from '../services/notifications';
 
 /** More messages of one kind become a summary, so that a week away does not ring fifty times. */
-export const MAX_SEPARATE_COUNT = 3;
+const MAX_SEPARATE_COUNT = 3;
 
 const SUBJECT_PATHS: Record<NotificationKind, (subjectId: string) => string> = {
   new_follower: linkPaths.user,

@@ -5,6 +5,7 @@ export const moderation = {
     reasonLabel: 'Reason',
     detailsLabel: 'What’s wrong?',
     detailsError: 'Tell us what’s wrong, in up to {{max}} characters.',
+    showReasons: 'Choose from the list',
     send: 'Send report',
     sent: 'Thanks. A moderator will take a look.',
     alreadyReported: 'You’ve already reported this. A moderator will take a look.',
@@ -18,7 +19,7 @@ export const moderation = {
     other: 'Something else',
   },
   title: 'Moderation',
-  caption: 'reported framies and collections',
+  caption: 'framies and collections',
   lists: {
     reported: {
       name: 'Reported',

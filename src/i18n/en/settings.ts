@@ -28,8 +28,8 @@ export const settings = {
   },
   photos: {
     title: 'Photos',
-    wifiOnly: 'Upload on Wi-Fi only',
-    wifiOnlyDescription: 'Saves your mobile data',
+    wifiOnly: 'Wi-Fi only',
+    wifiOnlyDescription: 'Uploads wait for Wi-Fi',
     uploads: 'Uploads',
     pendingCount_zero: 'Everything is uploaded',
     pendingCount_one: '{{count}} photo isn’t uploaded yet',
@@ -65,7 +65,7 @@ export const settings = {
   },
   deletion: {
     title: 'Delete account',
-    message: 'All of this is erased at once, and we can’t bring it back.',
+    message: 'All of this is erased at once, for good.',
     pending_one: '{{count}} photo isn’t uploaded, so it isn’t in the export. It’s deleted too.',
     pending_other:
       '{{count}} photos aren’t uploaded, so they aren’t in the export. They’re deleted too.',
@@ -99,7 +99,7 @@ export const settings = {
     naturalEarth: { title: 'Natural Earth', description: 'The world map. Public domain.' },
     geoNames: {
       title: 'GeoNames',
-      description: 'Place names, filtered for Framewalk. CC BY 4.0.',
+      description: 'Place names, filtered. CC BY 4.0.',
     },
     mapLibre: { title: 'MapLibre', description: 'Draws the map. BSD licence.' },
     fonts: 'Fonts',

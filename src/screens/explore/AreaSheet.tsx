@@ -15,6 +15,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CategoryFilter } from '../../components/CategoryChips';
 import { Headline } from '../../components/Headline';
+import { ListCell } from '../../components/ListCell';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -146,6 +147,7 @@ export function AreaSheet({
       <FlashList
         data={framies}
         keyExtractor={({ id }) => id}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => (
           <ListedFramieRow framie={item} onPress={() => onFramiePress(item)} />
         )}

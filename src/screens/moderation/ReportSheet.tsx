@@ -14,7 +14,12 @@ import { InlineError } from '../../components/InlineError';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { showToast } from '../../components/toast';
-import { getReasonChoices, MAX_REASON_LENGTH, reportFormSchema } from './reportForm';
+import {
+  getReasonChoices,
+  MAX_REASON_LENGTH,
+  type ReasonChoice,
+  reportFormSchema,
+} from './reportForm';
 
 interface ReportSheetProps extends ReportTarget {
   isOpen: boolean;
@@ -63,37 +68,62 @@ export function ReportSheet({ isOpen, onClose, ...target }: ReportSheetProps) {
         </>
       }
     >
-      <View role="radiogroup" aria-label={t('report.reasonLabel')}>
-        {getReasonChoices(target.targetType).map((choice) => {
-          const isChecked = choice === choiceField.value;
-          return (
-            <ListRow
-              key={choice}
-              role="radio"
-              aria-checked={isChecked}
-              title={t(`reasons.${choice}`)}
-              leading={
-                <Icon
-                  icon={isChecked ? CircleCheck : Circle}
-                  size={24}
-                  color={isChecked ? 'primaryText' : 'borderStrong'}
-                />
-              }
-              onPress={() => choiceField.onChange(choice)}
-            />
-          );
-        })}
-      </View>
-      {choiceField.value === 'other' && (
-        <FormTextField
-          control={control}
-          name="details"
-          label={t('report.detailsLabel')}
-          characterLimit={MAX_REASON_LENGTH}
-          multiline
-          autoFocus
+      {choiceField.value === 'other' ? (
+        // Replaces the list, which would push the field under the keyboard.
+        <>
+          <FormTextField
+            control={control}
+            name="details"
+            label={t('report.detailsLabel')}
+            characterLimit={MAX_REASON_LENGTH}
+            multiline
+            autoFocus
+          />
+          <Button
+            variant="text"
+            size="small"
+            label={t('report.showReasons')}
+            onPress={() => choiceField.onChange(null)}
+          />
+        </>
+      ) : (
+        <ReasonList
+          choices={getReasonChoices(target.targetType)}
+          value={choiceField.value}
+          onChange={choiceField.onChange}
         />
       )}
     </Sheet>
+  );
+}
+
+interface ReasonListProps {
+  choices: ReasonChoice[];
+  value: ReasonChoice | null;
+  onChange(choice: ReasonChoice): void;
+}
+
+function ReasonList({ choices, value, onChange }: ReasonListProps) {
+  const { t } = useTranslation('moderation');
+  return (
+    <View role="radiogroup" aria-label={t('report.reasonLabel')}>
+      {choices.map((choice) => (
+        <ListRow
+          key={choice}
+          role="radio"
+          aria-checked={choice === value}
+          title={t(`reasons.${choice}`)}
+          leading={
+            <Icon
+              icon={choice === value ? CircleCheck : Circle}
+              size={24}
+              color={choice === value ? 'primaryText' : 'borderStrong'}
+            />
+          }
+          hasChevron={choice === 'other'}
+          onPress={() => onChange(choice)}
+        />
+      ))}
+    </View>
   );
 }

@@ -17,7 +17,6 @@ import { Text } from '../../components/Text';
 import type { RootScreenProps } from '../../navigation/types';
 import { usePendingUploadCount } from '../../offline/uploads/uploadStore';
 import { useServices } from '../../services/ServicesContext';
-import { sizes } from '../../theme';
 import { DisplaySection } from './DisplaySection';
 import { ExportRow } from './ExportRow';
 import { NotificationSection } from './NotificationSection';
@@ -37,9 +36,9 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
         <SettingsSection>
           <ListRow
             title={me.displayName ?? ''}
-            caption={me.email}
+            description={me.email}
             accessibilityHint={t('editProfileHint')}
-            leading={<Avatar user={me} size={sizes.control} />}
+            leading={<Avatar user={me} />}
             hasChevron
             onPress={() => navigation.navigate('EditProfile')}
           />
