@@ -8,6 +8,7 @@ import { useOwnAdventures } from '../../api/adventures';
 import type { AdventureStatusCounts } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ListCell } from '../../components/ListCell';
 import { QueryState } from '../../components/QueryState';
 import { RequestErrorBanner } from '../../components/RequestErrorBanner';
 import { Screen } from '../../components/Screen';
@@ -97,6 +98,7 @@ export function AdventuresScreen({ navigation }: TabScreenProps<'Adventures'>) {
             <FlashList
               data={createListRows(adventures)}
               renderItem={renderRow}
+              CellRendererComponent={ListCell}
               keyExtractor={(row) => row.key}
               getItemType={(row) => (row.kind === 'header' ? row.kind : row.adventure.status)}
               // A new adventure must appear at the top, not above the visible area.

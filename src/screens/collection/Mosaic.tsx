@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CollectionPhoto } from '../../api/generated';
+import { ListCell } from '../../components/ListCell';
 import { MediaImage } from '../../components/MediaImage';
 import { PressableScale } from '../../components/PressableScale';
 import { Skeleton } from '../../components/Skeleton';
@@ -51,6 +52,7 @@ export function Mosaic({ items, bottomPadding, ...listProps }: MosaicProps) {
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       {...listProps}
       data={rows}
       getItemType={(row) => row.length}

@@ -9,6 +9,7 @@ import { useLogbookSummary, useMatches } from '../../api/matches';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ListCell } from '../../components/ListCell';
 import { MediaImage } from '../../components/MediaImage';
 import { loadNextPage, NextPageFooter } from '../../components/NextPageFooter';
 import { Overlay } from '../../components/Overlay';
@@ -91,6 +92,7 @@ export function PhotoPicker({ photos, onChange, onClose }: PhotoPickerProps) {
         key={countryCode}
         data={matches}
         numColumns={COLUMN_COUNT}
+        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderMatch(item)}
         onEndReached={() => loadNextPage(query)}

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { useOwnFramies } from '../../api/framies';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { ListCell } from '../../components/ListCell';
 import { loadNextPage, NextPageFooter } from '../../components/NextPageFooter';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -65,6 +66,7 @@ export function MyFramiesScreen({ navigation }: RootScreenProps<'MyFramies'>) {
           ) : (
             <FlashList
               data={items}
+              CellRendererComponent={ListCell}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => (
                 <ListedFramieRow

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLogbookSummary, useMatches } from '../../api/matches';
+import { ListCell } from '../../components/ListCell';
 import { loadNextPage, NextPageFooter } from '../../components/NextPageFooter';
 import { QueryState } from '../../components/QueryState';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -70,6 +71,7 @@ export function Timeline() {
   return (
     <FlashList
       data={rows}
+      CellRendererComponent={ListCell}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => renderRow(item)}

@@ -13,6 +13,7 @@ import { useRankings } from '../../api/rankings';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
+import { ListCell } from '../../components/ListCell';
 import { QueryState } from '../../components/QueryState';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
@@ -117,6 +118,7 @@ export function RankingsView({ onFindPeople }: { onFindPeople(): void }) {
     <View style={styles.container}>
       <FlashList
         data={hasPodium ? rowEntries : []}
+        CellRendererComponent={ListCell}
         keyExtractor={({ user }) => user.id}
         renderItem={({ item }) => (
           <RankingRow entry={item} isViewer={item.user.id === rankings?.viewer.user.id} />

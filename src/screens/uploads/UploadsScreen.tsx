@@ -11,6 +11,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
+import { ListCell } from '../../components/ListCell';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -62,6 +63,7 @@ function UploadList({ uploads }: { uploads: Upload[] }) {
     <>
       <FlashList
         data={uploads}
+        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         renderItem={({ item: upload }) => (
           <UploadCard upload={upload} onDiscard={() => setSheet({ upload, isOpen: true })} />

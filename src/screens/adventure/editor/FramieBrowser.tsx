@@ -9,6 +9,7 @@ import { useDebounce } from 'use-debounce';
 import { useFramieSearch, useFramiesInBounds } from '../../../api/framies';
 import type { FramieSummary, PublicStop } from '../../../api/generated';
 import { EmptyState } from '../../../components/EmptyState';
+import { ListCell } from '../../../components/ListCell';
 import { type BaseMapHandle, ClusteredPhotoMap } from '../../../components/map';
 import { QueryState } from '../../../components/QueryState';
 import { SearchField } from '../../../components/SearchField';
@@ -129,6 +130,7 @@ export function FramieBrowser({ stops, selectedIds, onToggle }: FramieBrowserPro
       <FlashList
         data={query.data?.items}
         renderItem={renderFramie}
+        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
