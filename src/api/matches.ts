@@ -7,6 +7,7 @@ import {
   getMatchQueryKey,
   listLogbookPinsOptions,
   listMatchesInfiniteOptions,
+  listMatchesOptions,
 } from './generated/@tanstack/react-query.gen';
 import { createPagedOptions } from './pagination';
 import { queryClient } from './queryClient';
@@ -26,6 +27,11 @@ export function createMatchListOptions(countryCode?: string) {
 
 export function useMatches(countryCode?: string) {
   return useInfiniteQuery(createMatchListOptions(countryCode));
+}
+
+/** One page in its own query: observing `useMatches` would keep refetching every scrolled page. */
+export function useLatestMatches() {
+  return useQuery(listMatchesOptions({ query: { limit: PAGE_SIZE } }));
 }
 
 export function useLogbookSummary() {

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLogbookPins, useLogbookSummary } from '../../api/matches';
+import { useLatestMatches, useLogbookSummary } from '../../api/matches';
 import { Card } from '../../components/Card';
 import { Headline } from '../../components/Headline';
 import { Icon } from '../../components/Icon';
@@ -26,7 +26,7 @@ export function LogbookCard() {
   const styles = useStyles();
   const navigation = useNavigation();
   const summary = useLogbookSummary().data;
-  const items = useLogbookMapItems(useLogbookPins().data?.items);
+  const items = useLogbookMapItems(useLatestMatches().data?.items);
   const camera = useMemo(
     () => createFittedCamera(items.slice(0, FRAMED_PIN_COUNT), PHOTO_PIN_PADDING),
     [items],
