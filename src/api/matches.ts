@@ -30,8 +30,12 @@ export function useMatches(countryCode?: string) {
 }
 
 /** One page in its own query: observing `useMatches` would keep refetching every scrolled page. */
+export function createLatestMatchesOptions() {
+  return listMatchesOptions({ query: { limit: PAGE_SIZE } });
+}
+
 export function useLatestMatches() {
-  return useQuery(listMatchesOptions({ query: { limit: PAGE_SIZE } }));
+  return useQuery(createLatestMatchesOptions());
 }
 
 export function useLogbookSummary() {
