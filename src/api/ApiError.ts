@@ -43,8 +43,12 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-/** A `catch` handler that ignores a final answer such as 404, and rethrows any other failure. */
-export function ignoreRefusal(error: unknown): void {
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 404;
+}
+
+/** A `catch` handler that ignores a non-transient error such as 404, and rethrows any other failure. */
+export function ignorePermanentError(error: unknown): void {
   if (!(error instanceof ApiError) || error.isTransient) {
     throw error;
   }

@@ -24,20 +24,26 @@ import {
   listUserAdventuresInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
 import { zAdventureStatus } from './generated/zod.gen';
+import { invalidateOperations, type OperationId, replaceQueryData } from './operations';
 import { createPagedOptions } from './pagination';
 import { queryClient } from './queryClient';
 
 /** The owner's view of an adventure, or what other users see of a public one. */
 export type AdventureDetail = GetAdventureResponse;
 
-const LIST_OPERATION_IDS = ['listAdventures', 'listUserAdventures', 'searchAdventures'];
+const DEPENDENT_OPERATION_IDS: OperationId[] = [
+  'getUserProfile',
+  'listAdventures',
+  'listUserAdventures',
+  'searchAdventures',
+];
 
 function createPath(adventureId: string) {
   return { path: { adventure_id: adventureId } };
 }
 
 /** The user's adventures in one status, newest first. `framieId` sets each item's `containsFramie`. */
-export function createAdventureListOptions(status: AdventureStatus, framieId?: string) {
+function createAdventureListOptions(status: AdventureStatus, framieId?: string) {
   return createPagedOptions(
     listAdventuresInfiniteOptions({ query: { status: [status], framieId } }),
   );
@@ -56,26 +62,29 @@ export function useUserAdventures(userId: string) {
   );
 }
 
-export function useAdventure(adventureId: string) {
-  return useQuery(getAdventureOptions(createPath(adventureId)));
+/** Idle while `adventureId` is undefined. */
+export function useAdventure(adventureId: string | undefined) {
+  return useQuery({
+    ...getAdventureOptions(createPath(adventureId ?? '')),
+    enabled: adventureId !== undefined,
+  });
 }
 
-function invalidateAdventureLists(): void {
-  for (const _id of LIST_OPERATION_IDS) {
-    void queryClient.invalidateQueries({ queryKey: [{ _id }] });
-  }
-  // The Adventures tab may not be mounted yet, and must show the change if it first opens offline.
+export function prefetchAdventureLists(): void {
   for (const status of zAdventureStatus.options) {
     void queryClient.prefetchInfiniteQuery(createAdventureListOptions(status));
   }
 }
 
+function invalidateDependentQueries(): void {
+  void invalidateOperations(DEPENDENT_OPERATION_IDS);
+  // The Adventures tab may not be mounted yet, and must show the change if it first opens offline.
+  prefetchAdventureLists();
+}
+
 async function storeAdventure(adventure: OwnAdventure): Promise<OwnAdventure> {
-  const queryKey = getAdventureQueryKey(createPath(adventure.id));
-  // A read that started before the write would restore the old values.
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, adventure);
-  invalidateAdventureLists();
+  await replaceQueryData(getAdventureQueryKey(createPath(adventure.id)), adventure);
+  invalidateDependentQueries();
   return adventure;
 }
 
@@ -161,7 +170,7 @@ export function useDeleteAdventure(adventureId: string) {
     mutationFn: async () => {
       await deleteAdventure(createPath(adventureId));
       queryClient.removeQueries({ queryKey: getAdventureQueryKey(createPath(adventureId)) });
-      invalidateAdventureLists();
+      invalidateDependentQueries();
     },
   });
 }

@@ -19,10 +19,11 @@ import {
   listCollectionsInfiniteOptions,
   listUserCollectionsInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
+import { invalidateOperations, type OperationId, replaceQueryData } from './operations';
 import { createPagedOptions } from './pagination';
 import { queryClient } from './queryClient';
 
-const DEPENDENT_OPERATION_IDS = [
+const DEPENDENT_OPERATION_IDS: OperationId[] = [
   'getMatch',
   'getUserProfile',
   'listCollections',
@@ -66,24 +67,16 @@ function getDetailQueryKeys({ id, shareSlug }: CollectionDetail) {
   ];
 }
 
-function invalidateDependentQueries(): void {
-  for (const _id of DEPENDENT_OPERATION_IDS) {
-    void queryClient.invalidateQueries({ queryKey: [{ _id }] });
-  }
-}
-
 async function storeCollection(savedCollection: SavedCollection): Promise<SavedCollection> {
   const { rewards, ...collection } = savedCollection;
   for (const queryKey of getDetailQueryKeys(collection)) {
-    // A read that started before the write would restore the old values.
-    await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(queryKey, collection);
+    await replaceQueryData(queryKey, collection);
   }
   if (rewards.pointEvents.length > 0) {
     // Points appear in most resources.
     void queryClient.invalidateQueries();
   } else {
-    invalidateDependentQueries();
+    void invalidateOperations(DEPENDENT_OPERATION_IDS);
   }
   return savedCollection;
 }
@@ -128,7 +121,7 @@ export function useDeleteCollection(collection: CollectionDetail) {
       for (const queryKey of getDetailQueryKeys(collection)) {
         void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
       }
-      invalidateDependentQueries();
+      void invalidateOperations(DEPENDENT_OPERATION_IDS);
     },
   });
 }

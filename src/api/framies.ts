@@ -21,6 +21,7 @@ import {
   listOwnFramiesInfiniteOptions,
   searchFramiesOptions,
 } from './generated/@tanstack/react-query.gen';
+import { createOperationQueryKey } from './operations';
 import { createPagedOptions } from './pagination';
 import { queryClient } from './queryClient';
 
@@ -101,9 +102,9 @@ export async function saveFramieChanges(framieId: string, body: FramieUpdate): P
 }
 
 /** Takes a framie that the server no longer shows off the map, offline too. */
-export function forgetFramie(database: Database, framieId: string): void {
+export function evictFramie(database: Database, framieId: string): void {
   deleteCachedFramie(database, framieId);
-  void queryClient.resetQueries({ queryKey: [{ _id: 'listFramies' }] });
+  void queryClient.resetQueries({ queryKey: createOperationQueryKey('listFramies') });
 }
 
 export function useDeleteFramie(framieId: string) {
@@ -111,7 +112,7 @@ export function useDeleteFramie(framieId: string) {
   return useMutation({
     mutationFn: async () => {
       await deleteFramie({ path: { framie_id: framieId } });
-      forgetFramie(database, framieId);
+      evictFramie(database, framieId);
       invalidateAfterFramieChange();
     },
   });

@@ -46,8 +46,9 @@ export function useLogbookPins() {
   return useQuery(listLogbookPinsOptions());
 }
 
-export function useMatch(matchId: string) {
-  return useQuery(getMatchOptions(createPath(matchId)));
+/** Idle while `matchId` is null. */
+export function useMatch(matchId: string | null) {
+  return useQuery({ ...getMatchOptions(createPath(matchId ?? '')), enabled: matchId !== null });
 }
 
 export function useDeleteMatch(matchId: string) {

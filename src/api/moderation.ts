@@ -1,7 +1,7 @@
 import { type InfiniteData, useInfiniteQuery, useMutation } from '@tanstack/react-query';
 
 import { useServices } from '../services/ServicesContext';
-import { forgetFramie } from './framies';
+import { evictFramie } from './framies';
 import {
   dismissReports,
   hideTarget,
@@ -64,7 +64,7 @@ export function useDecideTarget(
       await DECISION_REQUESTS[decision]({ path: { target_type: targetType, target_id: targetId } });
       removeListItem(decision, targetId);
       if (decision === 'hide' && targetType === 'framie') {
-        forgetFramie(database, targetId);
+        evictFramie(database, targetId);
       }
       return decision;
     },

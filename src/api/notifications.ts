@@ -5,7 +5,7 @@ import {
   getNotificationPreferencesOptions,
   getNotificationPreferencesQueryKey,
 } from './generated/@tanstack/react-query.gen';
-import { queryClient } from './queryClient';
+import { replaceQueryData } from './operations';
 
 export type NotificationPreferenceName = keyof NotificationPreferences;
 
@@ -22,10 +22,7 @@ export function useUpdateNotificationPreference(
     scope: { id: 'notificationPreferences' },
     mutationFn: async (isEnabled: boolean) => {
       const { data } = await updateNotificationPreferences({ body: { [name]: isEnabled } });
-      const queryKey = getNotificationPreferencesQueryKey();
-      // A read that started before the update would restore the old values.
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, data);
+      await replaceQueryData(getNotificationPreferencesQueryKey(), data);
     },
     onError,
   });

@@ -23,12 +23,12 @@ import {
   listFollowersInfiniteOptions,
   listFollowingInfiniteOptions,
 } from './generated/@tanstack/react-query.gen';
-import { invalidateMe } from './me';
+import { createOperationQueryKey, invalidateOperations, type OperationId } from './operations';
 import { createPagedOptions } from './pagination';
 import { queryClient } from './queryClient';
 
-const USER_LIST_OPERATION_IDS = ['listFollowers', 'listFollowing', 'searchUsers'];
-const PROFILE_OPERATION_IDS = [
+const USER_LIST_OPERATION_IDS: OperationId[] = ['listFollowers', 'listFollowing', 'searchUsers'];
+const PROFILE_OPERATION_IDS: OperationId[] = [
   'getCurrentUser',
   'getLogbookSummary',
   'getUserProfile',
@@ -56,12 +56,8 @@ export function useUserProfile(userId: string) {
 }
 
 /** Refetches what the open profile shows, and rejects if a request fails. */
-export function refetchProfile(): Promise<unknown> {
-  return Promise.all(
-    PROFILE_OPERATION_IDS.map((_id) =>
-      queryClient.invalidateQueries({ queryKey: [{ _id }] }, { throwOnError: true }),
-    ),
-  );
+export function refetchProfile(): Promise<void> {
+  return invalidateOperations(PROFILE_OPERATION_IDS, { throwOnError: true });
 }
 
 export function useFollowList(userId: string, kind: FollowListKind) {
@@ -95,8 +91,8 @@ function storeFollowState(userId: string, isFollowing: boolean): void {
     ...page,
     items: page.items.map((item) => (item.id === userId ? { ...item, isFollowing } : item)),
   });
-  for (const _id of USER_LIST_OPERATION_IDS) {
-    const queryKey = [{ _id }];
+  for (const operationId of USER_LIST_OPERATION_IDS) {
+    const queryKey = createOperationQueryKey(operationId);
     queryClient.setQueriesData<InfiniteData<PageUserListItem>>(
       { queryKey },
       (data) => data && { ...data, pages: data.pages.map(updatePage) },
@@ -107,9 +103,7 @@ function storeFollowState(userId: string, isFollowing: boolean): void {
     void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
   }
   updateProfile(userId, (profile) => applyFollowState(profile, isFollowing));
-  void queryClient.invalidateQueries({ queryKey: [{ _id: 'getUserProfile' }] });
-  void queryClient.invalidateQueries({ queryKey: [{ _id: 'getRankings' }] });
-  void invalidateMe();
+  void invalidateOperations(['getCurrentUser', 'getRankings', 'getUserProfile']);
 }
 
 /** The newest requested state while a request is pending, and the stored state otherwise. */

@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { ApiError } from '../api/ApiError';
+import { isNotFoundError } from '../api/ApiError';
 import { getErrorMessage } from '../api/errorMessages';
 import { EmptyState } from './EmptyState';
 
@@ -17,7 +17,7 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry, style }: ErrorStateProps) {
   const { t } = useTranslation();
-  const isNotFound = error instanceof ApiError && error.status === 404;
+  const isNotFound = isNotFoundError(error);
   return (
     <EmptyState
       icon={isNotFound ? MapPinOff : TriangleAlert}

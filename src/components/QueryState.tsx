@@ -2,7 +2,7 @@ import type { FetchStatus } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { ApiError } from '../api/ApiError';
+import { isNotFoundError } from '../api/ApiError';
 import { ErrorState, OfflineState } from './ErrorState';
 
 interface QueryStateProps<Data> {
@@ -19,8 +19,7 @@ export function hasQueryData<Data>(query: {
   data: Data | undefined;
   error: unknown;
 }): query is { data: Data; error: unknown } {
-  const isGone = query.error instanceof ApiError && query.error.status === 404;
-  return query.data !== undefined && !isGone;
+  return query.data !== undefined && !isNotFoundError(query.error);
 }
 
 export function QueryState<Data>({ query, skeleton, children, stateStyle }: QueryStateProps<Data>) {

@@ -52,3 +52,8 @@ export function formatDuration(durationMinutes: number): string {
 export function joinCaption(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** "@atlas". The handle is null only before profile setup. */
+export function formatHandle({ handle }: { handle: string | null }): string {
+  return handle === null ? '' : `@${handle}`;
+}

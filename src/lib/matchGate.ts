@@ -45,7 +45,7 @@ const COMPASS_DIRECTIONS = [
 ] as const;
 
 /** Clockwise from north, from 0 to 360. */
-export function computeBearingDegrees(from: Position, to: Position): number {
+function computeBearingDegrees(from: Position, to: Position): number {
   return (bearing(toLngLat(from), toLngLat(to)) + 360) % 360;
 }
 

@@ -1,6 +1,6 @@
 import { createPosition } from '../testing/adventureFactories';
 import { createSeededRandom } from './seededRandom';
-import { estimateWalkMinutes, planWalk } from './walkPlanning';
+import { estimateTotalMinutes, planWalk } from './walkPlanning';
 
 const origin = createPosition({});
 const request = { origin, durationMinutes: 30, maxStopCount: 30 };
@@ -22,13 +22,13 @@ function createCity() {
 test.each([30, 60, 120, 240])('a walk of %d minutes fits its time', (durationMinutes) => {
   const stops = planWalk(createCity(), { ...request, durationMinutes });
 
-  expect(estimateWalkMinutes(origin, stops)).toBeLessThanOrEqual(durationMinutes);
+  expect(estimateTotalMinutes(origin, stops)).toBeLessThanOrEqual(durationMinutes);
 });
 
 test.each([30, 60, 120, 240])('a walk of %d minutes uses most of its time', (durationMinutes) => {
   const stops = planWalk(createCity(), { ...request, durationMinutes });
 
-  expect(estimateWalkMinutes(origin, stops)).toBeGreaterThan(0.75 * durationMinutes);
+  expect(estimateTotalMinutes(origin, stops)).toBeGreaterThan(0.75 * durationMinutes);
 });
 
 test('holds at most maxStopCount stops', () => {

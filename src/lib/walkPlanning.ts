@@ -27,7 +27,7 @@ export function computeWalkRadiusM(durationMinutes: number): number {
 }
 
 /** Includes the way from `origin` to the first stop, and the time spent at each stop. */
-export function estimateWalkMinutes(origin: Position, stops: readonly Position[]): number {
+export function estimateTotalMinutes(origin: Position, stops: readonly Position[]): number {
   const lengthM = computeRouteLengthM([origin, ...stops]);
   return estimateWalkingMinutes(lengthM) + stops.length * MINUTES_PER_STOP;
 }
@@ -70,7 +70,7 @@ function extendRoute<Stop extends WalkCandidate>(
 
   while (stops.length < maxStopCount) {
     const legsM = computeLegsM([origin, ...stops]);
-    const remainingMinutes = durationMinutes - estimateWalkMinutes(origin, stops);
+    const remainingMinutes = durationMinutes - estimateTotalMinutes(origin, stops);
     let best: { candidate: Stop; index: number; score: number } | undefined;
     for (const { candidate, distancesM } of options) {
       const { index, addedMinutes } = findCheapestInsertion(distancesM, legsM);

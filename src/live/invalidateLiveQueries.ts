@@ -1,11 +1,8 @@
 import type { Query } from '@tanstack/react-query';
 
-import type * as operations from '../api/generated/sdk.gen';
+import { getOperationId, invalidateOperations, type OperationId } from '../api/operations';
 import { queryClient } from '../api/queryClient';
-import { getQueryOperation } from '../offline/queryCache';
 import type { LiveEventKind } from './connectLiveSocket';
-
-type OperationId = keyof typeof operations;
 
 const ADVENTURE_OPERATION_IDS: OperationId[] = [
   'getAdventure',
@@ -28,6 +25,7 @@ const OPERATION_IDS_BY_KIND: Partial<Record<LiveEventKind, OperationId[]>> = {
     'getCollection',
     'getCollectionBySlug',
     'getFramie',
+    'getMatch',
     'listCollections',
     // Its response also replaces the viewport in the device's framie cache.
     'listFramies',
@@ -45,20 +43,18 @@ const OPERATION_IDS_BY_KIND: Partial<Record<LiveEventKind, OperationId[]>> = {
 
 const LIVE_OPERATION_IDS = Object.values(OPERATION_IDS_BY_KIND).flat();
 
-function hasOperation(query: Query, operationIds: OperationId[]): boolean {
-  return operationIds.some((operationId) => operationId === getQueryOperation(query));
+function isLiveQuery(query: Query): boolean {
+  return LIVE_OPERATION_IDS.some((operationId) => operationId === getOperationId(query));
 }
 
 export function invalidateEventQueries(kind: LiveEventKind): void {
-  const operationIds = OPERATION_IDS_BY_KIND[kind] ?? [];
-  void queryClient.invalidateQueries({ predicate: (query) => hasOperation(query, operationIds) });
+  void invalidateOperations(OPERATION_IDS_BY_KIND[kind] ?? []);
 }
 
 /** Invalidates whatever an event could have changed while no socket was subscribed. */
 export function invalidateQueriesLoadedBefore(timeMs: number): void {
   void queryClient.invalidateQueries({
     fetchStatus: 'idle',
-    predicate: (query) =>
-      hasOperation(query, LIVE_OPERATION_IDS) && query.state.dataUpdatedAt < timeMs,
+    predicate: (query) => isLiveQuery(query) && query.state.dataUpdatedAt < timeMs,
   });
 }

@@ -1,7 +1,7 @@
 import type { Database } from '../services/storage';
 
 /** Index `n` upgrades schema version `n`. Never edit a released entry; append a new one. */
-export const MIGRATIONS: readonly string[] = [
+const MIGRATIONS: readonly string[] = [
   `
   CREATE TABLE pending_upload (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,

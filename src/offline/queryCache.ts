@@ -1,6 +1,7 @@
 import type { InfiniteData, Query } from '@tanstack/react-query';
 
-import { ApiError } from '../api/ApiError';
+import { isNotFoundError } from '../api/ApiError';
+import { getOperationId, getOperationKey } from '../api/operations';
 import { queryClient } from '../api/queryClient';
 import type { SqlExecutor } from '../services/storage';
 import type { Unsubscribe } from '../services/subscription';
@@ -16,21 +17,6 @@ export const FAIL_FAST = { networkMode: 'always', retry: false } as const;
 
 /** Operations that follow typing or panning. Their results would evict everything else. */
 const UNSTORED_OPERATION_PATTERN = /^(search|listFramies$|listDuplicateFramies$|getPlaceLabel$)/;
-
-/** The first element of a generated query key. */
-interface OperationKey {
-  _id?: string;
-  _infinite?: boolean;
-  query?: { framieId?: string };
-}
-
-function getOperationKey(query: Query): OperationKey {
-  return (query.queryKey[0] as OperationKey | undefined) ?? {};
-}
-
-export function getQueryOperation(query: Query): string | undefined {
-  return getOperationKey(query)._id;
-}
 
 function isStorable(query: Query, operation: string): boolean {
   // The adventure picker has its own list for each framie, and cannot add a stop offline.
@@ -90,10 +76,6 @@ function restoreQuery(database: SqlExecutor, userId: string, query: Query): void
   }
 }
 
-function isGone(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 404;
-}
-
 /**
  * Stores each query in its own row when it succeeds, and reads that row when the query is next
  * created. Start-up therefore reads nothing, and the first render already has its data.
@@ -103,7 +85,7 @@ export function persistQueryCache(database: SqlExecutor): Unsubscribe {
   return queryCache.subscribe((event) => {
     const query = event.query as Query;
     const userId = getSession()?.user.id;
-    const operation = getQueryOperation(query);
+    const operation = getOperationId(query);
     if (!userId || !operation || !isStorable(query, operation)) {
       return;
     }
@@ -115,7 +97,7 @@ export function persistQueryCache(database: SqlExecutor): Unsubscribe {
         restoreQuery(database, userId, query);
       } else if (action && action.type === 'success') {
         storeQuery(database, userId, operation, query);
-      } else if (action && action.type === 'error' && isGone(action.error)) {
+      } else if (action && action.type === 'error' && isNotFoundError(action.error)) {
         deleteQuery(database, query);
       }
     } catch (error) {
@@ -126,7 +108,7 @@ export function persistQueryCache(database: SqlExecutor): Unsubscribe {
 }
 
 /** The `id` of each stored result of `operation` that contains `searchedId`. */
-export function listCachedIdsMentioning(
+export function listCachedIdsContaining(
   database: SqlExecutor,
   operation: string,
   searchedId: string,

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { createAdventureListOptions } from '../api/adventures';
+import { prefetchAdventureLists } from '../api/adventures';
 import {
   getLogbookSummaryOptions,
   getUserProfileOptions,
@@ -17,13 +17,9 @@ import { useSessionStore } from '../session/sessionStore';
 /** Leaves a slow link to the visible screen first, and skips connections that last only seconds. */
 const PREFETCH_DELAY_MS = 10_000;
 
-const ADVENTURE_STATUSES = ['active', 'draft', 'completed'] as const;
-
 function prefetchOwnQueries(userId: string): void {
   const userOptions = { path: { user_id: userId } };
-  for (const status of ADVENTURE_STATUSES) {
-    void queryClient.prefetchInfiniteQuery(createAdventureListOptions(status));
-  }
+  prefetchAdventureLists();
   void queryClient.prefetchQuery(getUserProfileOptions(userOptions));
   void queryClient.prefetchInfiniteQuery(createPagedOptions(listCollectionsInfiniteOptions()));
   void queryClient.prefetchInfiniteQuery(

@@ -15,7 +15,6 @@ export const collection = {
   },
   share: {
     copyLink: 'Copy link',
-    linkCopied: 'Link copied',
     poster: 'Share as a poster',
     posterDescription: 'One picture with the title, photos and places.',
     preparingPoster: 'Making the poster…',

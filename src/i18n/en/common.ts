@@ -47,6 +47,7 @@ export const common = {
   points_one: '{{count, number}} point',
   points_other: '{{count, number}} points',
   hiddenByModerator: 'Hidden by moderator',
+  linkCopied: 'Link copied',
   loading: 'Loading',
   dates: { today: 'today', yesterday: 'yesterday' },
   units: {

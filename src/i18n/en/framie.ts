@@ -33,7 +33,6 @@ export const framie = {
     delete: 'Delete framie',
     report: 'Report framie',
     copyLink: 'Copy link',
-    linkCopied: 'Link copied',
   },
   ownMatch: {
     title: 'Your match',

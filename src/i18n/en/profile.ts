@@ -6,7 +6,6 @@ export const profile = {
   share: 'Share profile',
   shareTitle: '{{name}} on Framewalk',
   copyLink: 'Copy link',
-  linkCopied: 'Link copied',
   pointsWeek_one: '{{count, number}} point this week',
   pointsWeek_other: '{{count, number}} points this week',
   myFramies: 'My framies',

@@ -2,13 +2,14 @@ import { focusManager, hashKey, onlineManager, type Query } from '@tanstack/reac
 
 import { type GetAdventureResponse, listAdventures } from '../../api/generated';
 import { getAdventureOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { getOperationId } from '../../api/operations';
 import { queryClient } from '../../api/queryClient';
-import { getTileCoverageQuery } from '../../api/tiles';
+import { createTileCoverageOptions } from '../../api/tiles';
 import type { Services } from '../../services';
 import type { Unsubscribe } from '../../services/subscription';
 import { getSession } from '../../session/sessionStore';
 import { createSerialRunner } from '../createSerialRunner';
-import { FAIL_FAST, getQueryOperation } from '../queryCache';
+import { FAIL_FAST } from '../queryCache';
 import { pruneStoredMedia } from '../storedMedia';
 import { computeSignature, getMapPackPrefix, listDownloadSteps } from './downloadSteps';
 import { addResource, deleteDownload, saveDownload, selectDownloads } from './downloadTable';
@@ -33,7 +34,7 @@ export class AdventureDownloader {
       focusManager.subscribe((isFocused) => isFocused && this.synchronize()),
       queryClient.getQueryCache().subscribe((event) => {
         const isSuccess = event.type === 'updated' && event.action.type === 'success';
-        if (isSuccess && this.revealsChange(event.query as Query)) {
+        if (isSuccess && this.indicatesChange(event.query as Query)) {
           void this.synchronize();
         }
       }),
@@ -47,8 +48,8 @@ export class AdventureDownloader {
     };
   }
 
-  private revealsChange(query: Query): boolean {
-    const operation = getQueryOperation(query);
+  private indicatesChange(query: Query): boolean {
+    const operation = getOperationId(query);
     if (operation !== 'getAdventure') {
       // A deleted adventure shows only in the list.
       return operation === 'listAdventures';
@@ -153,11 +154,11 @@ export class AdventureDownloader {
     saveDownload(database, { adventureId, completedSignature: null });
     addResource(database, adventureId, hashKey(options.queryKey));
     // Without the coverage, a map has no source from which to draw the packs.
-    addResource(database, adventureId, hashKey(getTileCoverageQuery().queryKey));
+    addResource(database, adventureId, hashKey(createTileCoverageOptions().queryKey));
     this.publishProgress(adventureId, 0);
     const [adventure, { streetTiles }] = await Promise.all([
       queryClient.fetchQuery(options),
-      queryClient.fetchQuery({ ...getTileCoverageQuery(), ...FAIL_FAST }),
+      queryClient.fetchQuery({ ...createTileCoverageOptions(), ...FAIL_FAST }),
     ]);
     if (adventure.view !== 'owner') {
       return;

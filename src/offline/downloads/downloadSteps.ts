@@ -1,6 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
 
-import { ignoreRefusal } from '../../api/ApiError';
+import { ignorePermanentError } from '../../api/ApiError';
 import type { OwnAdventure, OwnStop, StreetTiles } from '../../api/generated';
 import { getFramieOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { getAuthorizationHeaders, getMediaUrl } from '../../api/mediaUrl';
@@ -39,7 +39,7 @@ export function computeSignature({ stops }: OwnAdventure): string {
 async function downloadFramie({ services, adventureId }: DownloadContext, { framieId }: OwnStop) {
   const options = getFramieOptions({ path: { framie_id: framieId } });
   addResource(services.database, adventureId, hashKey(options.queryKey));
-  await queryClient.ensureQueryData({ ...options, ...FAIL_FAST }).catch(ignoreRefusal);
+  await queryClient.ensureQueryData({ ...options, ...FAIL_FAST }).catch(ignorePermanentError);
 }
 
 async function downloadImage({ services, token, adventureId }: DownloadContext, path: string) {

@@ -4,7 +4,7 @@ import { getErrorCodeMessage } from '../../api/errorMessages';
 import type { Rewards } from '../../api/generated';
 import { showToast } from '../../components/toast';
 import { i18n } from '../../i18n';
-import { sumRewardPoints } from '../../lib/rewards';
+import { sumRewardPoints } from '../../lib/points';
 import { APP_LINK_PREFIX, linkPaths } from '../../navigation/links';
 import { navigationRef } from '../../navigation/navigationRef';
 import { usePreferencesStore } from '../../preferences/preferencesStore';
@@ -44,7 +44,7 @@ function showFailureToast({ title }: PendingUpload): void {
 export class UploadFeedback {
   /** Uploads that were enqueued since the queue was last idle. */
   private readonly newUploadIds = new Set<string>();
-  private acceptedAfterWaiting: PendingUpload[] = [];
+  private acceptedDeferredUploads: PendingUpload[] = [];
 
   constructor(private readonly services: Services) {}
 
@@ -56,8 +56,8 @@ export class UploadFeedback {
     if (upload.userId !== getSession()?.user.id) {
       return;
     }
-    if (this.hasWaited(upload)) {
-      this.acceptedAfterWaiting.push(upload);
+    if (this.wasDeferred(upload)) {
+      this.acceptedDeferredUploads.push(upload);
     }
     // The Completion screen lists the rewards of the match that completes an adventure.
     if (focusManager.isFocused() && rewards.completedAdventures.length === 0) {
@@ -72,7 +72,7 @@ export class UploadFeedback {
     if (focusManager.isFocused()) {
       showFailureToast(upload);
     }
-    if (this.hasWaited(upload) && usePreferencesStore.getState().isUploadFailedNotificationOn) {
+    if (this.wasDeferred(upload) && usePreferencesStore.getState().isUploadFailedNotificationOn) {
       void this.displayNotification({
         id: 'upload-failed',
         title: i18n.t('uploads:failed', { title: upload.title }),
@@ -84,8 +84,8 @@ export class UploadFeedback {
 
   /** One notification covers a whole batch, so thirty photos do not ring thirty times. */
   async reportIdle(): Promise<void> {
-    const uploads = this.acceptedAfterWaiting;
-    this.acceptedAfterWaiting = [];
+    const uploads = this.acceptedDeferredUploads;
+    this.acceptedDeferredUploads = [];
     // An upload that is still being stored is not listed, and stays new.
     useUploadStore.getState().uploads.forEach(({ id }) => this.newUploadIds.delete(id));
     const lastUpload = uploads.at(-1);
@@ -99,7 +99,7 @@ export class UploadFeedback {
     }
   }
 
-  private hasWaited(upload: PendingUpload): boolean {
+  private wasDeferred(upload: PendingUpload): boolean {
     return !this.newUploadIds.has(upload.id) || !focusManager.isFocused();
   }
 

@@ -1,10 +1,8 @@
 import { getOfflineRuntime } from '../runtime';
 import { deleteUserCompletions } from './completionTable';
-import type { FramiePayload, MatchPayload, NewUpload, UploadErrorCode } from './types';
+import type { FramiePayload, MatchPayload, NewUpload } from './types';
 import { useUploadStore } from './uploadStore';
 import { selectUploads } from './uploadTable';
-
-const OUTCOME_TIMEOUT_MS = 8000;
 
 export interface EnqueuedUpload {
   id: string;
@@ -17,11 +15,6 @@ interface PhotoOptions {
   title: string;
   /** A full-size photo in temporary storage. */
   photoUri: string;
-}
-
-export interface UploadOutcome {
-  status: 'accepted' | 'waiting' | 'failed';
-  errorCode: UploadErrorCode | null;
 }
 
 function createUploadId(): string {
@@ -62,43 +55,6 @@ export function enqueueFramie({
 export function enqueueFramieCover({ photoUri, ...framie }: PhotoOptions): Promise<EnqueuedUpload> {
   const id = createUploadId();
   return enqueueUpload({ ...framie, id, sourceUri: photoUri, kind: 'framieCover', payload: null });
-}
-
-/** Null while the first attempt is still to come or under way. */
-function findOutcome(uploadId: string): UploadOutcome | null {
-  const { uploads, pauseReason } = useUploadStore.getState();
-  const upload = uploads.find(({ id }) => id === uploadId);
-  if (!upload) {
-    return { status: 'accepted', errorCode: null };
-  }
-  const { status, errorCode } = upload;
-  if (status !== 'pending') {
-    return { status, errorCode };
-  }
-  return pauseReason || errorCode ? { status: 'waiting', errorCode } : null;
-}
-
-/** Resolves with the result of the first attempt, or with `waiting` when that is slow to come. */
-export function waitForUploadOutcome(uploadId: string): Promise<UploadOutcome> {
-  return new Promise((resolve) => {
-    const unsubscribe = useUploadStore.subscribe(checkOutcome);
-    const timeoutId = setTimeout(
-      () => finishWaiting({ status: 'waiting', errorCode: null }),
-      OUTCOME_TIMEOUT_MS,
-    );
-    function finishWaiting(outcome: UploadOutcome) {
-      unsubscribe();
-      clearTimeout(timeoutId);
-      resolve(outcome);
-    }
-    function checkOutcome() {
-      const outcome = findOutcome(uploadId);
-      if (outcome) {
-        finishWaiting(outcome);
-      }
-    }
-    checkOutcome();
-  });
 }
 
 export function retryUploads(uploadIds: string[]): Promise<void> {

@@ -1,4 +1,4 @@
-import { ignoreRefusal } from '../../api/ApiError';
+import { ignorePermanentError } from '../../api/ApiError';
 import {
   getAdventureOptions,
   getFramieOptions,
@@ -7,19 +7,19 @@ import { queryClient } from '../../api/queryClient';
 import type { Services } from '../../services';
 import { getSession } from '../../session/sessionStore';
 import { storeFramies } from '../framieCache';
-import { FAIL_FAST, listCachedIdsMentioning } from '../queryCache';
+import { FAIL_FAST, listCachedIdsContaining } from '../queryCache';
 import { pruneStoredMedia, registerStoredMedia } from '../storedMedia';
 import type { PendingUpload } from './types';
 import { deleteUpload, selectUploads } from './uploadTable';
 
 /** Refreshes the stored queries that would otherwise show an empty slot on an offline launch. */
 async function refreshStoredQueries({ database }: Services, framieId: string) {
-  for (const adventureId of listCachedIdsMentioning(database, 'getAdventure', framieId)) {
+  for (const adventureId of listCachedIdsContaining(database, 'getAdventure', framieId)) {
     const options = getAdventureOptions({ path: { adventure_id: adventureId } });
-    await queryClient.fetchQuery({ ...options, ...FAIL_FAST }).catch(ignoreRefusal);
+    await queryClient.fetchQuery({ ...options, ...FAIL_FAST }).catch(ignorePermanentError);
   }
   const options = getFramieOptions({ path: { framie_id: framieId } });
-  return queryClient.fetchQuery({ ...options, ...FAIL_FAST }).catch(ignoreRefusal);
+  return queryClient.fetchQuery({ ...options, ...FAIL_FAST }).catch(ignorePermanentError);
 }
 
 async function settleUpload(services: Services, upload: PendingUpload): Promise<void> {

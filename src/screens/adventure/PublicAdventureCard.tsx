@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PublicAdventureSummary } from '../../api/generated';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { MediaImage } from '../../components/MediaImage';
+import { OwnerLabel } from '../../components/OwnerLabel';
 import { Text } from '../../components/Text';
 import { useFormatDistance } from '../../hooks/useFormatDistance';
 import { joinCaption } from '../../lib/format';
@@ -47,14 +47,7 @@ export function PublicAdventureCard({ adventure, isOwnerHidden }: PublicAdventur
           )}
         </Text>
       </View>
-      {!isOwnerHidden && (
-        <View style={styles.owner}>
-          <Avatar user={owner} size={24} />
-          <Text variant="label" numberOfLines={1} style={styles.handle}>
-            @{owner.handle}
-          </Text>
-        </View>
-      )}
+      {!isOwnerHidden && <OwnerLabel owner={owner} />}
     </Card>
   );
 }
@@ -62,6 +55,4 @@ export function PublicAdventureCard({ adventure, isOwnerHidden }: PublicAdventur
 const useStyles = createStyles(({ spacing }) => ({
   card: { gap: 10 },
   texts: { gap: spacing.xs },
-  owner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  handle: { flex: 1 },
 }));

@@ -1,9 +1,8 @@
 import Camera from 'lucide-react-native/icons/camera';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MailCheck from 'lucide-react-native/icons/mail-check';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 
 import { useRequestMagicLink } from '../../api/auth';
 import { Button } from '../../components/Button';
@@ -12,6 +11,7 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { showErrorToast, showToast } from '../../components/toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackButton } from '../../hooks/useBackButton';
 
 interface MagicLinkSentProps {
   email: string;
@@ -25,13 +25,7 @@ export function MagicLinkSent({ email, errorBanner, onResend, onBack }: MagicLin
   const linkRequest = useRequestMagicLink();
   useAnnouncement(t('magicLink.sentTitle'));
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onBack]);
+  useBackButton(onBack);
 
   function resendLink() {
     onResend();

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { zProfileUpdate, zSignInRequest, zSignUpRequest } from '../../api/generated/zod.gen';
 import { i18n } from '../../i18n';
-import { getLengthLimits, isAcceptedBy } from '../../lib/validation';
+import { getLengthLimits, isAcceptedBy, typedTextSchema } from '../../lib/validation';
 
 const t = i18n.getFixedT(null, 'auth');
 
@@ -46,13 +46,10 @@ export const profileSchema = z.object({
     .toLowerCase()
     .overwrite((handle) => handle.replace(/^@/, ''))
     .refine(isAcceptedBy(zProfileUpdate.shape.handle), t('validation.handle')),
-  displayName: z
-    .string()
-    .trim()
-    .refine(
-      isAcceptedBy(apiDisplayName),
-      t('validation.displayName', { max: DISPLAY_NAME_MAX_LENGTH }),
-    ),
+  displayName: typedTextSchema.refine(
+    isAcceptedBy(apiDisplayName),
+    t('validation.displayName', { max: DISPLAY_NAME_MAX_LENGTH }),
+  ),
   avatarPath: z.string().nullable(),
   avatarUri: z.string().nullable(),
 });

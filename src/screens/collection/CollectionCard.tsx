@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { CollectionSummary } from '../../api/generated';
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { MediaImage } from '../../components/MediaImage';
+import { OwnerLabel } from '../../components/OwnerLabel';
 import { Skeleton } from '../../components/Skeleton';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
@@ -51,14 +51,7 @@ export function CollectionCard({ collection, isOwnerHidden, style }: CollectionC
           {title}
         </Text>
         <View style={styles.facts}>
-          {!isOwnerHidden && (
-            <View style={styles.owner}>
-              <Avatar user={owner} size={24} />
-              <Text variant="label" numberOfLines={1} style={styles.handle}>
-                @{owner.handle}
-              </Text>
-            </View>
-          )}
+          {!isOwnerHidden && <OwnerLabel owner={owner} />}
           <Text variant="caption">
             {joinCaption(
               t('photoCount', { count: photoCount }),
@@ -92,6 +85,4 @@ const useStyles = createStyles(({ spacing }) => ({
   tags: { position: 'absolute', top: 10, left: 10, right: 10, gap: spacing.xs },
   texts: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  owner: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  handle: { flexShrink: 1 },
 }));

@@ -25,7 +25,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { sumRewardPoints } from '../../lib/rewards';
+import { sumRewardPoints } from '../../lib/points';
 import { createStyles } from '../../theme';
 import {
   collectionSchema,

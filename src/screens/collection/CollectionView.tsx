@@ -17,11 +17,11 @@ import { useMe } from '../../api/me';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DeletionSheet } from '../../components/DeletionSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { showToast } from '../../components/toast';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -54,16 +54,6 @@ export function CollectionView({ collection, refetch }: CollectionViewProps) {
 
   function openEditor() {
     navigation.navigate('CollectionEditor', { collectionId: id });
-  }
-
-  function deleteCollection() {
-    deletion.mutate(undefined, {
-      onSuccess: () => {
-        deleteSheet.close();
-        navigation.goBack();
-        showToast({ message: t('delete.done') });
-      },
-    });
   }
 
   return (
@@ -146,16 +136,13 @@ export function CollectionView({ collection, refetch }: CollectionViewProps) {
         onClose={reportSheet.close}
       />
       <ConfirmSheet {...publishSheetProps} />
-      <ConfirmSheet
+      <DeletionSheet
         isOpen={deleteSheet.isOpen}
         onClose={deleteSheet.close}
-        onConfirm={deleteCollection}
+        mutation={deletion}
         title={t('delete.title')}
         message={t('delete.message', { title })}
-        confirmLabel={t('common:actions.delete')}
-        isDestructive
-        isLoading={deletion.isPending}
-        error={deletion.error}
+        successMessage={t('delete.done')}
       />
     </>
   );

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { CollectionDetail, OwnAdventure } from '../../api/generated';
 import { zCollectionCreate, zVisibility } from '../../api/generated/zod.gen';
 import { i18n } from '../../i18n';
-import { getLengthLimits, isAcceptedBy } from '../../lib/validation';
+import { createTitleSchema, getLengthLimits } from '../../lib/validation';
 
 const apiFields = zCollectionCreate.shape;
 
@@ -13,10 +13,7 @@ export const MAX_PHOTO_COUNT = z.toJSONSchema(apiFields.matchIds).maxItems ?? In
 const photoSchema = z.object({ matchId: z.string(), path: z.string(), title: z.string() });
 
 export const collectionSchema = z.object({
-  title: z
-    .string()
-    .trim()
-    .refine(isAcceptedBy(apiFields.title), i18n.t('validation.titleLength', TITLE_LIMITS)),
+  title: createTitleSchema(apiFields.title),
   photos: z.array(photoSchema).min(1, i18n.t('collection:editor.photosRequired')),
   visibility: zVisibility,
 });

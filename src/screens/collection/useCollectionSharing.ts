@@ -5,7 +5,7 @@ import { useUpdateCollection } from '../../api/collections';
 import type { CollectionDetail } from '../../api/generated';
 import type { ConfirmSheetProps } from '../../components/ConfirmSheet';
 import { hideToast, showErrorToast, showToast } from '../../components/toast';
-import { sumRewardPoints } from '../../lib/rewards';
+import { sumRewardPoints } from '../../lib/points';
 import { useServices } from '../../services/ServicesContext';
 
 /** Each poster replaces the last. It cannot be deleted while the receiving app may still read it. */
@@ -54,7 +54,7 @@ export function useCollectionSharing(collection: CollectionDetail): CollectionSh
   function sendCollection(method: ShareMethod, points?: number) {
     if (method === 'clipboard') {
       clipboard.copyText(shareUrl);
-      showToast({ message: t('share.linkCopied'), points });
+      showToast({ message: t('common:linkCopied'), points });
     } else if (method === 'poster') {
       sharePoster(points).catch(showShareError);
     } else {

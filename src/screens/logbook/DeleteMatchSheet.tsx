@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Images from 'lucide-react-native/icons/images';
 import Star from 'lucide-react-native/icons/star';
@@ -7,10 +6,9 @@ import { View } from 'react-native';
 
 import type { MatchCollection, MatchDetail } from '../../api/generated';
 import { useDeleteMatch } from '../../api/matches';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DeletionSheet } from '../../components/DeletionSheet';
 import { Icon, type IconComponent } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/toast';
 import { createStyles } from '../../theme';
 
 interface DeleteMatchSheetProps {
@@ -27,33 +25,19 @@ function getCollectionEffect({ itemCount, isPublic }: MatchCollection) {
 }
 
 export function DeleteMatchSheet({ match, isOpen, onClose }: DeleteMatchSheetProps) {
-  const { t } = useTranslation(['logbook', 'common']);
+  const { t } = useTranslation('logbook');
   const styles = useStyles();
-  const navigation = useNavigation();
   const deletion = useDeleteMatch(match.id);
   const { points, reopenedAdventures } = match.deletionImpact;
 
-  function deleteMatch() {
-    deletion.mutate(undefined, {
-      onSuccess: () => {
-        onClose();
-        navigation.goBack();
-        showToast({ message: t('delete.done') });
-      },
-    });
-  }
-
   return (
-    <ConfirmSheet
+    <DeletionSheet
       isOpen={isOpen}
       onClose={onClose}
-      onConfirm={deleteMatch}
+      mutation={deletion}
       title={t('delete.title')}
       message={t('delete.message', { title: match.framieTitle })}
-      confirmLabel={t('common:actions.delete')}
-      isDestructive
-      isLoading={deletion.isPending}
-      error={deletion.error}
+      successMessage={t('delete.done')}
     >
       <View style={styles.consequences}>
         <Consequence icon={Star} text={t('delete.points', { count: points })} />
@@ -68,7 +52,7 @@ export function DeleteMatchSheet({ match, isOpen, onClose }: DeleteMatchSheetPro
           />
         ))}
       </View>
-    </ConfirmSheet>
+    </DeletionSheet>
   );
 }
 

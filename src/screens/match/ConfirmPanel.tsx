@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { getMatchOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { useMatch } from '../../api/matches';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -21,10 +21,7 @@ import type { MatchTarget } from './useMatchTarget';
 function ReplacementNotice({ matchId }: { matchId: string | null }) {
   const { t } = useTranslation('match');
   const styles = useStyles();
-  const { data: match } = useQuery({
-    ...getMatchOptions({ path: { match_id: matchId ?? '' } }),
-    enabled: matchId !== null,
-  });
+  const { data: match } = useMatch(matchId);
 
   function getCollectionMessage(): string {
     if (!match) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { ApiError } from '../../api/ApiError';
+import { isNotFoundError } from '../../api/ApiError';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { QueryState } from '../../components/QueryState';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
@@ -28,7 +28,7 @@ function MatchCameraContent({ navigation, route }: RootScreenProps<'MatchCamera'
   const styles = useStyles();
   const query = useMatchTarget(route.params.framieId, route.params.adventureId);
   const [capture, setCapture] = useState<Capture | null>(null);
-  const isRemoved = query.error instanceof ApiError && query.error.status === 404;
+  const isRemoved = isNotFoundError(query.error);
 
   // A photo under review outlives its framie: once queued, it can be saved from Uploads.
   if (query.data && (capture || !isRemoved)) {

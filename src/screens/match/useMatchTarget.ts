@@ -1,8 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { useAdventure } from '../../api/adventures';
 import { useFramie } from '../../api/framies';
-import { getAdventureOptions } from '../../api/generated/@tanstack/react-query.gen';
 import type { Position } from '../../lib/geo';
 import { findCachedFramie } from '../../offline/framieCache';
 import { usePendingMatch, useQueuedFramie } from '../../offline/uploads/uploadStore';
@@ -24,10 +23,7 @@ export interface MatchTarget extends Position {
 }
 
 function useStop(framieId: string, adventureId: string | undefined) {
-  const { data } = useQuery({
-    ...getAdventureOptions({ path: { adventure_id: adventureId ?? '' } }),
-    enabled: adventureId !== undefined,
-  });
+  const { data } = useAdventure(adventureId);
   const stops = data?.view === 'owner' ? data.stops.filter(({ isAvailable }) => isAvailable) : [];
   const index = stops.findIndex((stop) => stop.framieId === framieId);
   const stop = stops[index];

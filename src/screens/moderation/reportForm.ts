@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { ReportTargetType } from '../../api/generated';
 import { zReportCreate } from '../../api/generated/zod.gen';
 import { i18n } from '../../i18n';
-import { getLengthLimits, isAcceptedBy } from '../../lib/validation';
+import { getLengthLimits, isAcceptedBy, typedTextSchema } from '../../lib/validation';
 
 /** These codes are stored as the report's reason, so that equal reasons group in any language. */
 const REASON_CODES = ['offensive', 'privacy', 'wrong_place', 'copyright', 'spam'] as const;
@@ -24,7 +24,7 @@ export function getReasonChoices(targetType: ReportTargetType): ReasonChoice[] {
 
 /** Outputs the reason to send: the chosen code, or the typed text for `other`. */
 export const reportFormSchema = z
-  .object({ choice: z.enum([...REASON_CODES, 'other']).nullable(), details: z.string().trim() })
+  .object({ choice: z.enum([...REASON_CODES, 'other']).nullable(), details: typedTextSchema })
   .refine(
     ({ choice, details }) =>
       choice !== 'other' || isAcceptedBy(zReportCreate.shape.reason)(details),

@@ -7,10 +7,18 @@ import { Headline } from '../../components/Headline';
 import { ListRow } from '../../components/ListRow';
 import { PointsBadge } from '../../components/PointsBadge';
 import { Text } from '../../components/Text';
+import {
+  FIRST_MATCH_POINTS,
+  FRAMIE_CREATION_POINTS,
+  MIN_COMPLETION_POINTS,
+} from '../../lib/points';
 import { createStyles } from '../../theme';
 
-/** The server's awards. `complete` is that of the smallest adventure, which has two stops. */
-const STEP_POINTS = { match: 20, create: 10, complete: 60 };
+const STEP_POINTS = {
+  match: FIRST_MATCH_POINTS,
+  create: FRAMIE_CREATION_POINTS,
+  complete: MIN_COMPLETION_POINTS,
+};
 
 /** Invites an account without points to earn its first. */
 export function FirstStepsCard() {

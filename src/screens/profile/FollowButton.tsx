@@ -7,7 +7,7 @@ import type { UserListItem } from '../../api/generated';
 import { useIsFollowing, useSetFollowState } from '../../api/users';
 import { Button, type ButtonProps } from '../../components/Button';
 import { showErrorToast } from '../../components/toast';
-import { formatHandle } from './formatHandle';
+import { formatHandle } from '../../lib/format';
 
 interface FollowButtonProps extends Pick<ButtonProps, 'size'> {
   user: UserListItem;

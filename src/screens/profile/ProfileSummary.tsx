@@ -9,9 +9,8 @@ import { Headline } from '../../components/Headline';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../lib/dates';
-import { formatNumber } from '../../lib/format';
+import { formatHandle, formatNumber } from '../../lib/format';
 import { createStyles } from '../../theme';
-import { formatHandle } from './formatHandle';
 
 export const PROFILE_AVATAR_SIZE = 64;
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useUserProfile } from '../../api/users';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { formatHandle } from './formatHandle';
+import { formatHandle } from '../../lib/format';
 
 interface UserListHeaderProps {
   userId: string;

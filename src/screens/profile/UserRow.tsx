@@ -5,10 +5,10 @@ import { useWindowDimensions, View } from 'react-native';
 import type { UserListItem, UserSummary } from '../../api/generated';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
+import { formatHandle } from '../../lib/format';
 import { useSessionStore } from '../../session/sessionStore';
 import { createStyles } from '../../theme';
 import { FollowButton } from './FollowButton';
-import { formatHandle } from './formatHandle';
 
 /** A name and a button need this width to share a line at the default text size. */
 const MIN_INLINE_ACTION_WIDTH = 260;

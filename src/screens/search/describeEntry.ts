@@ -1,6 +1,6 @@
 import type { RankingEntry } from '../../api/generated';
 import { i18n } from '../../i18n';
-import { formatHandle } from '../profile/formatHandle';
+import { formatHandle } from '../../lib/format';
 import { isRanked } from './rankingRules';
 
 export interface RankingEntryProps {

@@ -14,9 +14,9 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { showErrorToast, showToast } from '../../components/toast';
+import { formatHandle } from '../../lib/format';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { formatHandle } from '../profile/formatHandle';
 import { UserRow } from '../profile/UserRow';
 
 export function BlockedUsersScreen({ navigation }: RootScreenProps<'BlockedUsers'>) {

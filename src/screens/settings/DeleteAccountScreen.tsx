@@ -22,10 +22,10 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { formatHandle } from '../../lib/format';
 import type { RootScreenProps } from '../../navigation/types';
 import { usePendingUploadCount } from '../../offline/uploads/uploadStore';
 import { spacing } from '../../theme';
-import { formatHandle } from '../profile/formatHandle';
 import { SettingsSection } from './SettingsSection';
 import { useExport } from './useExport';
 

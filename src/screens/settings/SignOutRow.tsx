@@ -33,6 +33,7 @@ export function SignOutRow() {
         message={t('signOut.message')}
         confirmLabel={t('signOut.action')}
         isLoading={signOut.isPending}
+        error={signOut.error}
       >
         {pendingCount > 0 && (
           <Banner

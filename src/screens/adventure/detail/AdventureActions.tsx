@@ -18,13 +18,15 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import type { OwnAdventure, PublicAdventure } from '../../../api/generated';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DeletionSheet } from '../../../components/DeletionSheet';
 import { IconButton } from '../../../components/IconButton';
 import { InlineError } from '../../../components/InlineError';
 import { SwitchRow } from '../../../components/SwitchRow';
-import { showToast } from '../../../components/toast';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useShareableLink } from '../../../hooks/useShareableLink';
+import { linkPaths } from '../../../navigation/links';
 import { useTheme } from '../../../theme';
-import { useCopyToDraft, useExportGpx, useShareAdventureLink } from './useAdventureCommands';
+import { useCopyToDraft, useExportGpx } from './useAdventureCommands';
 
 /** The header's buttons, and the sheets that they open. */
 export function AdventureActions({ adventure }: { adventure: AdventureDetail }) {
@@ -38,7 +40,7 @@ export function AdventureActions({ adventure }: { adventure: AdventureDetail }) 
 function VisitorActions({ adventure }: { adventure: PublicAdventure }) {
   const { t } = useTranslation(['adventure', 'common']);
   const { colors } = useTheme();
-  const shareLink = useShareAdventureLink(adventure);
+  const { shareLink } = useShareableLink(linkPaths.adventure(adventure.id), adventure.title);
   const gpxExport = useExportGpx(adventure);
   return (
     <>
@@ -60,7 +62,7 @@ function OwnerActions({ adventure }: { adventure: OwnAdventure }) {
   const deletion = useDeleteAdventure(adventure.id);
   const gpxExport = useExportGpx(adventure);
   const duplication = useCopyToDraft(adventure);
-  const shareLink = useShareAdventureLink(adventure);
+  const { shareLink } = useShareableLink(linkPaths.adventure(adventure.id), adventure.title);
   const visibility = update.isPending ? update.variables.visibility : adventure.visibility;
 
   const openEditor = () => navigation.navigate('AdventureEditor', { adventureId: adventure.id });
@@ -85,15 +87,6 @@ function OwnerActions({ adventure }: { adventure: OwnAdventure }) {
       shareLink();
     };
     update.mutate({ visibility: 'public' }, { onSuccess });
-  }
-
-  function deleteAndLeave() {
-    const onSuccess = () => {
-      deleteSheet.close();
-      showToast({ message: t('deletion.done') });
-      navigation.goBack();
-    };
-    deletion.mutate(undefined, { onSuccess });
   }
 
   return (
@@ -149,16 +142,13 @@ function OwnerActions({ adventure }: { adventure: OwnAdventure }) {
         isLoading={update.isPending}
         error={update.error}
       />
-      <ConfirmSheet
+      <DeletionSheet
         isOpen={deleteSheet.isOpen}
         onClose={deleteSheet.close}
-        onConfirm={deleteAndLeave}
+        mutation={deletion}
         title={t('deletion.title', { title: adventure.title })}
         message={t('deletion.message')}
-        confirmLabel={t('common:actions.delete')}
-        isDestructive
-        isLoading={deletion.isPending}
-        error={deletion.error}
+        successMessage={t('deletion.done')}
       />
     </>
   );

@@ -12,7 +12,7 @@ import { ListRow } from '../../../components/ListRow';
 import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { Text } from '../../../components/Text';
-import { joinCaption } from '../../../lib/format';
+import { formatHandle, joinCaption } from '../../../lib/format';
 import { computeLegsM } from '../../../lib/routing';
 import { createStyles } from '../../../theme';
 import { RouteMapCard } from '../route/RouteMapCard';
@@ -40,7 +40,7 @@ export function PublicView({ adventure }: { adventure: PublicAdventure }) {
           <AdventureTitle title={title} />
           <ListRow
             title={owner.displayName ?? ''}
-            caption={`@${owner.handle}`}
+            caption={formatHandle(owner)}
             leading={<Avatar user={owner} size={38} />}
             hasChevron
             onPress={() => navigation.navigate('UserProfile', { userId: owner.id })}

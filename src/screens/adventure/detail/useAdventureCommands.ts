@@ -4,18 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { type AdventureDetail, fetchAdventureGpx, useCopyAdventure } from '../../../api/adventures';
 import { showErrorToast, showToast } from '../../../components/toast';
-import { linkPaths } from '../../../navigation/links';
 import { useServices } from '../../../services/ServicesContext';
 
 /** One name for every export: the receiving app may read the file later, so it is never deleted. */
 const GPX_FILE_NAME = 'framewalk-adventure.gpx';
-
-export function useShareAdventureLink({ id, title }: AdventureDetail): () => void {
-  const { apiUrl, share } = useServices();
-  return () => {
-    share.shareLink({ title, url: `${apiUrl}/${linkPaths.adventure(id)}` }).catch(showErrorToast);
-  };
-}
 
 export function useExportGpx({ id, title }: AdventureDetail) {
   const { files, share } = useServices();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { FramieSummary } from '../../../api/generated';
 import type { Position } from '../../../lib/geo';
 import { computeLegsM, computeRouteLengthM } from '../../../lib/routing';
-import { estimateWalkMinutes, MINUTES_PER_STOP } from '../../../lib/walkPlanning';
+import { estimateTotalMinutes, MINUTES_PER_STOP } from '../../../lib/walkPlanning';
 import { createStyles } from '../../../theme';
 import { Footnote } from '../route/Footnote';
 import { LiveRouteMap } from '../route/LiveRouteMap';
@@ -24,7 +24,7 @@ export function WalkPreview({ origin, stops }: { origin: Position; stops: Framie
       <RouteSummary
         stopCount={stops.length}
         lengthM={computeRouteLengthM(positions)}
-        durationMinutes={estimateWalkMinutes(origin, stops)}
+        durationMinutes={estimateTotalMinutes(origin, stops)}
       />
       <View style={styles.stops}>
         {stops.map((stop, index) => (

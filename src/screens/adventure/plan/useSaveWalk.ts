@@ -11,7 +11,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { TITLE_LIMITS } from '../adventureRules';
 
 /** "Walk around Monte-Carlo", from the town in the first stop's place label. */
-export function createWalkTitle(stops: readonly FramieSummary[]): string {
+function createWalkTitle(stops: readonly FramieSummary[]): string {
   const [place] = stops[0]?.placeLabel?.split(',') ?? [];
   const title = place && i18n.t('adventure:plan.titleWithPlace', { place });
   return title && title.length <= TITLE_LIMITS.max ? title : i18n.t('adventure:plan.defaultTitle');

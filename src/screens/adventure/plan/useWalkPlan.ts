@@ -9,7 +9,7 @@ import { MAX_STOP_COUNT } from '../adventureRules';
 
 export const WALK_DURATIONS_MINUTES = [30, 60, 120, 240] as const;
 
-const MAX_FIX_AGE_MS = 120_000;
+const MAX_ORIGIN_AGE_MS = 120_000;
 
 export interface WalkOptions {
   durationMinutes: number;
@@ -21,7 +21,7 @@ export interface WalkOptions {
 export function useWalkOrigin(requestedOrigin: Position | undefined): Position | null {
   const [origin, setOrigin] = useState(requestedOrigin ?? null);
   const firstFix = useLocationStore(({ fix }) =>
-    !origin && fix && Date.now() - fix.timestampMs < MAX_FIX_AGE_MS ? fix : null,
+    !origin && fix && Date.now() - fix.timestampMs < MAX_ORIGIN_AGE_MS ? fix : null,
   );
   if (firstFix && !origin) {
     setOrigin({ lat: firstFix.lat, lng: firstFix.lng });

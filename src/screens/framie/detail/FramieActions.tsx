@@ -9,12 +9,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteFramie } from '../../../api/framies';
 import { ActionSheet } from '../../../components/ActionSheet';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { DeletionSheet } from '../../../components/DeletionSheet';
 import { IconButton } from '../../../components/IconButton';
-import { showToast } from '../../../components/toast';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useShareableLink } from '../../../hooks/useShareableLink';
 import { linkPaths } from '../../../navigation/links';
-import { useServices } from '../../../services/ServicesContext';
 import { ReportSheet } from '../../moderation/ReportSheet';
 import type { DisplayedFramie } from './useDisplayedFramie';
 
@@ -22,40 +21,17 @@ import type { DisplayedFramie } from './useDisplayedFramie';
 export function FramieActions({ framie }: { framie: DisplayedFramie }) {
   const { t } = useTranslation(['framie', 'common']);
   const navigation = useNavigation();
-  const { apiUrl, clipboard, share } = useServices();
   const menu = useDisclosure();
   const report = useDisclosure();
-  const confirmation = useDisclosure();
+  const deleteSheet = useDisclosure();
   const { id, title, isOwner } = framie;
   const deletion = useDeleteFramie(id);
-  const url = `${apiUrl}/${linkPaths.framie(id)}`;
+  const { shareLink, copyLink } = useShareableLink(
+    linkPaths.framie(id),
+    title,
+    t('detail.shareFailed'),
+  );
   const isShareable = framie.status !== 'hidden';
-
-  function shareLink() {
-    share
-      .shareLink({ title, url })
-      .catch(() => showToast({ kind: 'error', message: t('detail.shareFailed') }));
-  }
-
-  function copyLink() {
-    clipboard.copyText(url);
-    showToast({ message: t('detail.linkCopied') });
-  }
-
-  function confirmDeletion() {
-    deletion.reset();
-    confirmation.open();
-  }
-
-  function deleteFramie() {
-    deletion.mutate(undefined, {
-      onSuccess: () => {
-        confirmation.close();
-        navigation.goBack();
-        showToast({ message: t('deletion.done') });
-      },
-    });
-  }
 
   return (
     <>
@@ -78,7 +54,7 @@ export function FramieActions({ framie }: { framie: DisplayedFramie }) {
             label: t('detail.delete'),
             icon: Trash,
             isDestructive: true,
-            onPress: confirmDeletion,
+            onPress: deleteSheet.open,
           },
           isOwner === false && { label: t('detail.report'), icon: Flag, onPress: report.open },
         ]}
@@ -89,16 +65,14 @@ export function FramieActions({ framie }: { framie: DisplayedFramie }) {
         isOpen={report.isOpen}
         onClose={report.close}
       />
-      <ConfirmSheet
-        isOpen={confirmation.isOpen}
-        onClose={confirmation.close}
-        onConfirm={deleteFramie}
+      <DeletionSheet
+        isOpen={deleteSheet.isOpen}
+        onClose={deleteSheet.close}
+        mutation={deletion}
         title={t('deletion.title', { title })}
         message={t('deletion.message')}
         confirmLabel={t('detail.delete')}
-        isDestructive
-        isLoading={deletion.isPending}
-        error={deletion.error}
+        successMessage={t('deletion.done')}
       />
     </>
   );

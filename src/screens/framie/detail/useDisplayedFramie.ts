@@ -1,7 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import { hasErrorCode } from '../../../api/ApiError';
-import { forgetFramie, useFramie } from '../../../api/framies';
+import { evictFramie, useFramie } from '../../../api/framies';
 import type { FramieDetail } from '../../../api/generated';
 import { findCachedFramie } from '../../../offline/framieCache';
 import { usePendingCover, useQueuedFramie } from '../../../offline/uploads/uploadStore';
@@ -28,7 +28,7 @@ export function useDisplayedFramie(framieId: string): {
 
   useEffect(() => {
     if (isGone) {
-      forgetFramie(database, framieId);
+      evictFramie(database, framieId);
     }
   }, [database, framieId, isGone]);
 

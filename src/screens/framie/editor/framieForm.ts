@@ -3,7 +3,12 @@ import { z } from 'zod';
 import type { FramieDetail } from '../../../api/generated';
 import { zCategory, zFramieCreate } from '../../../api/generated/zod.gen';
 import { i18n } from '../../../i18n';
-import { getLengthLimits, isAcceptedBy } from '../../../lib/validation';
+import {
+  createTitleSchema,
+  getLengthLimits,
+  isAcceptedBy,
+  typedTextSchema,
+} from '../../../lib/validation';
 
 const t = i18n.getFixedT(null, 'framie');
 
@@ -25,19 +30,10 @@ export const framieDraftSchema = z.object({
 
 export type FramieDraft = z.infer<typeof framieDraftSchema>;
 
-/** Pasted text can hold invisible control characters, which the API refuses. */
-const typedTextSchema = z
-  .string()
-  .overwrite((text) => text.replace(/(?![\t\n\r])\p{Cc}/gu, ''))
-  .trim();
-
 const { position, cover } = framieDraftSchema.shape;
 
 export const framieFormSchema = framieDraftSchema.extend({
-  title: typedTextSchema.refine(
-    isAcceptedBy(apiTitle),
-    i18n.t('validation.titleLength', TITLE_LIMITS),
-  ),
+  title: createTitleSchema(apiTitle),
   description: typedTextSchema.refine(
     isAcceptedBy(apiDescription),
     t('validation.description', { max: DESCRIPTION_MAX_LENGTH }),

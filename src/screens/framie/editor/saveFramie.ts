@@ -5,7 +5,7 @@ import type { FileStorage } from '../../../services/storage';
 import { type FramieValues, getCoverFileName } from './framieForm';
 
 /** The fields that differ from `framie`. A locked position is never sent. */
-export function listChanges(framie: FramieDetail, values: FramieValues): FramieUpdate {
+function listChanges(framie: FramieDetail, values: FramieValues): FramieUpdate {
   const { title, description, category, position } = values;
   const hasMovedPin = position.lat !== framie.lat || position.lng !== framie.lng;
   return {
