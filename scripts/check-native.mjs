@@ -9,6 +9,7 @@ import xcode from 'xcode';
 import { parseStringPromise as parseXml } from 'xml2js';
 
 const CODEGEN_DIRECTORY = 'build/codegen';
+const GLYPH_DIRECTORY = 'assets/map/glyphs';
 
 function readJson(filePath) {
   return JSON.parse(readFileSync(filePath, 'utf8'));
@@ -110,6 +111,18 @@ function checkXcodeProject() {
   console.log('ios: the Xcode project parses, and its files and fonts exist');
 }
 
+/** MapLibre Native never draws a tile whose labels need a missing range. */
+function checkGlyphs() {
+  const ranges = Array.from({ length: 256 }, (_, index) => `${index * 256}-${index * 256 + 255}`);
+  for (const fontStack of readdirSync(GLYPH_DIRECTORY)) {
+    const missingRanges = ranges.filter(
+      (range) => !existsSync(path.join(GLYPH_DIRECTORY, fontStack, `${range}.pbf`)),
+    );
+    assert.deepEqual(missingRanges, [], `${fontStack} lacks the glyph ranges ${missingRanges}`);
+  }
+  console.log('Every map font has a file for every glyph range');
+}
+
 const nativeDependencies = listNativeDependencies();
 for (const platform of ['android', 'ios']) {
   checkAutolinking(platform, nativeDependencies);
@@ -117,3 +130,4 @@ for (const platform of ['android', 'ios']) {
 }
 await checkXmlFiles();
 checkXcodeProject();
+checkGlyphs();
