@@ -20,6 +20,7 @@ function getConnectivityState({ connectivity }: DeviceSettings): ConnectivitySta
 export function createFakeConnectivity(device: FakeDevice): ConnectivityService {
   return {
     getState: async () => getConnectivityState(device.settings.getState()),
+    refreshState: async () => {},
     subscribe: (listener) =>
       device.settings.subscribe((settings, previousSettings) => {
         if (settings.connectivity !== previousSettings.connectivity) {

@@ -5,6 +5,7 @@ import { getOfflineRuntime } from './runtime';
 
 /** The work of one background fetch. It can run without a UI, or beside the foreground app. */
 export async function runBackgroundSync(services: Services): Promise<void> {
+  await services.connectivity.refreshState();
   await initializeApp(services);
   await Promise.all([getOfflineRuntime().synchronize(), syncNotifications(services)]);
 }

@@ -17,6 +17,8 @@ export interface ConnectivityState {
 
 export interface ConnectivityService {
   getState(): Promise<ConnectivityState>;
+  /** Checks the connection now. In the background nothing else updates the state. */
+  refreshState(): Promise<void>;
   subscribe(listener: (state: ConnectivityState) => void): Unsubscribe;
 }
 
