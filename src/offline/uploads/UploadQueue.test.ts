@@ -193,6 +193,32 @@ describe('triggers', () => {
     expect(server.records.size).toBe(1);
   });
 
+  test('uses no attempt when a suspension drops the connection', async () => {
+    const { api } = await createQueueContext();
+    api.stub({
+      'POST /media': () => {
+        focusManager.setFocused(false);
+        return createNetworkFailure();
+      },
+    });
+
+    await enqueueTestMatch();
+    await advanceTime();
+
+    expect(listUploads()).toMatchObject([{ status: 'pending', attempts: 0 }]);
+  });
+
+  test('checks the connection again in a background fetch', async () => {
+    const { server, services } = await createQueueContext('offline');
+    await enqueueTestMatch();
+    services.connectivity.refreshState = async () =>
+      services.device.configure({ connectivity: 'cellular' });
+
+    await runBackgroundSync(services);
+
+    expect(server.records.size).toBe(1);
+  });
+
   test('sends a photo once when background fetches overlap the foreground', async () => {
     const { api, services } = await createQueueContext();
 

@@ -1,3 +1,5 @@
+import { focusManager } from '@tanstack/react-query';
+
 import { ApiError } from '../../api/ApiError';
 import type { Rewards } from '../../api/generated';
 import type { Services } from '../../services';
@@ -18,7 +20,11 @@ export type AttemptResult =
 /** Codes of failures that a dead link, a captive portal or a proxy can cause. */
 const CONNECTION_ERROR_CODES = ['timeout', 'unreachable', 'unknown'];
 
-async function isConnectionAtFault(error: ApiError): Promise<boolean> {
+async function isConnectionAtFault(error: ApiError, wasInBackground: boolean): Promise<boolean> {
+  // The system suspends an app in the background, which drops its connections.
+  if (wasInBackground && error.status === undefined) {
+    return true;
+  }
   if (error.code === 'offline' || error.status === 401) {
     return true;
   }
@@ -58,6 +64,10 @@ export async function attemptUpload(
     return { type: 'failed', errorCode: 'photo_missing' };
   }
 
+  let wasInBackground = !focusManager.isFocused();
+  const unsubscribe = focusManager.subscribe((isFocused) => {
+    wasInBackground ||= !isFocused;
+  });
   let rewards: Rewards;
   try {
     rewards = await sendUpload(services, upload, options);
@@ -66,10 +76,12 @@ export async function attemptUpload(
       return { type: 'aborted' };
     }
     const apiError = error instanceof ApiError ? error : new ApiError({ code: 'unknown' });
-    if (await isConnectionAtFault(apiError)) {
+    if (await isConnectionAtFault(apiError, wasInBackground)) {
       return { type: 'unreachable' };
     }
     return recordFailure(services, upload, apiError);
+  } finally {
+    unsubscribe();
   }
 
   database.runTransaction(() => {
