@@ -11,7 +11,7 @@ from starlette.middleware.gzip import GZipMiddleware
 from framewalk.error_handlers import register_error_handlers
 from framewalk.live.hub import LiveHub
 from framewalk.live.listener import listen_for_events
-from framewalk.middleware import ErrorBodyMiddleware, RequestLogMiddleware
+from framewalk.middleware import ErrorBodyMiddleware, NoStoreMiddleware, RequestLogMiddleware
 from framewalk.pages.rendering import STATIC_DIRECTORY
 from framewalk.places.gazetteer import load_place_data
 from framewalk.resources import Resources
@@ -34,6 +34,7 @@ def create_app(resources: Resources) -> FastAPI:
         docs=None,
         middleware=[
             Middleware(RequestLogMiddleware),
+            Middleware(NoStoreMiddleware),
             Middleware(ErrorBodyMiddleware),
             Middleware(RequestBodyLimitMiddleware, max_body_size=MAX_BODY_BYTES),
             Middleware(GZipMiddleware, minimum_size=1000, compresslevel=1),

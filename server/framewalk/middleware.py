@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from http import HTTPStatus
 
 import structlog
+from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from framewalk.error_handlers import ErrorResponse, render_error
@@ -47,6 +48,21 @@ class RequestLogMiddleware:
                 status=status_code,
                 duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
             )
+
+
+@dataclass
+class NoStoreMiddleware:
+    """Forbids caching unless a route allows it: a phone's HTTP cache outlives a sign-out."""
+
+    app: ASGIApp
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_cache_control(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).setdefault("Cache-Control", "no-store")
+            await send(message)
+
+        await self.app(scope, receive, send_with_cache_control)
 
 
 @dataclass
