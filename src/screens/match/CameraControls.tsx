@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { InlineError } from '../../components/InlineError';
 import { PressableScale } from '../../components/PressableScale';
 import { Text } from '../../components/Text';
 import { createStyles } from '../../theme';
@@ -64,20 +65,24 @@ export function CameraControls({
   const styles = useStyles();
   const showsLock = isLocked || camera.problem !== null;
   return (
-    <View style={styles.row}>
-      <View style={styles.side}>{leading}</View>
-      <PressableScale
-        aria-label={t('takePhoto')}
-        disabled={isLocked || !camera.canCapture}
-        onPress={() => onShutterPress()}
-        style={[styles.shutter, showsLock && styles.lockedShutter]}
-      >
-        <View style={[styles.disc, showsLock && styles.lockedDisc]}>
-          {showsLock && <Icon icon={Lock} size={22} color="textSecondary" />}
-        </View>
-      </PressableScale>
-      <View style={styles.side}>{camera.maxZoom > 1 && <ZoomButton camera={camera} />}</View>
-    </View>
+    <>
+      {/* A toast would be hidden by the cover camera, which has its own window on Android. */}
+      <InlineError message={camera.hasCaptureFailed ? t('captureFailed') : null} />
+      <View style={styles.row}>
+        <View style={styles.side}>{leading}</View>
+        <PressableScale
+          aria-label={t('takePhoto')}
+          disabled={isLocked || !camera.canCapture}
+          onPress={() => onShutterPress()}
+          style={[styles.shutter, showsLock && styles.lockedShutter]}
+        >
+          <View style={[styles.disc, showsLock && styles.lockedDisc]}>
+            {showsLock && <Icon icon={Lock} size={22} color="textSecondary" />}
+          </View>
+        </PressableScale>
+        <View style={styles.side}>{camera.maxZoom > 1 && <ZoomButton camera={camera} />}</View>
+      </View>
+    </>
   );
 }
 

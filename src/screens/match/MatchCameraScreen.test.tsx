@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useImperativeHandle } from 'react';
 
 import { MONACO_POSITION } from '../../../dev/fakes/deviceState';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -109,6 +110,23 @@ describe('gate', () => {
 });
 
 describe('controls', () => {
+  test('reports a failed capture beside the shutter', async () => {
+    await renderCamera({
+      prepare: (services) => {
+        const { CameraView } = services;
+        services.CameraView = function FailingCameraView({ ref, ...props }) {
+          useImperativeHandle(ref, () => ({ capturePhoto: () => Promise.reject(new Error()) }));
+          return <CameraView {...props} />;
+        };
+      },
+    });
+    await waitFor(() => expect(getShutter()).toBeEnabled());
+
+    fireEvent.press(getShutter());
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/couldn’t take that photo/);
+  });
+
   test('steps the zoom', async () => {
     await renderCamera();
 

@@ -1,7 +1,5 @@
 import { type RefObject, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../components/toast';
 import { type Permission, usePermission } from '../../hooks/usePermission';
 import type { CameraCapabilities, CameraHandle } from '../../services/camera';
 import { useServices } from '../../services/ServicesContext';
@@ -16,6 +14,8 @@ export interface Camera {
   permission: Permission;
   problem: CameraProblem | null;
   canCapture: boolean;
+  /** True from a failed capture until the next attempt. */
+  hasCaptureFailed: boolean;
   hasFlash: boolean;
   isFlashOn: boolean;
   zoom: number;
@@ -27,18 +27,18 @@ export interface Camera {
   handleReady(capabilities: CameraCapabilities): void;
   handleError(): void;
   restart(): void;
-  /** Resolves with a temporary URI, or with null after showing the failure. */
+  /** Resolves with a temporary URI, or with null when the capture fails. */
   capturePhoto(): Promise<string | null>;
 }
 
 export function useCamera(): Camera {
-  const { t } = useTranslation('match');
   const { haptics } = useServices();
   const ref = useRef<CameraHandle>(null);
   const permission = usePermission('camera');
   const [capabilities, setCapabilities] = useState<CameraCapabilities | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
+  const [hasCaptureFailed, setHasCaptureFailed] = useState(false);
   const [isFlashOn, setIsFlashOn] = useState(false);
   const [zoom, setZoom] = useState(1);
   const { hasFlash = false, maxZoom = 1 } = capabilities ?? {};
@@ -53,11 +53,12 @@ export function useCamera(): Camera {
 
   async function capturePhoto(): Promise<string | null> {
     setIsCapturing(true);
+    setHasCaptureFailed(false);
     haptics.playFeedback('tap');
     try {
       return (await ref.current?.capturePhoto({ isFlashOn })) ?? null;
     } catch {
-      showToast({ message: t('captureFailed'), kind: 'error' });
+      setHasCaptureFailed(true);
       return null;
     } finally {
       setIsCapturing(false);
@@ -70,6 +71,7 @@ export function useCamera(): Camera {
     permission,
     problem,
     canCapture: problem === null && capabilities !== null && !isCapturing,
+    hasCaptureFailed,
     hasFlash,
     isFlashOn,
     zoom,
