@@ -20,6 +20,9 @@ if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
 }
 if (!/^[a-z\d.-]+$/.test(appLinkHost)) {
   errors.push(`APP_LINK_HOST must be a lower-case host name, got "${appLinkHost}"`);
+} else if (URL.canParse(apiUrl) && new URL(apiUrl).hostname !== appLinkHost) {
+  // The app opens only the links that start with its API URL.
+  errors.push(`APP_LINK_HOST must be the host of EXPO_PUBLIC_API_URL, got "${appLinkHost}"`);
 }
 
 for (const message of errors) {
