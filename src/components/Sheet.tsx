@@ -91,7 +91,6 @@ function MountedSheet({
           <Animated.View
             role="dialog"
             aria-label={title}
-            onAccessibilityEscape={onClose}
             style={[
               styles.panel,
               { paddingBottom: Math.max(insets.bottom, spacing.lg) },

@@ -17,7 +17,7 @@ function StatCell({ value, label, onPress }: Stat) {
   const cellProps = { accessible: true, 'aria-label': `${value} ${label}`, style: styles.cell };
   const content = (
     <>
-      <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
         {value}
       </Text>
       <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
@@ -53,7 +53,7 @@ export function StatRow({ stats, style }: { stats: Stat[]; style?: StyleProp<Vie
   );
 }
 
-const useStyles = createStyles(({ colors, spacing }) => ({
+const useStyles = createStyles(({ colors, spacing, typography }) => ({
   row: { flexDirection: 'row' },
   cell: {
     flex: 1,
@@ -61,5 +61,7 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
+  // iOS cannot shrink a fixed line height, so a frame that rounds below it gives the minimum font.
+  value: { lineHeight: undefined, minHeight: typography.title.lineHeight },
   separator: { width: 1, marginVertical: spacing.md, backgroundColor: colors.border },
 }));

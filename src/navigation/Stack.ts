@@ -15,3 +15,6 @@ export const slideUpOptions: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   gestureEnabled: false,
 };
+
+/** For a screen with an interactive map. From iOS 26, a drag to the right anywhere goes back. */
+export const edgeSwipeOptions: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };

@@ -1,4 +1,4 @@
-import { slideUpOptions, Stack } from '../../navigation/Stack';
+import { edgeSwipeOptions, slideUpOptions, Stack } from '../../navigation/Stack';
 import { CompletionScreen } from './completion/CompletionScreen';
 import { AdventureDetailScreen } from './detail/AdventureDetailScreen';
 import { AdventureMapScreen } from './detail/AdventureMapScreen';
@@ -9,7 +9,7 @@ import { PlanWalkScreen } from './plan/PlanWalkScreen';
 export const adventureRoutes = (
   <Stack.Group>
     <Stack.Screen name="AdventureDetail" component={AdventureDetailScreen} />
-    <Stack.Screen name="AdventureMap" component={AdventureMapScreen} />
+    <Stack.Screen name="AdventureMap" component={AdventureMapScreen} options={edgeSwipeOptions} />
     <Stack.Group screenOptions={slideUpOptions}>
       <Stack.Screen name="AdventureEditor" component={AdventureEditorScreen} />
       <Stack.Screen name="AddStops" component={AddStopsScreen} />

@@ -12,6 +12,7 @@ import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-na
 import { IconButton } from '../../components/IconButton';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { RootScreenProps, ViewerPhoto } from '../../navigation/types';
 import { createStyles, spacing } from '../../theme';
 import { ViewerImage } from './ViewerImage';
@@ -33,6 +34,8 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
   const [areControlsVisible, setAreControlsVisible] = useState(true);
   const { title, caption, framieId } = photos[index]!;
   const hasSeveralPhotos = photos.length > 1;
+  const counter = t('viewer.counter', { number: index + 1, count: photos.length });
+  useAnnouncement(hasSeveralPhotos ? counter : null);
 
   function closeViewer() {
     // A pull calls this on every frame past its threshold.
@@ -80,8 +83,8 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
               onPress={closeViewer}
             />
             {hasSeveralPhotos && (
-              <Text variant="caption" color="onPhoto" aria-live="polite">
-                {t('viewer.counter', { number: index + 1, count: photos.length })}
+              <Text variant="caption" color="onPhoto">
+                {counter}
               </Text>
             )}
             <View style={styles.trailing}>

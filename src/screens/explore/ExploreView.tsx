@@ -116,7 +116,8 @@ export function ExploreView({ navigation, route, history, permission }: ExploreV
 
   return (
     <>
-      <View aria-hidden={isSearching} style={StyleSheet.absoluteFill}>
+      {/* If it could be flattened, each change of `aria-hidden` would reattach the native map. */}
+      <View collapsable={false} aria-hidden={isSearching} style={StyleSheet.absoluteFill}>
         <ExploreMap
           ref={camera.mapRef}
           camera={camera.initialCamera}

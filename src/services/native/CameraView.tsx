@@ -54,6 +54,8 @@ export function CameraView({ ref, isActive, zoom, onReady, onError, style }: Cam
       // CameraX rejects a zoom change while the session is not running.
       zoom={isRunning ? zoom : undefined}
       resizeMode="cover"
+      // The default SurfaceView supports neither rounded corners nor translucent views above it.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       onStarted={handleStarted}
       onStopped={() => setIsRunning(false)}
