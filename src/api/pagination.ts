@@ -34,3 +34,8 @@ export function createPagedOptions<
     getNextPageParam: ({ nextCursor }) => nextCursor as PageParam | null,
   };
 }
+
+/** The items of every loaded page of an infinite query. */
+export function flattenPages<Item>(data: { pages: { items: Item[] }[] } | undefined): Item[] {
+  return data?.pages.flatMap(({ items }) => items) ?? [];
+}

@@ -33,7 +33,7 @@ const PROFILE_OPERATION_IDS: OperationId[] = [
   'getLogbookSummary',
   'getUserProfile',
   'listCollections',
-  'listLogbookPins',
+  'listMatches',
   'listUserAdventures',
   'listUserCollections',
 ];

@@ -1,16 +1,17 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useMemo } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { ApiError } from '../api/ApiError';
+import { isNotFoundError } from '../api/ApiError';
+import { flattenPages } from '../api/pagination';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing } from '../theme';
-import { ListCell } from './ListCell';
 import { loadNextPage, NextPageFooter } from './NextPageFooter';
 import { QueryState } from './QueryState';
 import { ScreenScrollView } from './ScreenScrollView';
+import { VirtualList } from './VirtualList';
 
 export type PagedQuery<Item> = UseInfiniteQueryResult<{ pages: { items: Item[] }[] }, unknown>;
 
@@ -41,10 +42,9 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const paddingBottom = useBottomClearance();
   const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
-  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
-  const isGone = query.error instanceof ApiError && query.error.status === 404;
+  const items = useMemo(() => flattenPages(query.data), [query.data]);
 
-  if (items.length === 0 || isGone) {
+  if (items.length === 0 || isNotFoundError(query.error)) {
     return (
       <ScreenScrollView refreshControl={refreshControl} keyboardDismissMode="on-drag">
         <QueryState query={query} skeleton={skeleton} stateStyle={stateStyle}>
@@ -54,13 +54,10 @@ export function PagedList<Item extends { id: string }>({
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={({ id }) => id}
-      CellRendererComponent={ListCell}
       renderItem={({ item }) => renderItem(item)}
-      // The default would hold the old first row in place and hide a new one above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => loadNextPage(query)}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"

@@ -8,7 +8,7 @@ import {
   listLogbookPinsOptions,
   listUserAdventuresInfiniteOptions,
 } from '../api/generated/@tanstack/react-query.gen';
-import { createMatchListOptions } from '../api/matches';
+import { createLatestMatchesOptions, createMatchListOptions } from '../api/matches';
 import { createPagedOptions } from '../api/pagination';
 import { queryClient } from '../api/queryClient';
 import { useIsOnline } from '../hooks/useIsOnline';
@@ -27,6 +27,7 @@ function prefetchOwnQueries(userId: string): void {
   );
   void queryClient.prefetchQuery(getLogbookSummaryOptions());
   void queryClient.prefetchQuery(listLogbookPinsOptions());
+  void queryClient.prefetchQuery(createLatestMatchesOptions());
   void queryClient.prefetchInfiniteQuery(createMatchListOptions());
 }
 

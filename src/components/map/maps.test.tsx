@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/render';
 import { BaseMap, ClusteredPhotoMap, RouteMap } from '.';
 
@@ -18,7 +19,7 @@ test('pressing a pin reports its item', async () => {
     />,
   );
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Casino' }));
+  await pressButton('Casino');
 
   expect(onItemPress).toHaveBeenCalledWith(CASINO);
 });
@@ -28,7 +29,7 @@ test('pressing a cluster zooms in until it splits', async () => {
     <ClusteredPhotoMap isInteractive camera={REGION_CAMERA} items={[CASINO, PALACE]} />,
   );
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Casino and 1 more' }));
+  await pressButton('Casino and 1 more');
 
   expect(await screen.findByRole('button', { name: 'Palace' })).toBeOnTheScreen();
 });
@@ -45,7 +46,7 @@ test('pressing a cluster that cannot split reports its members', async () => {
     />,
   );
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Casino and 1 more' }));
+  await pressButton('Casino and 1 more');
 
   expect(onClusterPress).toHaveBeenCalledWith(items);
 });
@@ -68,7 +69,7 @@ test('Retry draws a map whose sources failed to load', async () => {
       jest.spyOn(map, 'loadBundledSources').mockRejectedValueOnce(new Error('disk full')),
   });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByTestId('map')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { OwnAdventureSummary } from '../../api/generated';
 import {
@@ -7,6 +7,7 @@ import {
   createOwnAdventure,
 } from '../../testing/adventureFactories';
 import { type ApiStubs, createErrorResponse } from '../../testing/FakeApi';
+import { pressButton } from '../../testing/interactions';
 import { renderWithProviders } from '../../testing/render';
 import { AdventurePickerSheet } from './AdventurePickerSheet';
 
@@ -25,7 +26,7 @@ function renderPicker(overrides: Partial<OwnAdventureSummary>, api?: ApiStubs) {
 test('adds the framie to the chosen draft', async () => {
   const { api } = await renderPicker({}, { 'POST /adventures/*/stops': createOwnAdventure() });
 
-  fireEvent.press(await screen.findByRole('button', { name: /Harbour morning/ }));
+  await pressButton(/Harbour morning/);
 
   await screen.findByText('Added to Harbour morning');
   expect(api.getRequests('POST /adventures/*/stops')[0]?.body).toEqual({ framieId: 'framie-1' });
@@ -47,7 +48,7 @@ test('shows why the server refused the stop', async () => {
     { 'POST /adventures/*/stops': createErrorResponse(409, 'too_many_stops') },
   );
 
-  fireEvent.press(await screen.findByRole('button', { name: /Harbour morning/ }));
+  await pressButton(/Harbour morning/);
 
   expect(await screen.findByText('An adventure holds up to 30 stops.')).toBeOnTheScreen();
 });

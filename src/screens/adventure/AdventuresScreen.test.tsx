@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createAdventureListStub, createAdventureSummary } from '../../testing/adventureFactories';
 import { type ApiStubs, createErrorResponse } from '../../testing/FakeApi';
+import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../testing/render';
 
 function renderList(stub: ApiStubs[string]) {
@@ -46,7 +47,7 @@ test('loads every page of a group as the list reaches its end', async () => {
 test('the empty state opens the editor', async () => {
   await renderList(createAdventureListStub([]));
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Create an adventure' }));
+  await pressButton('Create an adventure');
 
   expect(getCurrentRoute().name).toBe('AdventureEditor');
 });

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +7,6 @@ import { useOwnAdventures } from '../../api/adventures';
 import type { AdventureStatusCounts } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ListCell } from '../../components/ListCell';
 import { QueryState } from '../../components/QueryState';
 import { RequestErrorBanner } from '../../components/RequestErrorBanner';
 import { Screen } from '../../components/Screen';
@@ -16,6 +14,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton, SkeletonGroup, SkeletonRows } from '../../components/Skeleton';
+import { VirtualList } from '../../components/VirtualList';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useLocationTracking } from '../../hooks/useLocation';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -95,14 +94,11 @@ export function AdventuresScreen({ navigation }: TabScreenProps<'Adventures'>) {
               />
             </ScreenScrollView>
           ) : (
-            <FlashList
+            <VirtualList
               data={createListRows(adventures)}
               renderItem={renderRow}
-              CellRendererComponent={ListCell}
               keyExtractor={(row) => row.key}
               getItemType={(row) => (row.kind === 'header' ? row.kind : row.adventure.status)}
-              // A new adventure must appear at the top, not above the visible area.
-              maintainVisibleContentPosition={{ disabled: true }}
               onEndReached={query.fetchNextPage}
               onEndReachedThreshold={2}
               refreshControl={refreshControl}

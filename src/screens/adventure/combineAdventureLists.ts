@@ -2,13 +2,14 @@ import type { FetchStatus, RefetchOptions } from '@tanstack/react-query';
 
 import type { AdventureListQuery } from '../../api/adventures';
 import type { OwnAdventureSummary } from '../../api/generated';
+import { flattenPages } from '../../api/pagination';
 
 /** Pages are joined up to the first list that has more, so that later items never move. */
 function joinLoadedItems(queries: AdventureListQuery[]): OwnAdventureSummary[] {
   const unfinishedIndex = queries.findIndex((query) => query.hasNextPage);
   const items = queries
     .slice(0, unfinishedIndex === -1 ? undefined : unfinishedIndex + 1)
-    .flatMap((query) => query.data?.pages.flatMap((page) => page.items) ?? []);
+    .flatMap((query) => flattenPages(query.data));
   // An adventure that changed status is in two lists until both are refetched.
   return [...new Map(items.map((item) => [item.id, item])).values()];
 }

@@ -1,16 +1,13 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../testing/FakeApi';
+import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../testing/render';
 import { createMe } from '../../testing/sessionFactories';
 
 async function fillPasswords() {
   await userEvent.paste(screen.getByLabelText('Current password'), 'old password');
   await userEvent.paste(screen.getByLabelText('New password'), 'new password');
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 test('leaves without a question after saving', async () => {

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { CollectionDetail } from '../../api/generated';
 import { createCollectionDetail, createSavedCollection } from '../../testing/collectionFactories';
 import { type ApiStubs, createErrorResponse } from '../../testing/FakeApi';
+import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../testing/render';
 
 const OTHER_OWNER = { id: 'user-2', handle: 'atlas', displayName: 'Atlas', avatarPath: null };
@@ -16,10 +17,6 @@ async function renderCollection(overrides: Partial<CollectionDetail> = {}, api: 
   );
   await screen.findByRole('heading', { name: collection.title });
   return context;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('opens a collection by its share slug', async () => {

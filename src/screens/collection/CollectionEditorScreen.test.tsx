@@ -8,6 +8,7 @@ import {
   createSavedCollection,
 } from '../../testing/collectionFactories';
 import type { ApiStubs } from '../../testing/FakeApi';
+import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../testing/render';
 
 const LOGBOOK_PAGE = {
@@ -31,10 +32,6 @@ function renderExistingEditor(overrides: Partial<CollectionDetail> = {}) {
     'GET /matches': LOGBOOK_PAGE,
   };
   return renderScreen('CollectionEditor', { collectionId: 'collection-1' }, { api });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillForm(title: string, photoTitles = ['Arena']) {

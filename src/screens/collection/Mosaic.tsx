@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type FlashListProps } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CollectionPhoto } from '../../api/generated';
-import { ListCell } from '../../components/ListCell';
 import { MediaImage } from '../../components/MediaImage';
 import { PressableScale } from '../../components/PressableScale';
 import { Skeleton } from '../../components/Skeleton';
 import { Tag } from '../../components/Tag';
+import { VirtualList } from '../../components/VirtualList';
 import { joinCaption } from '../../lib/format';
 import type { ViewerPhoto } from '../../navigation/types';
 import { createStyles, radii, spacing } from '../../theme';
@@ -51,8 +51,7 @@ export function Mosaic({ items, bottomPadding, ...listProps }: MosaicProps) {
   }
 
   return (
-    <FlashList
-      CellRendererComponent={ListCell}
+    <VirtualList
       {...listProps}
       data={rows}
       getItemType={(row) => row.length}
@@ -65,7 +64,6 @@ export function Mosaic({ items, bottomPadding, ...listProps }: MosaicProps) {
           ))}
         </View>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom: bottomPadding }}
     />
   );

@@ -4,7 +4,6 @@ import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
 import Star from 'lucide-react-native/icons/star';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
@@ -14,7 +13,7 @@ import { Icon } from '../../components/Icon';
 import { MediaImage } from '../../components/MediaImage';
 import { PressableScale } from '../../components/PressableScale';
 import { Tag } from '../../components/Tag';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useItemDisclosure } from '../../hooks/useItemDisclosure';
 import { useServices } from '../../services/ServicesContext';
 import { createStyles, spacing } from '../../theme';
 import { movePhoto, removePhoto, type SelectedPhoto } from './collectionForm';
@@ -33,9 +32,7 @@ export function PhotoOrderGrid({ photos, onChange, scrollRef }: PhotoOrderGridPr
   const { t } = useTranslation('collection');
   const styles = useStyles();
   const { haptics } = useServices();
-  const menu = useDisclosure();
-  // It outlives `menu.isOpen`, so the sheet keeps its text while it closes.
-  const [target, setTarget] = useState<{ photo: SelectedPhoto; index: number } | null>(null);
+  const menu = useItemDisclosure<{ photo: SelectedPhoto; index: number }>();
   const count = photos.length;
 
   function renderPhoto(photo: SelectedPhoto, index: number) {
@@ -44,10 +41,7 @@ export function PhotoOrderGrid({ photos, onChange, scrollRef }: PhotoOrderGridPr
       <View>
         <PressableScale
           aria-label={t('editor.photoLabel', { title, number: index + 1, count })}
-          onPress={() => {
-            setTarget({ photo, index });
-            menu.open();
-          }}
+          onPress={() => menu.open({ photo, index })}
           // A long press starts a drag. Handling it keeps the release from counting as a tap.
           onLongPress={() => {}}
           delayLongPress={DRAG_DELAY_MS}
@@ -123,7 +117,7 @@ export function PhotoOrderGrid({ photos, onChange, scrollRef }: PhotoOrderGridPr
         onDragStart={() => haptics.playFeedback('tap')}
         onDragEnd={({ data }) => onChange(data)}
       />
-      {target && renderMenu(target.photo, target.index)}
+      {menu.item && renderMenu(menu.item.photo, menu.item.index)}
     </>
   );
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LogbookEntry } from '../../api/generated';
 import { useLogbookSummary, useMatches } from '../../api/matches';
+import { flattenPages } from '../../api/pagination';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ListCell } from '../../components/ListCell';
 import { MediaImage } from '../../components/MediaImage';
 import { loadNextPage, NextPageFooter } from '../../components/NextPageFooter';
 import { Overlay } from '../../components/Overlay';
@@ -20,6 +19,7 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { createStyles, radii, spacing } from '../../theme';
 import { CountryStamps } from '../logbook/CountryStamps';
 import { MAX_PHOTO_COUNT, removePhoto, type SelectedPhoto } from './collectionForm';
@@ -39,10 +39,7 @@ export function PhotoPicker({ photos, onChange, onClose }: PhotoPickerProps) {
   const [countryCode, setCountryCode] = useState<string>();
   const countries = useLogbookSummary().data?.countries ?? [];
   const query = useMatches(countryCode);
-  const matches = useMemo(
-    () => query.data?.pages.flatMap(({ items }) => items) ?? [],
-    [query.data],
-  );
+  const matches = useMemo(() => flattenPages(query.data), [query.data]);
   const isFull = photos.length >= MAX_PHOTO_COUNT;
 
   function renderMatch({ id: matchId, photoPath: path, framieTitle: title }: LogbookEntry) {
@@ -88,17 +85,15 @@ export function PhotoPicker({ photos, onChange, onClose }: PhotoPickerProps) {
       );
     }
     return (
-      <FlashList
+      <VirtualList
         key={countryCode}
         data={matches}
         numColumns={COLUMN_COUNT}
-        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderMatch(item)}
         onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={1}
         ListFooterComponent={<NextPageFooter query={query} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.grid}
       />
     );

@@ -4,7 +4,6 @@ import BottomSheet, {
   useBottomSheetScrollableCreator,
 } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Info from 'lucide-react-native/icons/info';
 import { useMemo } from 'react';
@@ -15,9 +14,9 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CategoryFilter } from '../../components/CategoryChips';
 import { Headline } from '../../components/Headline';
-import { ListCell } from '../../components/ListCell';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
@@ -144,17 +143,15 @@ export function AreaSheet({
         />
       </View>
       <CategoryFilter variant="outline" value={category} onChange={onCategoryChange} />
-      <FlashList
+      <VirtualList
         data={framies}
         keyExtractor={({ id }) => id}
-        CellRendererComponent={ListCell}
         renderItem={({ item }) => (
           <ListedFramieRow framie={item} onPress={() => onFramiePress(item)} />
         )}
         renderScrollComponent={ScrollComponent}
         // The sheet has no height before its first layout, and an unbounded list mounts every row.
         style={{ maxHeight: sheetHeight }}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={[styles.list, { paddingBottom }]}
         ListHeaderComponent={
           area.isTruncated && !clusterMemberIds ? (

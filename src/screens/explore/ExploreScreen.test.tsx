@@ -6,7 +6,9 @@ import { loadViewedArea, saveViewedArea, storeViewportFramies } from '../../offl
 import { readLastSearchedPlace, saveLastSearchedPlace } from '../../preferences/lastSearchedPlace';
 import { createErrorResponse, neverRespond } from '../../testing/FakeApi';
 import { createFramieSummary } from '../../testing/framieFactories';
+import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderApp, type TestContext } from '../../testing/render';
+import { enqueueTestMatch, listUploads } from '../../testing/uploadHelpers';
 
 const STAIRCASE = createFramieSummary();
 const STALL = createFramieSummary({
@@ -25,10 +27,6 @@ function getMapCenter({ services }: TestContext) {
   return loadViewedArea(services.database)?.center;
 }
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function typeSearchText(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Search places and framies'), text);
 }
@@ -40,6 +38,20 @@ describe('pins', () => {
     await pressButton('Gallery staircase');
 
     expect(getCurrentRoute()).toEqual({ name: 'FramieDetail', params: { framieId: 'framie-1' } });
+  });
+
+  test('a pin is not marked as matched after the server refuses the photo', async () => {
+    await renderApp({
+      api: {
+        ...stubViewport([STAIRCASE]),
+        'POST /media': createErrorResponse(422, 'image_corrupt'),
+      },
+    });
+
+    await act(() => enqueueTestMatch(STAIRCASE.title, STAIRCASE.id));
+
+    await waitFor(() => expect(listUploads()).toMatchObject([{ status: 'failed' }]));
+    expect(await screen.findByRole('button', { name: 'Gallery staircase' })).toBeOnTheScreen();
   });
 
   test('the first launch requests only the area around the user', async () => {

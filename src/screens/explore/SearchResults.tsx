@@ -6,7 +6,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useDebounce } from 'use-debounce';
 
 import { useFramieSearch } from '../../api/framies';
 import type { FramieSummary, Place } from '../../api/generated';
@@ -20,10 +19,10 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SkeletonRows } from '../../components/Skeleton';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSearchQueryText } from '../../hooks/useSearchQueryText';
 import { joinCaption } from '../../lib/format';
 import { createStyles } from '../../theme';
 
-const SEARCH_DELAY_MS = 250;
 /** Leaves room for framies above the keyboard. */
 const PLACE_COUNT_BESIDE_FRAMIES = 3;
 
@@ -134,13 +133,12 @@ function ResultSections({ text, onPlacePress, onFramiePress }: SearchResultsProp
 /** Covers the map while the search is open. The search bar stays above it. */
 export function SearchResults(props: SearchResultsProps) {
   const styles = useStyles();
-  const text = props.text.trim();
-  const [debouncedText] = useDebounce(text, SEARCH_DELAY_MS);
+  const debouncedText = useSearchQueryText(props.text);
   useBackButton(props.onClose);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.panel, { paddingTop: props.topInset }]}>
       <ScreenScrollView keyboardDismissMode="on-drag">
-        {text === '' || debouncedText === '' ? (
+        {debouncedText === '' ? (
           <SearchPrompt {...props} />
         ) : (
           <ResultSections {...props} text={debouncedText} />

@@ -39,9 +39,10 @@ export function useArea(bounds: Bounds | null, category: Category | null): Area 
       (framie) => containsPosition(bounds, framie) && (!category || framie.category === category),
     );
     const savedFramies = response?.items ?? selectCachedFramies(database, { bounds, category });
-    return mergeFramies(visibleQueuedFramies, savedFramies).map((framie) =>
-      pendingMatches.has(framie.id) ? { ...framie, isMatched: true } : framie,
-    );
+    return mergeFramies(visibleQueuedFramies, savedFramies).map((framie) => {
+      const upload = pendingMatches.get(framie.id);
+      return upload && upload.status !== 'failed' ? { ...framie, isMatched: true } : framie;
+    });
   }, [bounds, category, database, pendingMatches, queuedFramies, response]);
 
   function getStatus(): Area['status'] {

@@ -1,18 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useOwnFramies } from '../../api/framies';
+import { flattenPages } from '../../api/pagination';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { ListCell } from '../../components/ListCell';
 import { loadNextPage, NextPageFooter } from '../../components/NextPageFooter';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SkeletonRows } from '../../components/Skeleton';
+import { VirtualList } from '../../components/VirtualList';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useLocationTracking } from '../../hooks/useLocation';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -30,7 +30,7 @@ export function MyFramiesScreen({ navigation }: RootScreenProps<'MyFramies'>) {
   useLocationTracking();
 
   const framies = useMemo(
-    () => mergeFramies(queuedFramies, query.data?.pages.flatMap(({ items }) => items) ?? []),
+    () => mergeFramies(queuedFramies, flattenPages(query.data)),
     [query.data, queuedFramies],
   );
   const hasContent = query.data !== undefined || framies.length > 0;
@@ -64,9 +64,8 @@ export function MyFramiesScreen({ navigation }: RootScreenProps<'MyFramies'>) {
           items.length === 0 ? (
             emptyState
           ) : (
-            <FlashList
+            <VirtualList
               data={items}
-              CellRendererComponent={ListCell}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => (
                 <ListedFramieRow
@@ -74,7 +73,6 @@ export function MyFramiesScreen({ navigation }: RootScreenProps<'MyFramies'>) {
                   onPress={() => navigation.navigate('FramieDetail', { framieId: item.id })}
                 />
               )}
-              maintainVisibleContentPosition={{ disabled: true }}
               onEndReached={() => loadNextPage(query)}
               refreshControl={refreshControl}
               ListFooterComponent={<NextPageFooter query={query} />}

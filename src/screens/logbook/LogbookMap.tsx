@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +13,7 @@ import { QueryState } from '../../components/QueryState';
 import { Sheet } from '../../components/Sheet';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useItemDisclosure } from '../../hooks/useItemDisclosure';
 import { createFittedCamera } from '../../lib/mapCamera';
 import { createStyles, radii } from '../../theme';
 import { LogbookEmptyState } from './LogbookEmptyState';
@@ -27,8 +27,7 @@ export function LogbookMap() {
   const query = useLogbookPins();
   const items = useLogbookMapItems(query.data?.items);
   const camera = useMemo(() => createFittedCamera(items, PHOTO_PIN_PADDING), [items]);
-  const clusterSheet = useDisclosure();
-  const [clusterItems, setClusterItems] = useState<LogbookMapItem[]>([]);
+  const clusterSheet = useItemDisclosure<LogbookMapItem[]>();
 
   function openItem({ id, isQueued }: LogbookMapItem) {
     clusterSheet.close();
@@ -37,11 +36,6 @@ export function LogbookMap() {
     } else {
       navigation.navigate('MatchDetail', { matchId: id });
     }
-  }
-
-  function openCluster(members: LogbookMapItem[]) {
-    setClusterItems(members);
-    clusterSheet.open();
   }
 
   function renderMap(isTruncated: boolean, pinCount: number) {
@@ -54,7 +48,7 @@ export function LogbookMap() {
         items={items}
         camera={camera}
         onItemPress={openItem}
-        onClusterPress={openCluster}
+        onClusterPress={clusterSheet.open}
         style={styles.map}
       >
         {isTruncated && (
@@ -77,7 +71,7 @@ export function LogbookMap() {
       </QueryState>
       <Sheet isOpen={clusterSheet.isOpen} onClose={clusterSheet.close} title={t('map.sameSpot')}>
         <View>
-          {clusterItems.map((item) => (
+          {clusterSheet.item?.map((item) => (
             <ListRow
               key={item.id}
               title={item.title}

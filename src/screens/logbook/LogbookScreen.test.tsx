@@ -4,6 +4,7 @@ import type { LogbookEntry } from '../../api/generated';
 import { enqueueMatch } from '../../offline/uploads/enqueue';
 import { createLogbookEntry } from '../../testing/collectionFactories';
 import { type ApiStubs, createErrorResponse, type RecordedRequest } from '../../testing/FakeApi';
+import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../testing/render';
 
 const BRIDGE = createLogbookEntry();
@@ -100,7 +101,7 @@ test('opens a match from its pin', async () => {
   });
 
   fireEvent.press(screen.getByRole('tab', { name: 'Map' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Pont du Gard' }));
+  await pressButton('Pont du Gard');
 
   expect(getCurrentRoute()).toEqual({ name: 'MatchDetail', params: { matchId: 'match-1' } });
 });

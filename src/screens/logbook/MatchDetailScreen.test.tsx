@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { MatchDetail } from '../../api/generated';
 import { createMatchDetail } from '../../testing/collectionFactories';
+import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../testing/render';
 
 async function renderMatch(overrides: Partial<MatchDetail> = {}) {
@@ -10,14 +11,10 @@ async function renderMatch(overrides: Partial<MatchDetail> = {}) {
   await screen.findByRole('heading', { name: 'Pont du Gard' });
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 test('opens the camera for a retake', async () => {
   await renderMatch();
 
-  pressButton('Retake photo');
+  await pressButton('Retake photo');
 
   expect(getCurrentRoute()).toEqual({ name: 'MatchCamera', params: { framieId: 'framie-1' } });
 });
@@ -33,7 +30,7 @@ test('names the points and albums that a deletion affects', async () => {
   const reopenedAdventures = [{ id: 'adventure-1', title: 'Stones of France' }];
   await renderMatch({ deletionImpact: { points: 80, reopenedAdventures } });
 
-  pressButton('Delete match');
+  await pressButton('Delete match');
 
   expect(screen.getByText('You lose 80 points.')).toBeOnTheScreen();
   expect(screen.getByText('The album “Stones of France” is no longer complete.')).toBeOnTheScreen();
@@ -46,7 +43,7 @@ test.each([
 ])('names the effect of a deletion on a collection with %j', async (fields, expectedText) => {
   await renderMatch({ collections: [{ id: 'collection-1', title: 'Bridges', ...fields }] });
 
-  pressButton('Delete match');
+  await pressButton('Delete match');
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
@@ -54,8 +51,8 @@ test.each([
 test('stays on the match and shows the error when the deletion fails', async () => {
   await renderMatch();
 
-  pressButton('Delete match');
-  pressButton('Delete');
+  await pressButton('Delete match');
+  await pressButton('Delete');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Can’t reach Framewalk/);
   expect(getCurrentRoute().name).toBe('MatchDetail');

@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLogbookSummary, useMatches } from '../../api/matches';
-import { ListCell } from '../../components/ListCell';
+import { flattenPages } from '../../api/pagination';
 import { loadNextPage, NextPageFooter } from '../../components/NextPageFooter';
 import { QueryState } from '../../components/QueryState';
 import { SectionHeader } from '../../components/SectionHeader';
+import { VirtualList } from '../../components/VirtualList';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { formatCaptureDate } from '../../lib/dates';
@@ -33,7 +33,7 @@ export function Timeline() {
   );
 
   const rows = useMemo(() => {
-    const matches = query.data?.pages.flatMap(({ items }) => items) ?? [];
+    const matches = flattenPages(query.data);
     // The server assigns the country, so a queued match has none yet.
     const queueRows = countryCode ? [] : createQueueRows(pendingMatches.values(), matches);
     return [...queueRows, ...createMatchRows(matches)];
@@ -69,9 +69,8 @@ export function Timeline() {
   );
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
-      CellRendererComponent={ListCell}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => renderRow(item)}
@@ -81,7 +80,6 @@ export function Timeline() {
       onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={3}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ ...styles.content, paddingBottom: bottomClearance }}
     />
   );

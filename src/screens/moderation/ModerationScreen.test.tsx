@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import type { ModerationItem } from '../../api/generated';
 import { type ApiStubs, createErrorResponse, neverRespond } from '../../testing/FakeApi';
+import { pressButton } from '../../testing/interactions';
 import { renderScreen } from '../../testing/render';
 import { createMe } from '../../testing/sessionFactories';
 
@@ -29,10 +30,6 @@ function renderModeration(api: ApiStubs = {}) {
     user: createMe({ role: 'moderator' }),
     api: { 'GET /moderation/queue': page, 'GET /moderation/hidden': page, ...api },
   });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('requests no queue for a traveller', async () => {

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -9,7 +8,7 @@ import { PressableScale } from '../../components/PressableScale';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useItemDisclosure } from '../../hooks/useItemDisclosure';
 import { createStyles, radii } from '../../theme';
 import { describeMedalStatus, MedalSheet } from './MedalSheet';
 
@@ -49,16 +48,9 @@ function MedalCell({ medal, onPress }: { medal: ProfileMedal; onPress(): void })
 export function MedalGrid({ medals }: { medals: ProfileMedal[] }) {
   const { t } = useTranslation('profile');
   const styles = useStyles();
-  const sheet = useDisclosure();
-  // Outlives `sheet.isOpen`, so that the sheet keeps its content while it closes.
-  const [selectedCode, setSelectedCode] = useState<MedalCode | null>(null);
-  const selectedMedal = medals.find(({ code }) => code === selectedCode);
+  const sheet = useItemDisclosure<MedalCode>();
+  const selectedMedal = medals.find(({ code }) => code === sheet.item);
   const awardedCount = medals.filter(({ isAwarded }) => isAwarded).length;
-
-  function openSheet(code: MedalCode) {
-    setSelectedCode(code);
-    sheet.open();
-  }
 
   return (
     <>
@@ -69,7 +61,7 @@ export function MedalGrid({ medals }: { medals: ProfileMedal[] }) {
       />
       <Card isFlush style={styles.grid}>
         {medals.map((medal) => (
-          <MedalCell key={medal.code} medal={medal} onPress={() => openSheet(medal.code)} />
+          <MedalCell key={medal.code} medal={medal} onPress={() => sheet.open(medal.code)} />
         ))}
       </Card>
       {selectedMedal && (

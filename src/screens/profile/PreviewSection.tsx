@@ -3,6 +3,7 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { flattenPages } from '../../api/pagination';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Icon, type IconComponent } from '../../components/Icon';
@@ -34,7 +35,7 @@ export function PreviewSection<Item extends { id: string }>(props: PreviewSectio
   const { t } = useTranslation(['profile', 'common']);
   const styles = useStyles();
   const { title, query, renderItem, seeAllLabel, onSeeAll, action } = props;
-  const items = query.data?.pages.flatMap((page) => page.items);
+  const items = query.data && flattenPages(query.data);
   const totalCount = items && !query.hasNextPage ? items.length : props.totalCount;
 
   function renderContent() {

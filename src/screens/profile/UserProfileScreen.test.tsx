@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { type ApiStubs, createErrorResponse, neverRespond } from '../../testing/FakeApi';
+import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../testing/render';
 import { createProfile } from '../../testing/userFactories';
 
@@ -12,10 +13,6 @@ function renderProfile(api: ApiStubs = {}) {
     'GET /users/atlas/*': EMPTY_PAGE,
   };
   return renderScreen('UserProfile', { userId: 'atlas' }, { api: { ...defaultApi, ...api } });
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('hides the controls of the owner', async () => {

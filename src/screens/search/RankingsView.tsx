@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Compass from 'lucide-react-native/icons/compass';
 import Star from 'lucide-react-native/icons/star';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -13,10 +12,10 @@ import { useRankings } from '../../api/rankings';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
-import { ListCell } from '../../components/ListCell';
 import { QueryState } from '../../components/QueryState';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
+import { VirtualList } from '../../components/VirtualList';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { createStyles, radii, spacing } from '../../theme';
@@ -116,14 +115,12 @@ export function RankingsView({ onFindPeople }: { onFindPeople(): void }) {
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <VirtualList
         data={hasPodium ? rowEntries : []}
-        CellRendererComponent={ListCell}
         keyExtractor={({ user }) => user.id}
         renderItem={({ item }) => (
           <RankingRow entry={item} isViewer={item.user.id === rankings?.viewer.user.id} />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         ListHeaderComponent={header}
         ListFooterComponent={hasPodium ? <View style={styles.cardBottom} /> : null}

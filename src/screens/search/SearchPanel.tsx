@@ -9,16 +9,14 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import { EmptyState, type Illustration } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useSearchQueryText } from '../../hooks/useSearchQueryText';
 import { createStyles } from '../../theme';
 import { AdventureResults, CollectionResults, UserResults } from './resultLists';
-
-const DEBOUNCE_DELAY_MS = 300;
 
 const SEGMENTS = ['users', 'adventures', 'collections'] as const;
 
@@ -37,7 +35,6 @@ const ILLUSTRATIONS: Record<Segment, ComponentProps<typeof Illustration>> = {
 };
 
 interface SearchPanelProps {
-  /** Trimmed. */
   text: string;
   onClear(): void;
   onClose(): void;
@@ -47,7 +44,7 @@ export function SearchPanel({ text, onClear, onClose }: SearchPanelProps) {
   const { t } = useTranslation('search');
   const styles = useStyles();
   const [segment, setSegment] = useState<Segment>('users');
-  const [debouncedText] = useDebounce(text, DEBOUNCE_DELAY_MS);
+  const debouncedText = useSearchQueryText(text);
   const ResultList = RESULT_LISTS[segment];
   useBackButton(onClose);
 
@@ -60,7 +57,7 @@ export function SearchPanel({ text, onClear, onClose }: SearchPanelProps) {
         onChange={setSegment}
         style={styles.segments}
       />
-      {text === '' || debouncedText === '' ? (
+      {debouncedText === '' ? (
         <ScreenScrollView>
           <EmptyState
             {...ILLUSTRATIONS[segment]}

@@ -68,7 +68,7 @@ export function SearchScreen() {
       {text === null ? (
         <RankingsView onFindPeople={startSearch} />
       ) : (
-        <SearchPanel text={text.trim()} onClear={startSearch} onClose={closeSearch} />
+        <SearchPanel text={text} onClear={startSearch} onClose={closeSearch} />
       )}
     </Screen>
   );

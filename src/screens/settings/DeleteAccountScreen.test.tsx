@@ -1,9 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { selectUploads } from '../../offline/uploads/uploadTable';
 import { updatePreferences } from '../../preferences/preferencesStore';
 import { getSession } from '../../session/sessionStore';
 import { type ApiStubs, createErrorResponse, neverRespond } from '../../testing/FakeApi';
+import { pressButton } from '../../testing/interactions';
 import { renderScreen } from '../../testing/render';
 import { createMe } from '../../testing/sessionFactories';
 import { enqueueTestMatch } from '../../testing/uploadHelpers';
@@ -18,10 +19,6 @@ async function renderWithQueuedPhoto(api: ApiStubs = {}) {
   });
   await act(enqueueTestMatch);
   return context;
-}
-
-function pressButton(name: string) {
-  return userEvent.press(screen.getByRole('button', { name }));
 }
 
 async function deleteAccount() {

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { updatePreferences } from '../../preferences/preferencesStore';
 import { createErrorResponse, neverRespond } from '../../testing/FakeApi';
 import { FakeUploadServer } from '../../testing/FakeUploadServer';
+import { pressButton } from '../../testing/interactions';
 import { renderScreen, type TestOptions } from '../../testing/render';
 import { enqueueTestMatch } from '../../testing/uploadHelpers';
 
@@ -12,10 +13,6 @@ async function renderUploads(options: TestOptions) {
   const context = await renderScreen('Uploads', undefined, options);
   await act(() => enqueueTestMatch('Old mill'));
   return context;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('says that a photo waits for a connection', async () => {

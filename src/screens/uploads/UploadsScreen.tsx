@@ -1,22 +1,23 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMutation } from '@tanstack/react-query';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wifi from 'lucide-react-native/icons/wifi';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
-import { ListCell } from '../../components/ListCell';
 import { Screen } from '../../components/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { showErrorToast } from '../../components/toast';
+import { VirtualList } from '../../components/VirtualList';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useItemDisclosure } from '../../hooks/useItemDisclosure';
 import type { RootScreenProps } from '../../navigation/types';
 import { discardUpload, retryUploads } from '../../offline/uploads/enqueue';
 import type { Upload } from '../../offline/uploads/types';
@@ -36,7 +37,7 @@ function PauseBanner() {
   const isWifiRequired = pauseReason === 'wifi_required';
   const allowMobileData = {
     label: t('allowMobileData'),
-    onPress: () => updatePreferences({ isWifiOnlyUploads: false }),
+    onPress: () => updatePreferences({ isWifiOnlyUploads: false }).catch(showErrorToast),
   };
   return (
     <Banner
@@ -53,20 +54,18 @@ function UploadList({ uploads }: { uploads: Upload[] }) {
   const styles = useStyles();
   const paddingBottom = useBottomClearance();
   const pauseReason = useUploadStore((state) => state.pauseReason);
-  // The upload outlasts `isOpen`, so that the sheet keeps its text while it closes.
-  const [sheet, setSheet] = useState<{ upload: Upload; isOpen: boolean } | null>(null);
-  const closeSheet = () => setSheet(sheet && { ...sheet, isOpen: false });
-  const discard = useMutation({ mutationFn: discardUpload, onSuccess: closeSheet });
+  const sheet = useItemDisclosure<Upload>();
+  const selectedUpload = sheet.item;
+  const discard = useMutation({ mutationFn: discardUpload, onSuccess: sheet.close });
   const canRetry = pauseReason === 'unreachable' || uploads.some(({ errorCode }) => errorCode);
 
   return (
     <>
-      <FlashList
+      <VirtualList
         data={uploads}
-        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
         renderItem={({ item: upload }) => (
-          <UploadCard upload={upload} onDiscard={() => setSheet({ upload, isOpen: true })} />
+          <UploadCard upload={upload} onDiscard={() => sheet.open(upload)} />
         )}
         ListHeaderComponent={PauseBanner}
         contentContainerStyle={[styles.list, !canRetry && { paddingBottom }]}
@@ -80,13 +79,13 @@ function UploadList({ uploads }: { uploads: Upload[] }) {
           />
         </ScreenFooter>
       )}
-      {sheet && (
+      {selectedUpload && (
         <ConfirmSheet
           isOpen={sheet.isOpen}
-          onClose={closeSheet}
-          onConfirm={() => discard.mutate(sheet.upload.id)}
+          onClose={sheet.close}
+          onConfirm={() => discard.mutate(selectedUpload.id)}
           title={t('discard.title')}
-          message={t(`discard.${sheet.upload.kind}`, { title: sheet.upload.title })}
+          message={t(`discard.${selectedUpload.kind}`, { title: selectedUpload.title })}
           confirmLabel={t('discard.confirm')}
           cancelLabel={t('discard.cancel')}
           isDestructive

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { OwnAdventure } from '../../../api/generated';
 import { queryClient } from '../../../api/queryClient';
@@ -9,6 +9,7 @@ import {
   createPosition,
   createStop,
 } from '../../../testing/adventureFactories';
+import { pressButton } from '../../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../testing/render';
 
 const MATCHED_PIER = createStop('Pier', 100, { match: createMatchPhoto() });
@@ -30,7 +31,7 @@ test('the main button follows the nearest open stop', async () => {
 test('an empty slot opens the camera for its framie', async () => {
   await renderAlbum();
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Tower, not matched' }));
+  await pressButton('Tower, not matched');
 
   expect(getCurrentRoute()).toEqual({
     name: 'MatchCamera',

@@ -2,11 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ADVENTURE_ID, createOwnAdventure } from '../../../testing/adventureFactories';
 import { type ApiStubs, createErrorResponse } from '../../../testing/FakeApi';
+import { pressButton } from '../../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../testing/render';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderOpenMenu(stubs?: ApiStubs) {
   const api = {

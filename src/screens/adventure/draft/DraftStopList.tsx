@@ -6,7 +6,6 @@ import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Image from 'lucide-react-native/icons/image';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -17,7 +16,7 @@ import type { OwnStop } from '../../../api/generated';
 import { ActionSheet } from '../../../components/ActionSheet';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
-import { useDisclosure } from '../../../hooks/useDisclosure';
+import { useItemDisclosure } from '../../../hooks/useItemDisclosure';
 import { computeLegsM } from '../../../lib/routing';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles, durationsMs, spacing } from '../../../theme';
@@ -36,8 +35,7 @@ export function DraftStopList({ draft, scrollViewRef }: DraftStopListProps) {
   const { t } = useTranslation('adventure');
   const styles = useStyles();
   const { haptics } = useServices();
-  const menu = useDisclosure();
-  const [menuStop, setMenuStop] = useState<OwnStop | null>(null);
+  const menu = useItemDisclosure<OwnStop>();
   const availableStops = selectAvailableStops(draft.stops);
   const legsM = computeLegsM(availableStops);
 
@@ -49,10 +47,7 @@ export function DraftStopList({ draft, scrollViewRef }: DraftStopListProps) {
         number={routeIndex === -1 ? null : routeIndex + 1}
         legM={legsM[routeIndex - 1]}
         accessibilityHint={t('draft.stopHint')}
-        onPress={() => {
-          setMenuStop(stop);
-          menu.open();
-        }}
+        onPress={() => menu.open(stop)}
         leading={
           <Sortable.Handle>
             <View testID="drag-handle" style={styles.handle}>
@@ -91,8 +86,8 @@ export function DraftStopList({ draft, scrollViewRef }: DraftStopListProps) {
         activationAnimationDuration={durationsMs.normal}
         dropAnimationDuration={durationsMs.slow}
       />
-      {menuStop && (
-        <StopMenu stop={menuStop} draft={draft} isOpen={menu.isOpen} onClose={menu.close} />
+      {menu.item && (
+        <StopMenu stop={menu.item} draft={draft} isOpen={menu.isOpen} onClose={menu.close} />
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { OwnStop } from '../../../api/generated';
 import {
@@ -13,6 +13,7 @@ import {
   neverRespond,
   type RecordedRequest,
 } from '../../../testing/FakeApi';
+import { pressButton } from '../../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../testing/render';
 
 const PIER = createStop('Pier', 0);
@@ -38,10 +39,6 @@ function renderDraft(stops: OwnStop[], api?: ApiStubs) {
       },
     },
   );
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function findStop(name: string) {

@@ -1,19 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { useFramieSearch, useFramiesInBounds } from '../../../api/framies';
 import type { FramieSummary, PublicStop } from '../../../api/generated';
+import { MAX_SEARCH_LENGTH } from '../../../api/search';
 import { EmptyState } from '../../../components/EmptyState';
-import { ListCell } from '../../../components/ListCell';
 import { type BaseMapHandle, ClusteredPhotoMap } from '../../../components/map';
 import { QueryState } from '../../../components/QueryState';
 import { SearchField } from '../../../components/SearchField';
 import { SkeletonRows } from '../../../components/Skeleton';
+import { VirtualList } from '../../../components/VirtualList';
+import { useSearchQueryText } from '../../../hooks/useSearchQueryText';
 import { createFittedCamera } from '../../../lib/mapCamera';
 import { listCircleExtremes } from '../../../lib/mapGeometry';
 import { useLocationStore } from '../../../location/locationStore';
@@ -24,7 +24,6 @@ import type { Database } from '../../../services/storage';
 import { createStyles } from '../../../theme';
 import { FramieOption } from './FramieOption';
 
-const SEARCH_DEBOUNCE_MS = 250;
 const NEARBY_RADIUS_M = 450;
 const ZOOM_OUT_LEVELS = 2;
 const CAMERA_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -53,7 +52,7 @@ export function FramieBrowser({ stops, selectedIds, onToggle }: FramieBrowserPro
   const [initialCamera] = useState(() => createInitialCamera(stops, database));
   const [region, setRegion] = useState<MapRegion | null>(null);
   const [text, setText] = useState('');
-  const [searchText] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
+  const searchText = useSearchQueryText(text);
   const isSearching = text.trim() !== '';
   const areaQuery = useFramiesInBounds(region?.bounds ?? null);
   const searchQuery = useFramieSearch(searchText);
@@ -113,6 +112,7 @@ export function FramieBrowser({ stops, selectedIds, onToggle }: FramieBrowserPro
       <SearchField
         placeholder={t('addStops.search')}
         value={text}
+        maxLength={MAX_SEARCH_LENGTH}
         onChangeText={setText}
         style={styles.inset}
       />
@@ -127,12 +127,10 @@ export function FramieBrowser({ stops, selectedIds, onToggle }: FramieBrowserPro
           style={[styles.inset, styles.map]}
         />
       )}
-      <FlashList
+      <VirtualList
         data={query.data?.items}
         renderItem={renderFramie}
-        CellRendererComponent={ListCell}
         keyExtractor={({ id }) => id}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListEmptyComponent={

@@ -4,6 +4,7 @@ import type { OwnStop } from '../../../api/generated';
 import { ADVENTURE_ID, createOwnAdventure, createStop } from '../../../testing/adventureFactories';
 import { createNetworkFailure } from '../../../testing/FakeApi';
 import { createFramieSummary } from '../../../testing/framieFactories';
+import { pressButton } from '../../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../testing/render';
 
 async function submitTitle(title: string, buttonName = 'Create adventure') {
@@ -42,7 +43,7 @@ describe('AdventureEditor', () => {
     });
     await submitTitle('Harbour morning');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     await waitFor(() => expect(api.getRequests('POST /adventures')).toHaveLength(2));
     const [first, second] = api.getRequests('POST /adventures');

@@ -11,6 +11,7 @@ import {
 } from '../../../testing/adventureFactories';
 import { createErrorResponse, type RecordedRequest } from '../../../testing/FakeApi';
 import { createFramieSummary } from '../../../testing/framieFactories';
+import { pressButton } from '../../../testing/interactions';
 import { getCurrentRoute, renderScreen, type TestOptions } from '../../../testing/render';
 
 const FRAMIES = [
@@ -42,10 +43,6 @@ function renderPlanner({ api, device }: TestOptions = {}, origin?: Position) {
       api: { 'GET /framies': listFramies, 'POST /adventures': createOwnAdventure(), ...api },
     },
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('Save as draft creates the previewed route, named after its town', async () => {

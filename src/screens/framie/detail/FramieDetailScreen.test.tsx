@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { MONACO_POSITION } from '../../../../dev/fakes/deviceState';
 import type { FramieDetail } from '../../../api/generated';
@@ -7,6 +7,7 @@ import { enqueueMatch } from '../../../offline/uploads/enqueue';
 import type { Services } from '../../../services';
 import { createErrorResponse } from '../../../testing/FakeApi';
 import { createFramieDetail, createFramieSummary } from '../../../testing/framieFactories';
+import { pressButton } from '../../../testing/interactions';
 import { getCurrentRoute, renderScreen, type TestOptions } from '../../../testing/render';
 
 const FRAMIE_ID = createFramieSummary().id;
@@ -22,10 +23,6 @@ function renderDetail(overrides: Partial<FramieDetail> = {}, options: TestOption
 function cacheFramie({ database }: Services) {
   const items = [createFramieSummary()];
   storeViewportFramies(database, { bounds: [7, 43, 8, 44], items, isTruncated: false });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('shows the distance from the user', async () => {

@@ -6,6 +6,7 @@ import { useUploadStore } from '../../../offline/uploads/uploadStore';
 import type { Services } from '../../../services';
 import { createErrorResponse } from '../../../testing/FakeApi';
 import { createFramieDetail, createFramieSummary } from '../../../testing/framieFactories';
+import { pressButton } from '../../../testing/interactions';
 import { getCurrentRoute, renderScreen, type TestOptions } from '../../../testing/render';
 import { createMe } from '../../../testing/sessionFactories';
 import { readDraft, writeDraft } from './draftStorage';
@@ -25,10 +26,6 @@ function renderEditFramie(overrides: Partial<FramieDetail> = {}, api: TestOption
     { framieId: framie.id },
     { api: { 'GET /framies/framie-1': framie, 'PATCH /framies/*': framie, ...api } },
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function typeTitle(title: string) {
