@@ -20,6 +20,8 @@ export interface DeviceSettings {
   isCameraAvailable: boolean;
   /** File name of the seed photo that the picker returns; null cancels the picker. */
   libraryPhoto: string | null;
+  /** The system text size; 2 is 200%. The preview reads it at launch. */
+  fontScale: number;
 }
 
 export type DeviceSettingsUpdate = Partial<Omit<DeviceSettings, 'permissions'>> & {
@@ -58,6 +60,7 @@ export const DEFAULT_SETTINGS: DeviceSettings = {
   cameraScene: 'pont-du-gard.jpg',
   isCameraAvailable: true,
   libraryPhoto: 'gallery-staircase.jpg',
+  fontScale: 1,
 };
 
 export const EMPTY_ACTIVITY: DeviceActivity = {

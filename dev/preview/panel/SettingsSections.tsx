@@ -71,6 +71,15 @@ export function SettingsSections({ device }: { device: FakeDevice }) {
         value={settings.libraryPhoto ?? ''}
         onChange={(libraryPhoto) => device.configure({ libraryPhoto })}
       />
+      <SelectField
+        label="Font scale"
+        options={['1', '1.3', '2']}
+        value={String(settings.fontScale)}
+        onChange={(fontScale) => {
+          device.configure({ fontScale: Number(fontScale) });
+          location.reload();
+        }}
+      />
       <button onClick={() => device.runBackgroundTask()}>Run background fetch</button>
 
       <h2>Permissions</h2>
