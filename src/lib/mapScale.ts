@@ -3,7 +3,7 @@ import type { MapRegion } from '../services/map';
 import { METRES_PER_FOOT, METRES_PER_MILE } from './format';
 
 const EQUATOR_LENGTH_M = 40_075_016.686;
-const TILE_SIZE = 512;
+export const TILE_SIZE = 512;
 const MAX_BAR_WIDTH = 88;
 /** formatDistance switches from feet to miles here. */
 const MAX_FEET = 1000;

@@ -1,12 +1,13 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { Position } from '../../lib/geo';
 import { createFittedCamera } from '../../lib/mapCamera';
 import { createRouteGeometry } from '../../lib/mapGeometry';
-import type { MapMarker, MapOverlay, MapPadding } from '../../services/map';
+import { separateMarkers } from '../../lib/mapMarkers';
+import type { MapMarker, MapOverlay, MapPadding, MapRegion } from '../../services/map';
 import { useTheme } from '../../theme';
 import { BaseMap, type BaseMapProps } from './BaseMap';
-import { StopMarker } from './StopMarker';
+import { STOP_DISC_SIZE, StopMarker } from './StopMarker';
 
 /** In line widths. With round caps, a dash of almost no length is a dot. */
 const DOTTED_PATTERN = [0.1, 2.2];
@@ -32,14 +33,28 @@ export function RouteMap<Stop extends RouteStop>({
   highlightedStopId,
   cameraPadding,
   onStopPress,
+  onRegionChange,
   ...mapProps
 }: RouteMapProps<Stop>) {
   const { colors } = useTheme();
+  const [zoom, setZoom] = useState<number | null>(null);
+
+  const markerPositions = useMemo(
+    () => (zoom === null ? stops : separateMarkers(stops, zoom, STOP_DISC_SIZE)),
+    [stops, zoom],
+  );
 
   const overlays = useMemo<MapOverlay[]>(() => {
     const line = { color: colors.primary, width: 3, dashArray: DOTTED_PATTERN };
-    return stops.length > 1 ? [{ id: 'route', data: createRouteGeometry(stops), line }] : [];
-  }, [colors.primary, stops]);
+    return markerPositions.length > 1
+      ? [{ id: 'route', data: createRouteGeometry(markerPositions), line }]
+      : [];
+  }, [colors.primary, markerPositions]);
+
+  function handleRegionChange(region: MapRegion) {
+    setZoom(region.zoom);
+    onRegionChange?.(region);
+  }
 
   function createMarker(stop: Stop, index: number): MapMarker {
     const onPress = onStopPress && (() => onStopPress(stop));
@@ -52,7 +67,13 @@ export function RouteMap<Stop extends RouteStop>({
         onActivate={onPress}
       />
     );
-    return { id: stop.id, position: stop, anchor: 'center', element, onPress };
+    return {
+      id: stop.id,
+      position: markerPositions[index] ?? stop,
+      anchor: 'center',
+      element,
+      onPress,
+    };
   }
 
   return (
@@ -61,6 +82,7 @@ export function RouteMap<Stop extends RouteStop>({
       camera={createFittedCamera(stops, cameraPadding)}
       markers={stops.map(createMarker)}
       overlays={overlays}
+      onRegionChange={handleRegionChange}
     />
   );
 }

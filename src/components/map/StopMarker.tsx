@@ -6,7 +6,7 @@ import { createStyles } from '../../theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
-const DISC_SIZE = 26;
+export const STOP_DISC_SIZE = 26;
 
 interface StopMarkerProps {
   /** Counted from 1. */
@@ -58,8 +58,8 @@ const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
   },
   halo: { borderRadius: radii.pill, backgroundColor: colors.primary, opacity: 0.22 },
   disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
+    width: STOP_DISC_SIZE,
+    height: STOP_DISC_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
