@@ -16,6 +16,7 @@ import { createStyles } from '../../../theme';
 import { MatchProgressBar, MatchRatio } from '../MatchProgress';
 import { PhotoStrip } from '../PhotoStrip';
 import { StopThumbnail } from '../StopThumbnail';
+import { selectPreviewStops } from './previewStops';
 
 interface AdventureCardProps {
   adventure: OwnAdventureSummary;
@@ -35,7 +36,7 @@ export const AdventureCard = memo(function AdventureCardView({ adventure }: Adve
     return (
       <Card onPress={openAdventure} style={styles.activeCard}>
         <PhotoStrip
-          items={adventure.previewStops}
+          items={selectPreviewStops(adventure)}
           renderPhoto={(stop, style) => <StopThumbnail stop={stop} size="card" style={style} />}
         />
         <View style={styles.row}>
