@@ -9,6 +9,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { Icon, type IconComponent } from '../components/Icon';
 import { PressableScale } from '../components/PressableScale';
+import { TabBarScrim } from '../components/TabBarScrim';
 import { Text } from '../components/Text';
 import { useTabBarOffset } from '../hooks/useBottomClearance';
 import { createStyles, spacing, timings } from '../theme';
@@ -81,22 +82,26 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom, width: barWidth }]}>
-      <Animated.View style={[styles.pill, slideStyle]} />
-      {state.routes.map((route, index) => (
-        <Tab
-          key={route.key}
-          name={route.name as keyof TabParamList}
-          isSelected={index === state.index}
-          width={index === state.index ? PILL_WIDTH : iconTabWidth}
-          onPress={() => selectTab(route)}
-        />
-      ))}
-    </View>
+    <>
+      {/* The map stays visible to the bottom edge. */}
+      {state.routes[state.index]?.name !== 'Explore' && <TabBarScrim color="background" />}
+      <View role="tablist" style={[styles.bar, { bottom, width: barWidth }]}>
+        <Animated.View style={[styles.pill, slideStyle]} />
+        {state.routes.map((route, index) => (
+          <Tab
+            key={route.key}
+            name={route.name as keyof TabParamList}
+            isSelected={index === state.index}
+            width={index === state.index ? PILL_WIDTH : iconTabWidth}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, scheme, shadows, sizes }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
   bar: {
     position: 'absolute',
     height: sizes.tabBar,
@@ -105,9 +110,7 @@ const useStyles = createStyles(({ colors, radii, scheme, shadows, sizes }) => ({
     padding: BAR_PADDING,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
-    // A shadow alone does not separate the bar from dark cards.
-    boxShadow:
-      scheme === 'dark' ? `0 0 0 1px ${colors.border}, ${shadows.floating}` : shadows.floating,
+    boxShadow: shadows.floating,
   },
   pill: {
     position: 'absolute',

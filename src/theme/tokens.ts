@@ -40,3 +40,12 @@ export const shadows = {
   control: '0 2px 6px rgba(12, 24, 18, 0.1)',
   floating: '0 8px 24px rgba(12, 24, 18, 0.16)',
 };
+
+const DARK_OUTLINE = '0 0 0 1px rgba(255, 255, 255, 0.1)';
+
+/** A shadow alone does not separate a control from a dark card or map. */
+export const darkShadows: typeof shadows = {
+  ...shadows,
+  control: `${DARK_OUTLINE}, ${shadows.control}`,
+  floating: `${DARK_OUTLINE}, ${shadows.floating}`,
+};

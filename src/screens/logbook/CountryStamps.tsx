@@ -62,8 +62,15 @@ export function CountryStamps({ countries, selectedCode, onSelect, style }: Coun
 
 const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  row: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
   stamp: {
+    flexGrow: 1,
+    maxWidth: 160,
     padding: 5,
     borderRadius: radii.md,
     backgroundColor: colors.surface,

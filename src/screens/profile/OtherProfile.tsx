@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Link from 'lucide-react-native/icons/link';
-import Share from 'lucide-react-native/icons/share';
+import Share2 from 'lucide-react-native/icons/share-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -68,7 +68,7 @@ export function OtherProfile({ storedProfile }: { storedProfile: UserProfile }) 
       <ScreenHeader
         trailing={
           <>
-            <IconButton icon={Share} label={t('share')} onPress={shareLink} />
+            <IconButton icon={Share2} label={t('share')} onPress={shareLink} />
             <IconButton icon={Ellipsis} label={t('common:actions.more')} onPress={menu.open} />
           </>
         }

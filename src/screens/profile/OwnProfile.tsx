@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
-import Share from 'lucide-react-native/icons/share';
+import Share2 from 'lucide-react-native/icons/share-2';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -62,7 +62,7 @@ export function OwnProfile() {
         />
         <Button
           label={t('share')}
-          icon={Share}
+          icon={Share2}
           variant="outline"
           size="small"
           onPress={shareLink}
