@@ -9,13 +9,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { createStyles, durationsMs, spacing } from '../theme';
+import { createStyles, durationsMs, sizes, spacing } from '../theme';
 import { Banner } from './Banner';
 import { PointsBadge } from './PointsBadge';
 import { hideToast, type Toast, useToastStore } from './toast';
 
 const DISPLAY_DURATION_MS = 4000;
 const ACTION_DISPLAY_DURATION_MS = 8000;
+/** Clears the header row, so that Back stays visible and pressable. */
+const TOP_OFFSET = sizes.touchTarget + 2 * spacing.sm;
 const KIND_ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
 
 function ToastView({ toast }: { toast: Toast }) {
@@ -40,7 +42,7 @@ function ToastView({ toast }: { toast: Toast }) {
     <Animated.View
       role="status"
       entering={FadeInUp.duration(durationsMs.slow)}
-      style={[styles.container, !action && styles.passive, { top: insets.top + spacing.sm }]}
+      style={[styles.container, !action && styles.passive, { top: insets.top + TOP_OFFSET }]}
     >
       <Banner
         message={message}
@@ -70,9 +72,9 @@ export function ToastHost() {
   return <ToastView toast={toast} />;
 }
 
-const useStyles = createStyles(({ shadows, sizes }) => ({
+const useStyles = createStyles(({ shadows }) => ({
   container: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
-  // The toast covers the header, whose buttons must stay pressable.
+  // The controls under a toast without an action stay pressable.
   passive: { pointerEvents: 'none' },
   banner: { minHeight: sizes.control, boxShadow: shadows.floating },
 }));
