@@ -86,7 +86,7 @@ export const framie = {
     imprecise: 'Your location isn’t precise enough, so place this framie by hand.',
     dropPin: 'Drop a pin',
     movePin: 'Move pin',
-    coordinates: '{{lat}}, {{lng}}',
+    coordinates: '{{latitude}}, {{longitude}}',
     locked: 'Other travellers rely on this spot, so its pin can’t move.',
     pickerTitle: 'Move the map under the pin',
     useMyLocation: 'Use my location',

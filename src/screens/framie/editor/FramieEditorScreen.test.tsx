@@ -59,6 +59,12 @@ describe('a new framie', () => {
     expect(upload?.payload).toMatchObject({ title: 'Harbour steps', ...MONACO_POSITION });
   });
 
+  test('shows its coordinates while it has no place label', async () => {
+    await renderNewFramie(OFFLINE);
+
+    expect(await screen.findByText('43.7362, 7.4222')).toBeOnTheScreen();
+  });
+
   test('is not saved without a cover', async () => {
     await renderNewFramie();
     await typeTitle('Harbour steps');

@@ -10,9 +10,10 @@ const COORDINATE_DECIMALS = 4;
 export function PlaceLabelText({ position, ...props }: TextProps & { position: Position }) {
   const { t } = useTranslation('framie');
   const placeLabel = usePlaceLabel(position);
+  // i18next reserves the option `lng` for the language.
   const coordinates = t('position.coordinates', {
-    lat: position.lat.toFixed(COORDINATE_DECIMALS),
-    lng: position.lng.toFixed(COORDINATE_DECIMALS),
+    latitude: position.lat.toFixed(COORDINATE_DECIMALS),
+    longitude: position.lng.toFixed(COORDINATE_DECIMALS),
   });
   return <Text {...props}>{placeLabel ?? coordinates}</Text>;
 }
