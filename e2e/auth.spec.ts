@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { getCurrentUser, type SignInRequest, signOut } from '../src/api/generated';
-import { createCredentials, expect, test, TestUser, waitForMailLink } from './support';
+import { createCredentials, expect, getButton, test, TestUser, waitForMailLink } from './support';
 
 const getExploreTab = (page: Page) => page.getByRole('tab', { name: 'Explore' });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function fillCredentials(page: Page, { email, password }: SignInRequest) {
   await page.getByLabel('Email', { exact: true }).fill(email);

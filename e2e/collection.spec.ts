@@ -1,12 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { getCollection, listCollections } from '../src/api/generated';
-import { API_URL, expect, test, TestUser } from './support';
+import { API_URL, expect, getButton, test, TestUser } from './support';
 import { createCompletedAdventure, createFilledCollection } from './support/collections';
 
 const JPEG_SIGNATURE = 'ffd8ff';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function getWidth(locator: Locator) {
   return (await locator.boundingBox())!.width;

@@ -1,19 +1,14 @@
-import type { Page } from '@playwright/test';
-
 import {
   deleteMatch,
   getCollection,
   listCollections,
   updateCollection,
 } from '../../src/api/generated';
-import { API_URL, type TestUser } from '../support';
+import { API_URL, getButton, type TestUser } from '../support';
 import { createFilledCollection } from '../support/collections';
 import { test } from '../support/screenshots';
 
 const LONG_TITLE = 'Three unhurried afternoons among the very old stones of town';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function fetchLargestCollection({ client }: TestUser) {
   const { data: page } = await listCollections({ client });

@@ -1,11 +1,6 @@
-import type { Page } from '@playwright/test';
-
-import { API_URL } from '../support';
+import { API_URL, getButton } from '../support';
 import { openLogbook } from '../support/collections';
 import { test } from '../support/screenshots';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 test('timeline, map and match', async ({ captureScreen, device, page, signInAs }) => {
   await signInAs();

@@ -7,37 +7,23 @@ import { categoryIcons } from './categoryIcons';
 import { Chip, type ChipProps } from './Chip';
 
 interface CategoryChipsProps {
-  selectedCategories: readonly Category[];
-  onPress(category: Category): void;
-  /** `checkbox` when several categories can be selected. */
-  role?: ChipProps['role'];
-  variant?: ChipProps['variant'];
+  value: Category;
+  onChange(category: Category): void;
 }
 
 /** The categories as wrapping chips, for forms. */
-export function CategoryChips({
-  selectedCategories,
-  onPress,
-  role = 'radio',
-  variant,
-}: CategoryChipsProps) {
+export function CategoryChips({ value, onChange }: CategoryChipsProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View
-      role={role === 'radio' ? 'radiogroup' : 'group'}
-      aria-label={t('categoryLabel')}
-      style={styles.wrappingRow}
-    >
+    <View role="radiogroup" aria-label={t('categoryLabel')} style={styles.wrappingRow}>
       {CATEGORIES.map((category) => (
         <Chip
           key={category}
           label={t(`category.${category}`)}
           icon={categoryIcons[category]}
-          isSelected={selectedCategories.includes(category)}
-          onPress={() => onPress(category)}
-          role={role}
-          variant={variant}
+          isSelected={value === category}
+          onPress={() => onChange(category)}
         />
       ))}
     </View>

@@ -1,4 +1,9 @@
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import {
+  AxiosError,
+  type AxiosResponse,
+  CanceledError,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 
 import type { ErrorCode } from '../api/generated';
 
@@ -30,6 +35,17 @@ export function createNetworkFailure(): Failure {
 /** For a loading state. */
 export function neverRespond(): Promise<never> {
   return new Promise(() => {});
+}
+
+export function createPage<Item>(items: Item[], nextCursor: string | null = null) {
+  return { items, nextCursor };
+}
+
+/** A real adapter rejects an aborted request, which lets the caller clear its timeouts. */
+function rejectOnAbort({ signal }: InternalAxiosRequestConfig): Promise<never> {
+  return new Promise((_, reject) =>
+    signal?.addEventListener?.('abort', () => reject(new CanceledError())),
+  );
 }
 
 type ResponseBody = object | string | null;
@@ -70,7 +86,10 @@ export class FakeApi {
     this.requests.push(request);
     const [, stub = createNetworkFailure()] =
       this.stubs.find(([pattern]) => matchesRoute(pattern, request.route)) ?? [];
-    const data: unknown = typeof stub === 'function' ? await stub(request) : stub;
+    const data: unknown =
+      typeof stub === 'function'
+        ? await Promise.race([stub(request), rejectOnAbort(config)])
+        : stub;
     const response = { status: 200, statusText: '', headers: {}, config, data };
     if (data instanceof Failure) {
       const errorResponse = data.response ? { ...response, ...data.response } : undefined;

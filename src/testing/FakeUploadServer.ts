@@ -1,10 +1,6 @@
-import type { FramieCreate, MatchCreate, PointEventKind, Rewards } from '../api/generated';
+import type { FramieCreate, MatchCreate, Rewards } from '../api/generated';
 import { type ApiStubs, createErrorResponse, type RecordedRequest } from './FakeApi';
-
-export function createRewards(kind: PointEventKind, points: number): Rewards {
-  const event = { id: 'event', kind, points, refId: 'subject', subjectTitle: '', createdAt: '' };
-  return { pointEvents: [event], newMedals: [], completedAdventures: [] };
-}
+import { createPointEvent, createRewards } from './rewardFactories';
 
 interface AcceptedRecord {
   body: FramieCreate | MatchCreate;
@@ -19,7 +15,7 @@ export class FakeUploadServer {
   /** Framies and matches by id, in order of acceptance. */
   readonly records = new Map<string, AcceptedRecord>();
   readonly photoContentsByPath = new Map<string, string>();
-  matchRewards = createRewards('match', 20);
+  matchRewards = createRewards([createPointEvent()]);
   private uploadCount = 0;
 
   readonly uploadMedia = async ({ body }: RecordedRequest) => {
@@ -30,7 +26,10 @@ export class FakeUploadServer {
   };
 
   readonly createFramie = (request: RecordedRequest) =>
-    this.createOnce(request, createRewards('framie_created', 10));
+    this.createOnce(
+      request,
+      createRewards([createPointEvent({ kind: 'framie_created', points: 10 })]),
+    );
 
   readonly createMatch = (request: RecordedRequest) => this.createOnce(request, this.matchRewards);
 

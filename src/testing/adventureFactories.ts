@@ -9,6 +9,7 @@ import type {
 } from '../api/generated';
 import type { Position } from '../lib/geo';
 import type { RecordedRequest } from './FakeApi';
+import { createRewards } from './rewardFactories';
 
 const METRES_PER_DEGREE = 111_195;
 
@@ -113,8 +114,7 @@ export function createAdventureListStub(adventures: OwnAdventureSummary[], pageS
 /** The rewards for completing `createOwnAdventure()`. */
 export function createCompletionRewards(overrides: Partial<Rewards> = {}): Rewards {
   return {
-    pointEvents: [],
-    newMedals: [],
+    ...createRewards(),
     completedAdventures: [{ id: ADVENTURE_ID, title: 'Harbour morning', stopCount: 2, points: 60 }],
     ...overrides,
   };

@@ -5,6 +5,7 @@ import type {
   MatchDetail,
   SavedCollection,
 } from '../api/generated';
+import { createPointEvent, createRewards } from './rewardFactories';
 import { createMe } from './sessionFactories';
 
 export function createLogbookEntry(overrides: Partial<LogbookEntry> = {}): LogbookEntry {
@@ -79,15 +80,6 @@ export function createSavedCollection({
   points = 0,
   ...overrides
 }: Partial<CollectionDetail> & { points?: number } = {}): SavedCollection {
-  const collection = createCollectionDetail(overrides);
-  const pointEvent = {
-    id: 'event-1',
-    kind: 'collection_shared',
-    points,
-    refId: collection.id,
-    subjectTitle: collection.title,
-    createdAt: collection.createdAt,
-  } as const;
-  const pointEvents = points === 0 ? [] : [pointEvent];
-  return { ...collection, rewards: { pointEvents, newMedals: [], completedAdventures: [] } };
+  const pointEvents = points === 0 ? [] : [createPointEvent({ kind: 'collection_shared', points })];
+  return { ...createCollectionDetail(overrides), rewards: createRewards(pointEvents) };
 }

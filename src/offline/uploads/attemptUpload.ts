@@ -20,7 +20,7 @@ export type AttemptResult =
 /** Codes of failures that a dead link, a captive portal or a proxy can cause. */
 const CONNECTION_ERROR_CODES = ['timeout', 'unreachable', 'unknown'];
 
-async function isConnectionAtFault(error: ApiError, wasInBackground: boolean): Promise<boolean> {
+async function isConnectionFailure(error: ApiError, wasInBackground: boolean): Promise<boolean> {
   // The system suspends an app in the background, which drops its connections.
   if (wasInBackground && error.status === undefined) {
     return true;
@@ -76,7 +76,7 @@ export async function attemptUpload(
       return { type: 'aborted' };
     }
     const apiError = error instanceof ApiError ? error : new ApiError({ code: 'unknown' });
-    if (await isConnectionAtFault(apiError, wasInBackground)) {
+    if (await isConnectionFailure(apiError, wasInBackground)) {
       return { type: 'unreachable' };
     }
     return recordFailure(services, upload, apiError);

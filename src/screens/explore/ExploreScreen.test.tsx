@@ -4,7 +4,7 @@ import { MONACO_POSITION, SYSTEM_SETTINGS_URL } from '../../../dev/fakes/deviceS
 import type { FramieSummary } from '../../api/generated';
 import { loadViewedArea, saveViewedArea, storeViewportFramies } from '../../offline/framieCache';
 import { readLastSearchedPlace, saveLastSearchedPlace } from '../../preferences/lastSearchedPlace';
-import { createErrorResponse, neverRespond } from '../../testing/FakeApi';
+import { createErrorResponse, createPage, neverRespond } from '../../testing/FakeApi';
 import { createFramieSummary } from '../../testing/framieFactories';
 import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderApp, type TestContext } from '../../testing/render';
@@ -232,7 +232,7 @@ describe('location permission', () => {
 describe('search', () => {
   const api = {
     'GET /search/places': { items: [LYON] },
-    'GET /search/framies': { items: [STALL], nextCursor: null },
+    'GET /search/framies': createPage([STALL]),
   };
 
   test('a chosen place is stored as the last searched place', async () => {

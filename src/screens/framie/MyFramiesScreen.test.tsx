@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { enqueueFramie } from '../../offline/uploads/enqueue';
+import { createPage } from '../../testing/FakeApi';
 import { createFramieSummary } from '../../testing/framieFactories';
 import { renderScreen } from '../../testing/render';
 
 function renderMyFramies(items: object[]) {
   return renderScreen('MyFramies', undefined, {
-    api: { 'GET /me/framies': { items, nextCursor: null } },
+    api: { 'GET /me/framies': createPage(items) },
   });
 }
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Tag } from '../../components/Tag';
-import type { UploadStatus } from './listedFramie';
+import type { UnsentStatus } from './listedFramie';
 
-export function UploadTag({ status }: { status: UploadStatus }) {
+export function UploadTag({ status }: { status: UnsentStatus }) {
   const { t } = useTranslation('framie');
   return (
     <View>

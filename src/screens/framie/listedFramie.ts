@@ -5,17 +5,17 @@ import type { Upload } from '../../offline/uploads/types';
 import { useQueuedFramies } from '../../offline/uploads/uploadStore';
 
 /** The state of a photo that the server does not have. */
-export type UploadStatus = 'pending' | 'failed';
+export type UnsentStatus = 'pending' | 'failed';
 
 /** A framie from the server, or one that is still in the upload queue. */
 export interface ListedFramie extends Omit<FramieSummary, 'coverPath'> {
   coverPath: string | null;
   localUri?: string;
   status?: FramieStatus;
-  uploadStatus?: UploadStatus;
+  uploadStatus?: UnsentStatus;
 }
 
-export function getUploadStatus({ status }: Upload): UploadStatus | undefined {
+export function getUploadStatus({ status }: Upload): UnsentStatus | undefined {
   return status === 'accepted' ? undefined : status;
 }
 

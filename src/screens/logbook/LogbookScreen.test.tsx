@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import type { LogbookEntry } from '../../api/generated';
 import { enqueueMatch } from '../../offline/uploads/enqueue';
 import { createLogbookEntry } from '../../testing/collectionFactories';
-import { type ApiStubs, createErrorResponse, type RecordedRequest } from '../../testing/FakeApi';
+import {
+  type ApiStubs,
+  createErrorResponse,
+  createPage,
+  type RecordedRequest,
+} from '../../testing/FakeApi';
 import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../testing/render';
 
@@ -21,10 +25,6 @@ const SUMMARY = {
     { code: 'JP', name: 'Japan', matchCount: 1 },
   ],
 };
-
-function createPage(items: LogbookEntry[], nextCursor: string | null = null) {
-  return { items, nextCursor };
-}
 
 function renderLogbook(api: ApiStubs) {
   return renderScreen('Logbook', undefined, { api: { 'GET /matches/summary': SUMMARY, ...api } });

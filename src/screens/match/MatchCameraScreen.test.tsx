@@ -8,6 +8,7 @@ import { storeFramies } from '../../offline/framieCache';
 import { ADVENTURE_ID, createOwnAdventure } from '../../testing/adventureFactories';
 import { createErrorResponse } from '../../testing/FakeApi';
 import { createFramieDetail, createFramieSummary } from '../../testing/framieFactories';
+import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderApp, renderScreen, type TestOptions } from '../../testing/render';
 import { enqueueTestFramie, listUploads } from '../../testing/uploadHelpers';
 
@@ -23,10 +24,6 @@ function renderCamera({ api, ...options }: TestOptions = {}) {
 }
 
 const getShutter = () => screen.getByRole('button', { name: 'Take photo' });
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function takePhoto() {
   await waitFor(() => expect(getShutter()).toBeEnabled());

@@ -1,7 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import type { ModerationItem } from '../../api/generated';
-import { type ApiStubs, createErrorResponse, neverRespond } from '../../testing/FakeApi';
+import {
+  type ApiStubs,
+  createErrorResponse,
+  createPage,
+  neverRespond,
+} from '../../testing/FakeApi';
 import { pressButton } from '../../testing/interactions';
 import { renderScreen } from '../../testing/render';
 import { createMe } from '../../testing/sessionFactories';
@@ -23,7 +28,7 @@ const item: ModerationItem = {
   ],
   listedAt: '2026-03-02T08:00:00Z',
 };
-const page = { items: [item], nextCursor: null };
+const page = createPage([item]);
 
 function renderModeration(api: ApiStubs = {}) {
   return renderScreen('Moderation', undefined, {

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { UserListItem } from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
+import { createPage } from '../../testing/FakeApi';
 import { getCurrentRoute, renderScreen } from '../../testing/render';
 import { createMe } from '../../testing/sessionFactories';
 import { createUser } from '../../testing/userFactories';
@@ -14,7 +15,7 @@ function renderFollowing(userId: string, items: UserListItem[]) {
     { userId, kind: 'following' },
     {
       api: {
-        'GET /users/*/following': { items, nextCursor: null },
+        'GET /users/*/following': createPage(items),
         'DELETE /users/*/follow': null,
       },
     },

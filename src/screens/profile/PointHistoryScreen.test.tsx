@@ -1,18 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
+import { createPage } from '../../testing/FakeApi';
 import { renderScreen } from '../../testing/render';
+import { createPointEvent } from '../../testing/rewardFactories';
 
 function renderHistory(pointValues: number[]) {
-  const items = pointValues.map((points, index) => ({
-    id: `event-${index}`,
-    kind: 'match',
-    points,
-    refId: 'match-1',
-    subjectTitle: 'Pont du Gard',
-    createdAt: '2026-05-15T10:00:00Z',
-  }));
+  const items = pointValues.map((points, index) =>
+    createPointEvent({ id: `event-${index}`, points }),
+  );
   return renderScreen('PointHistory', undefined, {
-    api: { 'GET /me/points': { items, nextCursor: null } },
+    api: { 'GET /me/points': createPage(items) },
   });
 }
 

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
+import { createPage } from '../../testing/FakeApi';
 import { renderWithProviders, type TestOptions } from '../../testing/render';
 import { createMe } from '../../testing/sessionFactories';
 import { createMedal, createProfile, createUser } from '../../testing/userFactories';
@@ -61,7 +62,7 @@ test('lists private collections', async () => {
     createdAt: '2026-05-01T10:00:00Z',
   };
 
-  await renderProfile({ api: { 'GET /collections': { items: [collection], nextCursor: null } } });
+  await renderProfile({ api: { 'GET /collections': createPage([collection]) } });
 
   expect(await screen.findByText('Berlin at dusk')).toBeVisible();
 });

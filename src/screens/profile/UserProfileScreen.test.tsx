@@ -1,16 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { type ApiStubs, createErrorResponse, neverRespond } from '../../testing/FakeApi';
+import {
+  type ApiStubs,
+  createErrorResponse,
+  createPage,
+  neverRespond,
+} from '../../testing/FakeApi';
 import { pressButton } from '../../testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../testing/render';
 import { createProfile } from '../../testing/userFactories';
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
-
 function renderProfile(api: ApiStubs = {}) {
   const defaultApi = {
     'GET /users/atlas': createProfile({ followerCount: 4 }),
-    'GET /users/atlas/*': EMPTY_PAGE,
+    'GET /users/atlas/*': createPage([]),
   };
   return renderScreen('UserProfile', { userId: 'atlas' }, { api: { ...defaultApi, ...api } });
 }

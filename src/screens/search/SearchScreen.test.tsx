@@ -2,13 +2,17 @@ import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/rea
 import { DeviceEventEmitter } from 'react-native';
 
 import { queryClient } from '../../api/queryClient';
-import { createErrorResponse, neverRespond, type RecordedRequest } from '../../testing/FakeApi';
+import {
+  createErrorResponse,
+  createPage,
+  neverRespond,
+  type RecordedRequest,
+} from '../../testing/FakeApi';
 import { renderWithProviders, type TestOptions } from '../../testing/render';
 import { createUser } from '../../testing/userFactories';
 import { SearchScreen } from './SearchScreen';
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
-const ATLAS_PAGE = { items: [createUser('atlas')], nextCursor: null };
+const ATLAS_PAGE = createPage([createUser('atlas')]);
 
 async function openSearch(options: TestOptions = {}) {
   const context = await renderWithProviders(<SearchScreen />, options);
@@ -79,7 +83,7 @@ test.each([
   ['Adventures', 'GET /search/adventures'],
   ['Collections', 'GET /search/collections'],
 ])('names the text when %s has no result', async (segment, route) => {
-  await openSearch({ api: { [route]: EMPTY_PAGE } });
+  await openSearch({ api: { [route]: createPage([]) } });
 
   await userEvent.press(screen.getByRole('tab', { name: segment }));
   enterText('fjords');

@@ -4,7 +4,7 @@ import { SYSTEM_SETTINGS_URL } from '../../../dev/fakes/deviceState';
 import { EXPORT_FILE_NAME } from '../../api/exportFile';
 import { usePreferencesStore } from '../../preferences/preferencesStore';
 import { endSession } from '../../session/sessionLifecycle';
-import { createNetworkFailure, neverRespond } from '../../testing/FakeApi';
+import { createNetworkFailure, createPage, neverRespond } from '../../testing/FakeApi';
 import { renderScreen, type TestOptions } from '../../testing/render';
 import { createMe } from '../../testing/sessionFactories';
 import { enqueueTestMatch } from '../../testing/uploadHelpers';
@@ -140,12 +140,12 @@ test('warns about pending photos before signing out', async () => {
 test('removes an unblocked user from the list', async () => {
   const user = { id: 'user-atlas', handle: 'atlas', displayName: 'Atlas', avatarPath: null };
   const { api } = await renderScreen('BlockedUsers', undefined, {
-    api: { 'GET /me/blocked-users': { items: [user], nextCursor: null } },
+    api: { 'GET /me/blocked-users': createPage([user]) },
   });
   await screen.findByText('Atlas');
   api.stub({
     'DELETE /users/user-atlas/block': null,
-    'GET /me/blocked-users': { items: [], nextCursor: null },
+    'GET /me/blocked-users': createPage([]),
   });
 
   await pressControl('button', 'Unblock @atlas');

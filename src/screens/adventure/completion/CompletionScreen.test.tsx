@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { PointEventItem, Rewards } from '../../../api/generated';
+import type { Rewards } from '../../../api/generated';
 import {
   ADVENTURE_ID,
   createCompletionRewards,
@@ -10,17 +10,9 @@ import {
 } from '../../../testing/adventureFactories';
 import type { ApiStubs } from '../../../testing/FakeApi';
 import { renderScreen } from '../../../testing/render';
+import { createPointEvent } from '../../../testing/rewardFactories';
 
 const [COMPLETED] = createCompletionRewards().completedAdventures;
-
-const MATCH_EVENT: PointEventItem = {
-  id: 'event-1',
-  kind: 'match',
-  points: 20,
-  refId: 'match-1',
-  subjectTitle: 'Tower',
-  createdAt: '2026-03-01T10:00:00Z',
-};
 
 function renderCompletion(overrides: Partial<Rewards>, api?: ApiStubs) {
   const rewards = createCompletionRewards(overrides);
@@ -28,14 +20,14 @@ function renderCompletion(overrides: Partial<Rewards>, api?: ApiStubs) {
 }
 
 test('adds the last match’s points to the completion award', async () => {
-  const completionEvent = {
-    ...MATCH_EVENT,
+  const matchEvent = createPointEvent({ points: 20 });
+  const completionEvent = createPointEvent({
     id: 'event-2',
-    kind: 'adventure_completed' as const,
+    kind: 'adventure_completed',
     points: 60,
-  };
+  });
 
-  await renderCompletion({ pointEvents: [MATCH_EVENT, completionEvent] });
+  await renderCompletion({ pointEvents: [matchEvent, completionEvent] });
 
   expect(await screen.findByRole('img', { name: '80 points' })).toBeOnTheScreen();
 });

@@ -71,9 +71,9 @@ export function FramieEditor({
     }
   }
 
-  const submit = handleSubmit((values) => save.mutate(values, { onSuccess: leaveAfterSave }));
+  const submitForm = handleSubmit((values) => save.mutate(values, { onSuccess: leaveAfterSave }));
 
-  function startOver() {
+  function discardRestoredDraft() {
     setIsRestored(false);
     resetDraft();
   }
@@ -93,11 +93,11 @@ export function FramieEditor({
           <>
             {/* The field itself can be scrolled out of view. */}
             <InlineError message={Object.keys(errors).length > 0 ? t('editor.incomplete') : null} />
-            <RequestErrorBanner error={save.error} onRetry={submit} />
+            <RequestErrorBanner error={save.error} onRetry={submitForm} />
             <Button
               label={t(framie ? 'editor.saveChanges' : 'editor.save')}
               isLoading={save.isPending || save.isSuccess}
-              onPress={submit}
+              onPress={submitForm}
             />
           </>
         }
@@ -107,7 +107,7 @@ export function FramieEditor({
             tone="primary"
             icon={FilePen}
             message={t('editor.draftRestored')}
-            action={{ label: t('editor.startOver'), onPress: startOver }}
+            action={{ label: t('editor.startOver'), onPress: discardRestoredDraft }}
           />
         )}
         <CoverField
@@ -130,8 +130,8 @@ export function FramieEditor({
         <View style={styles.categoryField}>
           <FieldLabel label={t('common:categoryLabel')} />
           <CategoryChips
-            selectedCategories={[category]}
-            onPress={(nextCategory) => setValue('category', nextCategory)}
+            value={category}
+            onChange={(nextCategory) => setValue('category', nextCategory)}
           />
         </View>
         <PositionField
