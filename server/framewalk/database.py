@@ -24,6 +24,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
+from framewalk.connection_pool import FairConnectionPool
 from framewalk.settings import DatabaseSettings
 
 # Connection failure, rolled-back transaction, lack of resources and operator intervention.
@@ -63,6 +64,7 @@ def build_asyncpg_url(database_url: str) -> URL:
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
     return create_async_engine(
         build_asyncpg_url(settings.database_url),
+        poolclass=FairConnectionPool,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=settings.database_timeout_s,
