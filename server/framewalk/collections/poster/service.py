@@ -25,7 +25,7 @@ def build_poster_content(collection: CollectionDetail) -> PosterContent:
     )
 
 
-@alru_cache(maxsize=32, ttl=3600)
+@alru_cache(maxsize=8, ttl=3600)
 async def render_poster(media_storage: MediaStorage, content: PosterContent) -> bytes:
     """Return a JPEG. Concurrent requests for one poster share a single rendering."""
     photos = await asyncio.gather(*(_read_photo(media_storage, p) for p in content.photo_paths))
