@@ -1,5 +1,6 @@
 import {
   type AdventureStatus,
+  getCollection,
   listAdventures,
   listCollections,
   listFramies,
@@ -105,8 +106,9 @@ test('completion', async ({ captureScreen, device, page, user }) => {
 test('collection', async ({ captureScreen, device, page, signInAs }) => {
   const { client } = await signInAs();
   const { data } = await listCollections({ client });
-  const collection = data.items.find(({ visibility }) => visibility === 'public');
-  await device.launchApp(`framewalk://c/${collection!.shareSlug}`);
+  const { id } = data.items.find(({ visibility }) => visibility === 'public')!;
+  const { data: collection } = await getCollection({ client, path: { collection_id: id } });
+  await device.launchApp(`framewalk://c/${collection.shareSlug}`);
   await page.getByRole('button', { name: 'Copy link' }).waitFor();
   await captureScreen('large-text-collection');
 });
@@ -145,4 +147,22 @@ test('profile', async ({ captureScreen, device, page, signInAs }) => {
   await page.getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('switch', { name: 'New followers' }).waitFor();
   await captureScreen('large-text-settings');
+});
+
+test('offline with an upload waiting', async ({ captureScreen, device, page, user }) => {
+  const [framie] = await listMonacoFramies(user);
+  await device.configure({ position: { lat: framie!.lat, lng: framie!.lng } });
+  await device.launchApp(`framewalk://f/${framie!.id}`);
+  await page.getByRole('button', { name: /^Match/ }).click();
+  await page.getByRole('button', { name: 'Take photo' }).click();
+  await device.configure({ connectivity: 'offline' });
+  await page.getByRole('button', { name: 'Use photo' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByText(/1 photo is waiting/).waitFor();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
+  await captureScreen('large-text-explore-offline');
+
+  await device.openLink('framewalk://uploads');
+  await page.getByText('1 photo on this phone').waitFor();
+  await captureScreen('large-text-uploads');
 });

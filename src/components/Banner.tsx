@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createStyles, useTheme } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -27,18 +28,29 @@ export function Banner({
   style,
 }: BannerProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { background, content } = toneColors[tone];
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
-      {icon && <Icon icon={icon} size={18} color={content} />}
+    <View
+      style={[
+        styles.banner,
+        isLargeText && styles.wrapping,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      {icon && !isLargeText && <Icon icon={icon} size={18} color={content} />}
       {leading}
       <Text variant="small" color={content} style={styles.message}>
         {message}
       </Text>
       {trailing}
       {action && (
-        <PressableScale onPress={() => action.onPress()} style={styles.action}>
+        <PressableScale
+          onPress={() => action.onPress()}
+          style={[styles.action, isLargeText && styles.wrappedAction]}
+        >
           <Text variant="label" color={content} align="right">
             {action.label}
           </Text>
@@ -57,11 +69,18 @@ const useStyles = createStyles(({ radii, sizes, spacing }) => ({
     paddingHorizontal: 14,
     borderRadius: radii.md,
   },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
   message: { flex: 1, paddingVertical: spacing.md },
   action: {
     minWidth: sizes.touchTarget,
     maxWidth: '40%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+  },
+  wrappedAction: {
+    width: '100%',
+    maxWidth: '100%',
+    alignItems: 'flex-start',
+    paddingBottom: spacing.sm,
   },
 }));

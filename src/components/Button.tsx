@@ -1,5 +1,6 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { type ColorName, createStyles, useTheme } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { PressableScale } from './PressableScale';
@@ -15,6 +16,9 @@ const VARIANT_COLORS = {
   floating: { background: 'surface', content: 'primaryText' },
   onDark: { background: 'photoControl', content: 'onPhoto' },
 } satisfies Record<string, { background: ColorName; content: ColorName }>;
+
+/** Larger labels in a pinned footer would leave a small phone no room for its content. */
+const MAX_FONT_SCALE = 1.75;
 
 export interface ButtonProps {
   label: string;
@@ -42,6 +46,7 @@ export function Button({
   style,
 }: ButtonProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { background, content } = VARIANT_COLORS[variant];
   const contentColor = isDisabled ? 'textSecondary' : content;
@@ -62,12 +67,13 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {!isLoading && icon && <Icon icon={icon} size={18} color={contentColor} />}
+      {!isLoading && !isLargeText && icon && <Icon icon={icon} size={18} color={contentColor} />}
       <Text
         variant={size === 'small' ? 'label' : 'subheading'}
         color={contentColor}
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}
@@ -78,6 +84,7 @@ export function Button({
 
 const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   button: {
+    maxWidth: '100%',
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',

@@ -45,7 +45,11 @@ export function Chip({
 }
 
 const useStyles = createStyles(({ colors, fonts, radii, shadows, sizes, spacing }) => ({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     minHeight: 36,
     minWidth: sizes.touchTarget,

@@ -23,7 +23,7 @@ interface RowFramie extends Position {
   isMatched?: boolean;
 }
 
-interface FramieRowProps extends Omit<ListRowProps, 'title' | 'icon' | 'leading'> {
+interface FramieRowProps extends Omit<ListRowProps, 'title' | 'icon' | 'leading' | 'value'> {
   framie: RowFramie;
 }
 
@@ -40,7 +40,8 @@ export function FramieRow({ framie, caption, trailing, ...rowProps }: FramieRowP
       {...rowProps}
       title={framie.title}
       caption={caption ?? defaultCaption}
-      trailing={trailing === undefined ? <DistanceText position={framie} /> : trailing}
+      value={trailing === undefined && <DistanceText position={framie} />}
+      trailing={trailing}
       leading={
         <View>
           <MediaImage

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createStyles } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { PressableScale, type PressableScaleProps } from './PressableScale';
@@ -19,6 +20,8 @@ export interface ListRowProps extends Pick<
   icon?: IconComponent;
   /** A thumbnail or an avatar. */
   leading?: ReactNode;
+  /** A short text at the end. With large text it moves under the other lines. */
+  value?: ReactNode;
   /** Part of the row's press area, so it must not be a control. */
   trailing?: ReactNode;
   /** A control of its own beside the row, such as a Follow button. */
@@ -37,6 +40,7 @@ export function ListRow({
   description,
   icon,
   leading,
+  value,
   trailing,
   action,
   hasChevron = false,
@@ -47,18 +51,19 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const enabledColor = isDestructive ? 'danger' : 'text';
   const titleColor = isDisabled ? 'textSecondary' : enabledColor;
   const content = (
     <>
-      {icon && (
+      {icon && !isLargeText && (
         <View style={[styles.iconTile, isDestructive && styles.destructiveIconTile]}>
           <Icon icon={icon} color={titleColor} />
         </View>
       )}
       {leading}
       <View style={styles.texts}>
-        <Text variant="subheading" color={titleColor} numberOfLines={2}>
+        <Text variant="subheading" color={titleColor} numberOfLines={isLargeText ? 4 : 2}>
           {title}
         </Text>
         {Boolean(caption) && <Text variant="caption">{caption}</Text>}
@@ -67,7 +72,9 @@ export function ListRow({
             {description}
           </Text>
         )}
+        {isLargeText && value}
       </View>
+      {!isLargeText && value}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} color="textSecondary" />}
     </>

@@ -15,11 +15,16 @@ interface PhotoFanProps {
 export function PhotoFan({ photos, height = 184, style }: PhotoFanProps) {
   const styles = useStyles();
   const [centerPhoto, leftPhoto, rightPhoto] = photos;
+  const isPair = photos.length === 2;
   const frameProps = { borderWidth: Math.round(height / 40), radius: Math.round(height / 8) };
   return (
     <View aria-hidden style={[styles.fan, { height, width: height * 2 }, style]}>
       {Boolean(leftPhoto) && (
-        <PhotoFrame {...frameProps} tiltDegrees={-9} style={[styles.side, styles.left]}>
+        <PhotoFrame
+          {...frameProps}
+          tiltDegrees={-9}
+          style={[styles.side, isPair ? styles.pairLeft : styles.left]}
+        >
           {leftPhoto}
         </PhotoFrame>
       )}
@@ -28,7 +33,11 @@ export function PhotoFan({ photos, height = 184, style }: PhotoFanProps) {
           {rightPhoto}
         </PhotoFrame>
       )}
-      <PhotoFrame {...frameProps} tiltDegrees={-1} style={styles.center}>
+      <PhotoFrame
+        {...frameProps}
+        tiltDegrees={isPair ? 5 : -1}
+        style={[styles.center, isPair && styles.pairRight]}
+      >
         {centerPhoto}
       </PhotoFrame>
     </View>
@@ -41,4 +50,7 @@ const useStyles = createStyles(() => ({
   side: { position: 'absolute', top: '10%', width: '34%', height: '86%' },
   left: { left: '3%' },
   right: { right: '3%' },
+  // Two photos are centred together.
+  pairLeft: { left: '16%' },
+  pairRight: { left: '15%' },
 }));

@@ -6,7 +6,7 @@ import { createStyles, spacing } from '../theme';
 
 interface ScreenFooterProps {
   children: ReactNode;
-  /** Puts the buttons side by side. Give the main one `flex: 1`. */
+  /** Puts the buttons side by side, or stacks them if their labels do not fit. Give each `flexGrow`. */
   isRow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
@@ -23,5 +23,5 @@ export function ScreenFooter({ children, isRow = false, style }: ScreenFooterPro
 
 const useStyles = createStyles(() => ({
   footer: { gap: 10, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
 }));

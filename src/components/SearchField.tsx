@@ -9,6 +9,9 @@ import { BareTextInput, type BareTextInputProps } from './BareTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+/** The largest text that fits the field's height, which the map's overlays rely on. */
+const MAX_FONT_SCALE = 2;
+
 interface SearchFieldProps extends Omit<BareTextInputProps, 'style'> {
   /** Also the accessibility label. */
   placeholder: string;
@@ -33,7 +36,9 @@ export function SearchField({ variant = 'outline', trailing, style, ...props }: 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...props}
+        style={styles.input}
       />
       {props.value === '' ? (
         trailing
@@ -60,6 +65,7 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  input: { paddingVertical: 0 },
   outline: { borderColor: colors.border },
   floating: { borderColor: colors.surface, boxShadow: shadows.floating },
 }));

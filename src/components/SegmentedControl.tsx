@@ -1,9 +1,20 @@
+import { useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { createStyles, timings } from '../theme';
+import { createStyles, spacing, timings } from '../theme';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
+
+/** An upper estimate for the `label` style at the default text size. */
+const CHARACTER_WIDTH = 8.4;
+
+/** The largest font scale at which each of `labels` fits its segment on one line. */
+function computeMaxFontScale(labels: string[], trackWidth: number): number {
+  const labelWidth = trackWidth / labels.length - 2 * spacing.xs;
+  const characterCount = Math.max(...labels.map((label) => label.length));
+  return Math.max(1, labelWidth / (characterCount * CHARACTER_WIDTH));
+}
 
 interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -21,13 +32,23 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const [trackWidth, setTrackWidth] = useState(0);
+  const maxFontScale = computeMaxFontScale(
+    options.map(({ label }) => label),
+    trackWidth,
+  );
   const selectedIndex = options.findIndex((option) => option.value === value);
   const widthPercent = 100 / options.length;
   const slideStyle = useAnimatedStyle(() => ({
     left: withTiming(`${selectedIndex * widthPercent}%` as const, timings.slow),
   }));
   return (
-    <View role="tablist" aria-label={accessibilityLabel} style={[styles.track, style]}>
+    <View
+      role="tablist"
+      aria-label={accessibilityLabel}
+      onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+      style={[styles.track, style]}
+    >
       <Animated.View style={[styles.thumbFrame, { width: `${widthPercent}%` }, slideStyle]}>
         <View style={styles.thumb} />
       </Animated.View>
@@ -43,7 +64,7 @@ export function SegmentedControl<Value extends string>({
             variant="label"
             color={option.value === value ? 'primaryText' : 'textSecondary'}
             align="center"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={maxFontScale}
           >
             {option.label}
           </Text>
@@ -53,7 +74,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, sizes }) => ({
   track: { flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
   thumbFrame: { position: 'absolute', top: 0, bottom: 0, padding: spacing.xs },
   thumb: {

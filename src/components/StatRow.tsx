@@ -6,6 +6,9 @@ import { Card } from './Card';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
+/** Three cells share a small phone's width. */
+const MAX_FONT_SCALE = 1.3;
+
 export interface Stat {
   value: string;
   label: string;
@@ -17,10 +20,16 @@ function StatCell({ value, label, onPress }: Stat) {
   const cellProps = { accessible: true, 'aria-label': `${value} ${label}`, style: styles.cell };
   const content = (
     <>
-      <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+      <Text
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.value}
+      >
         {value}
       </Text>
-      <Text variant="caption" align="center" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {label}
       </Text>
     </>

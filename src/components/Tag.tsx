@@ -19,7 +19,13 @@ export function Tag({ label, tone = 'neutral', icon, style }: TagProps) {
   return (
     <View style={[styles.tag, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon icon={icon} size={13} color={content} />}
-      <Text variant="tag" color={content} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="tag"
+        color={content}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.6}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -62,6 +62,8 @@ export function PhotoPin({
   return (
     <View
       accessible
+      // The pin of an unsaved framie has no title to announce.
+      aria-hidden={title === ''}
       role={onActivate ? 'button' : 'img'}
       aria-label={getLabel()}
       aria-selected={isHighlighted}

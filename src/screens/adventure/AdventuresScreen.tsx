@@ -7,6 +7,7 @@ import { useOwnAdventures } from '../../api/adventures';
 import type { AdventureStatusCounts } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { QueryState } from '../../components/QueryState';
 import { RequestErrorBanner } from '../../components/RequestErrorBanner';
 import { Screen } from '../../components/Screen';
@@ -16,6 +17,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton, SkeletonGroup, SkeletonRows } from '../../components/Skeleton';
 import { VirtualList } from '../../components/VirtualList';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLocationTracking } from '../../hooks/useLocation';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { joinCaption } from '../../lib/format';
@@ -40,6 +42,7 @@ export function AdventuresScreen({ navigation }: TabScreenProps<'Adventures'>) {
   ]);
   const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
   const counts = activeQuery.data?.pages[0]?.statusCounts;
+  const isLargeText = useIsLargeText();
   const openEditor = () => navigation.navigate('AdventureEditor');
 
   function formatCounts(statusCounts: AdventureStatusCounts) {
@@ -68,13 +71,22 @@ export function AdventuresScreen({ navigation }: TabScreenProps<'Adventures'>) {
         caption={counts && formatCounts(counts)}
         backButton="none"
         trailing={
-          <Button
-            label={t('list.new')}
-            accessibilityLabel={t('newAdventure')}
-            icon={Plus}
-            size="small"
-            onPress={openEditor}
-          />
+          isLargeText ? (
+            <IconButton
+              variant="primary"
+              icon={Plus}
+              label={t('newAdventure')}
+              onPress={openEditor}
+            />
+          ) : (
+            <Button
+              label={t('list.new')}
+              accessibilityLabel={t('newAdventure')}
+              icon={Plus}
+              size="small"
+              onPress={openEditor}
+            />
+          )
         }
       />
       <SyncBanner style={styles.banner} />

@@ -20,8 +20,8 @@ const RESERVED_HEIGHT = 580;
 export function SignInHero() {
   const { t } = useTranslation('auth');
   const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const fanHeight = Math.min(height - RESERVED_HEIGHT, width * 0.47, MAX_FAN_HEIGHT);
+  const { width, height, fontScale } = useWindowDimensions();
+  const fanHeight = Math.min(height - RESERVED_HEIGHT * fontScale, width * 0.47, MAX_FAN_HEIGHT);
   return (
     <View style={styles.hero}>
       {fanHeight >= MIN_FAN_HEIGHT && (

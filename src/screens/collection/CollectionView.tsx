@@ -150,6 +150,6 @@ export function CollectionView({ collection, refetch }: CollectionViewProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   emptyState: { paddingTop: spacing.xxl },
-  copyButton: { flexShrink: 1, maxWidth: '55%', paddingHorizontal: spacing.xl },
-  shareButton: { flex: 1 },
+  copyButton: { flexGrow: 1 },
+  shareButton: { flexGrow: 4 },
 }));

@@ -15,6 +15,7 @@ import { Button } from '../../components/Button';
 import { CategoryFilter } from '../../components/CategoryChips';
 import { Headline } from '../../components/Headline';
 import { SkeletonRows } from '../../components/Skeleton';
+import { TabBarScrim } from '../../components/TabBarScrim';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
 import { useBackButton } from '../../hooks/useBackButton';
@@ -68,7 +69,6 @@ function SheetHandle() {
     <Pressable
       role="button"
       aria-label={t('list.close')}
-      hitSlop={{ top: 10, bottom: 10 }}
       onPress={() => close()}
       style={styles.handle}
     >
@@ -107,89 +107,93 @@ export function AreaSheet({
   const matchedCount = framies.filter(({ isMatched }) => isMatched).length;
 
   return (
-    <BottomSheet
-      accessible={false}
-      index={INITIAL_SNAP_INDEX}
-      snapPoints={SNAP_POINTS}
-      topInset={height - sheetHeight}
-      enableDynamicSizing={false}
-      enablePanDownToClose
-      // Leaves horizontal drags to the category filter.
-      activeOffsetY={[-8, 8]}
-      animationConfigs={timings.slow}
-      backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
-      onClose={onClose}
-    >
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <Headline variant="title">
-            {t(clusterMemberIds ? 'list.clusterTitle' : 'list.title')}
-          </Headline>
-          <Text variant="caption" maxFontSizeMultiplier={1.4}>
-            {joinCaption(
-              t('list.count', { count: framies.length }),
-              matchedCount > 0 && t('list.matchedCount', { count: matchedCount }),
-            )}
-          </Text>
+    <>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        index={INITIAL_SNAP_INDEX}
+        snapPoints={SNAP_POINTS}
+        topInset={height - sheetHeight}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        // Leaves horizontal drags to the category filter.
+        activeOffsetY={[-8, 8]}
+        animationConfigs={timings.slow}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={onClose}
+      >
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Headline variant="title">
+              {t(clusterMemberIds ? 'list.clusterTitle' : 'list.title')}
+            </Headline>
+            <Text variant="caption" maxFontSizeMultiplier={1.4}>
+              {joinCaption(
+                t('list.count', { count: framies.length }),
+                matchedCount > 0 && t('list.matchedCount', { count: matchedCount }),
+              )}
+            </Text>
+          </View>
+          <Button
+            variant="soft"
+            size="small"
+            icon={isNarrow ? undefined : Footprints}
+            label={t('list.planWalk')}
+            onPress={onPlanWalk}
+            style={styles.planButton}
+          />
         </View>
-        <Button
-          variant="soft"
-          size="small"
-          icon={isNarrow ? undefined : Footprints}
-          label={t('list.planWalk')}
-          onPress={onPlanWalk}
-          style={styles.planButton}
+        <CategoryFilter variant="outline" value={category} onChange={onCategoryChange} />
+        <VirtualList
+          data={framies}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <ListedFramieRow framie={item} onPress={() => onFramiePress(item)} />
+          )}
+          renderScrollComponent={ScrollComponent}
+          // The sheet has no height before its first layout, and an unbounded list mounts every row.
+          style={{ maxHeight: sheetHeight }}
+          contentContainerStyle={[styles.list, { paddingBottom }]}
+          ListHeaderComponent={
+            area.isTruncated && !clusterMemberIds ? (
+              <Banner
+                tone="neutral"
+                icon={Info}
+                message={t('list.truncated', { count: framies.length })}
+                style={styles.note}
+              />
+            ) : null
+          }
+          ListEmptyComponent={
+            area.status === 'loading' ? (
+              <SkeletonRows style={styles.note} />
+            ) : (
+              <EmptyAreaState {...stateProps} />
+            )
+          }
         />
-      </View>
-      <CategoryFilter variant="outline" value={category} onChange={onCategoryChange} />
-      <VirtualList
-        data={framies}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <ListedFramieRow framie={item} onPress={() => onFramiePress(item)} />
-        )}
-        renderScrollComponent={ScrollComponent}
-        // The sheet has no height before its first layout, and an unbounded list mounts every row.
-        style={{ maxHeight: sheetHeight }}
-        contentContainerStyle={[styles.list, { paddingBottom }]}
-        ListHeaderComponent={
-          area.isTruncated && !clusterMemberIds ? (
-            <Banner
-              tone="neutral"
-              icon={Info}
-              message={t('list.truncated', { count: framies.length })}
-              style={styles.note}
-            />
-          ) : null
-        }
-        ListEmptyComponent={
-          area.status === 'loading' ? (
-            <SkeletonRows style={styles.note} />
-          ) : (
-            <EmptyAreaState {...stateProps} />
-          )
-        }
-      />
-    </BottomSheet>
+      </BottomSheet>
+      <TabBarScrim color="surface" />
+    </>
   );
 }
 
-const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, shadows, sizes, spacing }) => ({
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  handle: { alignItems: 'center', paddingVertical: 10 },
+  handle: { height: sizes.touchTarget, alignItems: 'center', paddingTop: 10 },
   handleBar: { width: 42, height: 5, borderRadius: radii.pill, backgroundColor: colors.border },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
     paddingBottom: 10,
   },
   titles: { flex: 1, gap: 2 },

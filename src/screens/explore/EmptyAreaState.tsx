@@ -17,6 +17,8 @@ import type { Area } from './useArea';
 
 /** Below this height, at the user's text size, the illustration would leave no map to pan. */
 const MIN_ILLUSTRATED_HEIGHT = 720;
+/** Below this one, the message would push the card over the banners. */
+const MIN_MESSAGE_HEIGHT = 360;
 
 export interface EmptyAreaStateProps {
   area: Area;
@@ -68,6 +70,7 @@ export function EmptyAreaState(props: EmptyAreaStateProps) {
   const { height, fontScale } = useWindowDimensions();
   const { title, message, action, illustration } = useContent(props);
   const isCompact = height / fontScale < MIN_ILLUSTRATED_HEIGHT;
+  const hasMessage = height / fontScale >= MIN_MESSAGE_HEIGHT;
   return (
     <View style={styles.state}>
       <View style={styles.texts}>
@@ -80,14 +83,16 @@ export function EmptyAreaState(props: EmptyAreaStateProps) {
         >
           {title}
         </Text>
-        <Text
-          variant={isCompact ? 'small' : 'body'}
-          color="textSecondary"
-          align="center"
-          maxFontSizeMultiplier={1.4}
-        >
-          {message}
-        </Text>
+        {hasMessage && (
+          <Text
+            variant={isCompact ? 'small' : 'body'}
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
+            {message}
+          </Text>
+        )}
       </View>
       <Button {...action} size={isCompact ? 'small' : 'regular'} />
     </View>

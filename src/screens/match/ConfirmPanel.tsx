@@ -105,7 +105,7 @@ export function ConfirmPanel({ target, capture, onRetake }: ConfirmPanelProps) {
 
 const useStyles = createStyles(({ spacing }) => ({
   notice: { flexGrow: 0, maxHeight: 160 },
-  actions: { flexDirection: 'row', gap: spacing.md },
-  retake: { flex: 2 },
-  use: { flex: 3 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  retake: { flexGrow: 2 },
+  use: { flexGrow: 3 },
 }));

@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatDistance } from '../../hooks/useFormatDistance';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Permission } from '../../hooks/usePermission';
 import {
   getCompassDirection,
@@ -84,6 +85,7 @@ function TooFarNotice({ target, gate }: TooFarNoticeProps) {
   const styles = useStyles();
   const { linking } = useServices();
   const formatDistance = useFormatDistance();
+  const isLargeText = useIsLargeText();
   const mapHeight = useIsCompactWindow() ? 104 : 140;
   const { lat, lng, title, coverPath, coverUri } = target;
   // Rounding must never show a distance that looks in range.
@@ -98,21 +100,23 @@ function TooFarNotice({ target, gate }: TooFarNoticeProps) {
   return (
     <ViewfinderNotice
       header={
-        <View style={styles.header}>
-          <ReferenceThumbnail target={target} />
-          <PhotoFrame
-            borderWidth={3}
-            radius={radii.md}
-            style={[styles.fill, { height: mapHeight }]}
-          >
-            <PinMap
-              pin={{ lat, lng, title, photoPath: coverPath, localUri: coverUri }}
-              radiusM={MATCH_RADIUS_M}
-              userPosition={gate.fix}
-              style={styles.fill}
-            />
-          </PhotoFrame>
-        </View>
+        !isLargeText && (
+          <View style={styles.header}>
+            <ReferenceThumbnail target={target} />
+            <PhotoFrame
+              borderWidth={3}
+              radius={radii.md}
+              style={[styles.fill, { height: mapHeight }]}
+            >
+              <PinMap
+                pin={{ lat, lng, title, photoPath: coverPath, localUri: coverUri }}
+                radiusM={MATCH_RADIUS_M}
+                userPosition={gate.fix}
+                style={styles.fill}
+              />
+            </PhotoFrame>
+          </View>
+        )
       }
       icon={Navigation2}
       bearingDegrees={gate.bearingDegrees}

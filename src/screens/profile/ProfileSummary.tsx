@@ -8,6 +8,7 @@ import { Avatar } from '../../components/Avatar';
 import { Headline } from '../../components/Headline';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDate } from '../../lib/dates';
 import { formatHandle, formatNumber } from '../../lib/format';
 import { createStyles } from '../../theme';
@@ -25,11 +26,12 @@ interface ProfileIdentityProps {
 export function ProfileIdentity({ user, trailing }: ProfileIdentityProps) {
   const { t } = useTranslation('profile');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const name = user.displayName ?? formatHandle(user);
   const nameVariant = name.length > MAX_HEADLINE_NAME_LENGTH ? 'title' : 'headline';
   return (
     <View style={styles.identity}>
-      <Avatar user={user} size={PROFILE_AVATAR_SIZE} />
+      {!isLargeText && <Avatar user={user} size={PROFILE_AVATAR_SIZE} />}
       <View style={styles.texts}>
         <Headline variant={nameVariant} numberOfLines={3}>
           {name}

@@ -13,6 +13,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatDate, formatRecentDate } from '../../lib/dates';
 import { joinCaption } from '../../lib/format';
 import { retryUploads } from '../../offline/uploads/enqueue';
@@ -93,6 +94,7 @@ function RecoveryActions({ upload }: { upload: Upload }) {
 export function UploadCard({ upload, onDiscard }: { upload: Upload; onDiscard(): void }) {
   const { t } = useTranslation('uploads');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const state = useUploadState(upload);
   const { attempts, errorCode, kind, title } = upload;
   const createdAt = new Date(upload.createdAtMs);
@@ -101,11 +103,11 @@ export function UploadCard({ upload, onDiscard }: { upload: Upload; onDiscard():
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <MediaImage localUri={upload.localUri} style={styles.photo} />
-        <View style={styles.texts}>
+        <View style={[styles.texts, !isLargeText && styles.fill]}>
           <View style={styles.row}>
-            <Text variant="subheading" numberOfLines={2} style={styles.title}>
+            <Text variant="subheading" numberOfLines={2} style={styles.fill}>
               {title}
             </Text>
             <IconButton
@@ -135,10 +137,11 @@ export function UploadCard({ upload, onDiscard }: { upload: Upload; onDiscard():
 const useStyles = createStyles(({ radii, spacing }) => ({
   card: { gap: spacing.md, marginBottom: spacing.md, padding: spacing.md },
   row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.md },
   photo: { width: 76, height: 76, borderRadius: radii.md },
-  texts: { flex: 1, gap: spacing.xs },
-  title: { flex: 1 },
+  texts: { gap: spacing.xs },
+  fill: { flex: 1 },
   discard: { marginVertical: -spacing.md, marginHorizontal: -spacing.sm },
-  actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
 }));

@@ -121,6 +121,6 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingBottom: spacing.md,
   },
   reason: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-  addStops: { flexShrink: 1, maxWidth: '60%' },
-  start: { flex: 1 },
+  addStops: { flexGrow: 1 },
+  start: { flexGrow: 8 },
 }));

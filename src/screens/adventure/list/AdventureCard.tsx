@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { PointsBadge } from '../../../components/PointsBadge';
 import { Text } from '../../../components/Text';
 import { useFormatDistance } from '../../../hooks/useFormatDistance';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useDistanceTo } from '../../../hooks/useLocation';
 import { formatRecentDate } from '../../../lib/dates';
 import { joinCaption } from '../../../lib/format';
@@ -25,9 +26,10 @@ interface AdventureCardProps {
 export const AdventureCard = memo(function AdventureCardView({ adventure }: AdventureCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const openAdventure = () => navigation.navigate('AdventureDetail', { adventureId: adventure.id });
   const title = (
-    <Text variant="heading" numberOfLines={2} style={styles.fill}>
+    <Text variant="heading" numberOfLines={isLargeText ? 4 : 2} style={styles.fill}>
       {adventure.title}
     </Text>
   );
@@ -93,9 +95,10 @@ function CardCaption({ adventure }: AdventureCardProps) {
 function NextStopCaption({ stop }: { stop: OwnStop }) {
   const { t } = useTranslation('adventure');
   const formatDistance = useFormatDistance();
+  const isLargeText = useIsLargeText();
   const distanceM = useDistanceTo(stop);
   return (
-    <Text variant="caption" numberOfLines={2}>
+    <Text variant="caption" numberOfLines={isLargeText ? 4 : 2}>
       {joinCaption(
         t('list.nextStop', { title: stop.title }),
         distanceM !== null && formatDistance(distanceM),

@@ -129,13 +129,14 @@ export function FramieContent({ framie, query }: { framie: DisplayedFramie; quer
           label={t(framie.isMatched ? 'detail.retake' : 'detail.match')}
           isDisabled={isHidden}
           onPress={() => navigation.navigate('MatchCamera', { framieId: id })}
+          style={styles.matchButton}
         />
         <Button
           icon={hasFooterIcons ? Plus : undefined}
           label={t('detail.addToAdventure')}
           isDisabled={isHidden || framie.uploadStatus !== undefined}
           onPress={adventurePicker.open}
-          style={styles.flexible}
+          style={styles.addButton}
         />
       </ScreenFooter>
       <AdventurePickerSheet
@@ -151,6 +152,8 @@ const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
   placeRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   flexible: { flex: 1 },
+  matchButton: { flexGrow: 1 },
+  addButton: { flexGrow: 4 },
   fullCover: { flex: 1, backgroundColor: 'transparent' },
   map: { height: 150 },
 });
