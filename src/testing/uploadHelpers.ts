@@ -1,7 +1,7 @@
 import type { DeviceSettings } from '../../dev/fakes/deviceState';
 import { queryClient } from '../api/queryClient';
 import { initializeApp } from '../initializeApp';
-import { stopOfflineRuntime } from '../offline/runtime';
+import { getOfflineRuntime, stopOfflineRuntime } from '../offline/runtime';
 import { type EnqueuedUpload, enqueueFramie, enqueueMatch } from '../offline/uploads/enqueue';
 import type { MatchPayload } from '../offline/uploads/types';
 import { useUploadStore } from '../offline/uploads/uploadStore';
@@ -30,6 +30,7 @@ export function enqueueTestMatch(title = 'Old mill', framieId = title): Promise<
 export function enqueueTestFramie(title = 'New bridge'): Promise<EnqueuedUpload> {
   const { takenLat: lat, takenLng: lng } = TEST_CAPTURE;
   return enqueueFramie({
+    id: getOfflineRuntime().services.createUuid(),
     photoUri: getTestPhotoUri(title),
     fields: { title, description: '', category: 'landmark', lat, lng },
   });

@@ -46,6 +46,9 @@ export class UploadQueue {
     if (!session) {
       throw new Error(`Cannot enqueue the upload id=${upload.id} without a session`);
     }
+    if (this.listUploads().some(({ id }) => id === upload.id)) {
+      return;
+    }
     this.storingIds.add(upload.id);
     try {
       await createUpload(this.services, session.user.id, upload);

@@ -39,13 +39,14 @@ export function enqueueMatch({
 }
 
 export function enqueueFramie({
+  id,
   photoUri,
   fields,
 }: {
+  id: string;
   photoUri: string;
   fields: FramiePayload;
 }): Promise<EnqueuedUpload> {
-  const id = createUploadId();
   // The API rejects unknown fields, and `fields` can be a wider object.
   const { title, description, category, lat, lng } = fields;
   const payload = { title, description, category, lat, lng };

@@ -28,6 +28,7 @@ test('lists a queued framie offline', async () => {
 
   await act(() =>
     enqueueFramie({
+      id: 'queued-framie',
       photoUri: 'file:///cache/photo.jpg',
       fields: { ...createFramieSummary(), description: '' },
     }),

@@ -22,7 +22,7 @@ interface CoverFieldProps {
   photo: Pick<PinContent, 'photoPath' | 'localUri'>;
   error?: string;
   /** Receives a file name in the documents directory. */
-  onChange(fileName: string): void;
+  onChange(photoId: string): void;
 }
 
 export function CoverField({ photo: { photoPath, localUri }, error, onChange }: CoverFieldProps) {

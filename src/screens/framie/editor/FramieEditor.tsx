@@ -113,7 +113,7 @@ export function FramieEditor({
         <CoverField
           photo={photo}
           error={errors.cover?.message}
-          onChange={(fileName) => setValue('cover', { fileName }, SET_OPTIONS)}
+          onChange={(photoId) => setValue('cover', { photoId }, SET_OPTIONS)}
         />
         <FormTextField
           control={control}

@@ -10,7 +10,8 @@ import { pressButton } from '../../../testing/interactions';
 import { getCurrentRoute, renderScreen, type TestOptions } from '../../../testing/render';
 import { createMe } from '../../../testing/sessionFactories';
 import { readDraft, writeDraft } from './draftStorage';
-import { createInitialDraft, getCoverFileName } from './framieForm';
+import { createInitialDraft, framieFormSchema, getCoverFileName } from './framieForm';
+import { saveFramie } from './saveFramie';
 
 const DRAFT_KEY = { userId: createMe().id };
 const OFFLINE = { device: { connectivity: 'offline' } } as const;
@@ -146,6 +147,18 @@ describe('a draft', () => {
     await saveAndGetUpload();
 
     expect(await readDraft(services, DRAFT_KEY)).toBeNull();
+  });
+
+  test('that is saved twice queues one framie', async () => {
+    const { services } = await renderNewFramie(OFFLINE);
+    await fillRequiredFields();
+    await screen.findByRole('button', { name: 'Move pin' });
+    const values = framieFormSchema.parse(await readDraft(services, DRAFT_KEY));
+    await act(() => saveFramie(services.files, null, values));
+
+    await saveAndGetUpload();
+
+    expect(useUploadStore.getState().uploads).toHaveLength(1);
   });
 
   test('keeps its photo when the queue cannot store it', async () => {

@@ -2,7 +2,12 @@ import { z } from 'zod';
 
 import { readStoredJson } from '../../../lib/storedJson';
 import type { Services } from '../../../services';
-import { type FramieDraft, framieDraftSchema, getCoverFileName } from './framieForm';
+import {
+  type FramieDraft,
+  framieDraftSchema,
+  getCoverFileName,
+  getDraftPhotoFileName,
+} from './framieForm';
 
 /** A user has at most one draft of a new framie, and one for each framie that they edit. */
 export interface DraftKey {
@@ -46,11 +51,11 @@ export async function writeDraft(
   }
 }
 
-/** Copies a photo out of temporary storage, which the system may clear. Returns its file name. */
+/** Copies a photo out of temporary storage, which the system may clear. Returns its id. */
 export async function storeDraftPhoto({ createUuid, files }: Services, uri: string) {
-  const fileName = `drafts/${createUuid()}.jpg`;
-  await files.copyFile(uri, fileName);
-  return fileName;
+  const photoId = createUuid();
+  await files.copyFile(uri, getDraftPhotoFileName(photoId));
+  return photoId;
 }
 
 /** For an account that no longer exists. Signing out keeps drafts, like queued photos. */

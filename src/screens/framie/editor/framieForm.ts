@@ -25,7 +25,7 @@ export const framieDraftSchema = z.object({
   category: zCategory,
   position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
   /** A new photo in the documents directory, or the edited framie's media path. */
-  cover: z.union([z.object({ fileName: z.string() }), z.object({ path: z.string() })]).nullable(),
+  cover: z.union([z.object({ photoId: z.string() }), z.object({ path: z.string() })]).nullable(),
 });
 
 export type FramieDraft = z.infer<typeof framieDraftSchema>;
@@ -52,8 +52,17 @@ export function createInitialDraft(framie: FramieDetail | null): FramieDraft {
   return { title, description, category, position: { lat, lng }, cover: { path: coverPath } };
 }
 
+export function getDraftPhotoFileName(photoId: string): string {
+  return `drafts/${photoId}.jpg`;
+}
+
+export function getCoverPhotoId(draft: Pick<FramieDraft, 'cover'>): string | null {
+  return draft.cover && 'photoId' in draft.cover ? draft.cover.photoId : null;
+}
+
 export function getCoverFileName(draft: Pick<FramieDraft, 'cover'>): string | null {
-  return draft.cover && 'fileName' in draft.cover ? draft.cover.fileName : null;
+  const photoId = getCoverPhotoId(draft);
+  return photoId && getDraftPhotoFileName(photoId);
 }
 
 export function getCoverPath(draft: Pick<FramieDraft, 'cover'>): string | null {

@@ -2,7 +2,7 @@ import { saveFramieChanges } from '../../../api/framies';
 import type { FramieDetail, FramieUpdate } from '../../../api/generated';
 import { enqueueFramie, enqueueFramieCover } from '../../../offline/uploads/enqueue';
 import type { FileStorage } from '../../../services/storage';
-import { type FramieValues, getCoverFileName } from './framieForm';
+import { type FramieValues, getCoverPhotoId, getDraftPhotoFileName } from './framieForm';
 
 /** The fields that differ from `framie`. A locked position is never sent. */
 function listChanges(framie: FramieDetail, values: FramieValues): FramieUpdate {
@@ -25,16 +25,17 @@ export async function saveFramie(
   framie: FramieDetail | null,
   values: FramieValues,
 ): Promise<string> {
-  const fileName = getCoverFileName(values);
-  const photoUri = fileName && files.getFileUri(fileName);
+  const photoId = getCoverPhotoId(values);
+  const photoUri = photoId && files.getFileUri(getDraftPhotoFileName(photoId));
 
   if (!framie) {
-    if (!photoUri) {
-      throw new Error('A new framie requires cover.fileName');
+    if (!photoId || !photoUri) {
+      throw new Error('A new framie requires cover.photoId');
     }
     const { title, description, category, position } = values;
     const fields = { title, description, category, ...position };
-    return (await enqueueFramie({ photoUri, fields })).framieId;
+    // A kill during the save can leave the draft behind. The same id makes a second save a replay.
+    return (await enqueueFramie({ id: photoId, photoUri, fields })).framieId;
   }
 
   const changes = listChanges(framie, values);
