@@ -122,7 +122,7 @@ def run_server(
     settings = create_dev_settings(port)
     structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     asyncio.run(prepare_dev_data(settings, seed=seed, reset=reset))
-    uvicorn.run(create_dev_app(settings), host=host, port=port, access_log=False)
+    uvicorn.run(create_dev_app(settings), host=host, port=port, log_level="warning")
 
 
 if __name__ == "__main__":
