@@ -98,10 +98,15 @@ test('makes a public collection private', async () => {
   expect(await screen.findByText('private collection · 3 photos')).toBeOnTheScreen();
 });
 
-test('labels a hidden collection and offers no sharing', async () => {
+test('labels a hidden collection', async () => {
   await renderCollection({ status: 'hidden' });
 
   expect(screen.getByText('Hidden by moderator')).toBeOnTheScreen();
+});
+
+test('offers no sharing for a hidden collection', async () => {
+  await renderCollection({ status: 'hidden' });
+
   expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
 });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { MatchDetail } from '../../api/generated';
 import { createMatchDetail } from '../../testing/collectionFactories';
@@ -56,4 +56,16 @@ test('stays on the match and shows the error when the deletion fails', async () 
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/Can’t reach Framewalk/);
   expect(getCurrentRoute().name).toBe('MatchDetail');
+});
+
+test('reopens the confirmation without the error of an earlier deletion', async () => {
+  await renderMatch();
+  await pressButton('Delete match');
+  await pressButton('Delete');
+  await screen.findByRole('alert');
+  await pressButton('Cancel');
+
+  await pressButton('Delete match');
+
+  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
 });

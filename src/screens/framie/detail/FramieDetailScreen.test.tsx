@@ -80,11 +80,16 @@ test('deleting removes the framie from the offline cache', async () => {
   expect(findCachedFramie(services.database, FRAMIE_ID)).toBeNull();
 });
 
-test('a hidden framie is labelled and cannot be matched', async () => {
+test('a hidden framie is labelled', async () => {
   await renderDetail({ isOwner: true, status: 'hidden' });
 
   expect(await screen.findByText(/Hidden by moderator/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Match' })).toBeDisabled();
+});
+
+test('a hidden framie cannot be matched', async () => {
+  await renderDetail({ isOwner: true, status: 'hidden' });
+
+  expect(await screen.findByRole('button', { name: 'Match' })).toBeDisabled();
 });
 
 test('a removed framie is not shown from the cache', async () => {
