@@ -7,6 +7,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { isNotFoundError } from '../api/ApiError';
 import { getErrorMessage } from '../api/errorMessages';
+import { navigationRef } from '../navigation/navigationRef';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -17,12 +18,23 @@ interface ErrorStateProps {
 
 export function ErrorState({ error, onRetry, style }: ErrorStateProps) {
   const { t } = useTranslation();
-  const isNotFound = isNotFoundError(error);
+  if (isNotFoundError(error)) {
+    return (
+      <EmptyState
+        icon={MapPinOff}
+        tone="neutral"
+        title={t('notFoundState.title')}
+        message={getErrorMessage(error)}
+        action={{ label: t('notFoundState.action'), onPress: () => navigationRef.goBack() }}
+        style={style}
+      />
+    );
+  }
   return (
     <EmptyState
-      icon={isNotFound ? MapPinOff : TriangleAlert}
-      tone={isNotFound ? 'neutral' : 'danger'}
-      title={t(isNotFound ? 'notFoundState.title' : 'errorState.title')}
+      icon={TriangleAlert}
+      tone="danger"
+      title={t('errorState.title')}
       message={getErrorMessage(error)}
       action={{ label: t('actions.retry'), icon: RefreshCw, variant: 'outline', onPress: onRetry }}
       style={style}

@@ -60,7 +60,7 @@ export const common = {
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
   },
   errorState: { title: 'That didn’t load' },
-  notFoundState: { title: 'Nothing to see here' },
+  notFoundState: { title: 'Nothing to see here', action: 'Go back' },
   offlineState: {
     title: 'You’re offline',
     message: 'This will load as soon as you’re connected again.',

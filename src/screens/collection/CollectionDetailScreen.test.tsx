@@ -35,6 +35,15 @@ test('says that a missing collection was removed or is private', async () => {
   expect(await screen.findByText('This collection was removed or is private.')).toBeOnTheScreen();
 });
 
+test('leaves a missing collection on Go back', async () => {
+  const api = { 'GET /collections/by-slug/slug': createErrorResponse(404, 'collection_not_found') };
+  await renderScreen('CollectionDetail', { shareSlug: 'slug' }, { api });
+
+  await pressButton('Go back');
+
+  expect(getCurrentRoute().name).not.toBe('CollectionDetail');
+});
+
 test('copies the link', async () => {
   const { services } = await renderCollection();
 
