@@ -22,6 +22,7 @@ import { useDistanceTo } from '../../../hooks/useLocation';
 import { formatNumber, formatSignedNumber } from '../../../lib/format';
 import { FIRST_MATCH_POINTS } from '../../../lib/points';
 import type { RootStackParamList } from '../../../navigation/types';
+import { usePendingMatch } from '../../../offline/uploads/uploadStore';
 import { spacing } from '../../../theme';
 import { AdventurePickerSheet } from '../../adventure/AdventurePickerSheet';
 import { CoverLayout } from './CoverLayout';
@@ -96,6 +97,7 @@ export function FramieContent({ framie, query }: { framie: DisplayedFramie; quer
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const adventurePicker = useDisclosure();
   const { id, title, lat, lng, coverPath, localUri } = framie;
+  const hasMatchPhoto = Boolean(usePendingMatch(id)) || framie.isMatched;
   const isHidden = framie.status === 'hidden';
   const hasFooterIcons = !useIsNarrow();
 
@@ -126,7 +128,7 @@ export function FramieContent({ framie, query }: { framie: DisplayedFramie; quer
         <Button
           variant="outline"
           icon={hasFooterIcons ? Camera : undefined}
-          label={t(framie.isMatched ? 'detail.retake' : 'detail.match')}
+          label={t(hasMatchPhoto ? 'detail.retake' : 'detail.match')}
           isDisabled={isHidden}
           onPress={() => navigation.navigate('MatchCamera', { framieId: id })}
           style={styles.matchButton}

@@ -137,4 +137,5 @@ test('shows a queued match as pending', async () => {
   );
 
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retake' })).toBeOnTheScreen();
 });
