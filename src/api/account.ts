@@ -8,7 +8,7 @@ import { useServices } from '../services/ServicesContext';
 import { endSession } from '../session/sessionLifecycle';
 import { getSession } from '../session/sessionStore';
 import { ApiError } from './ApiError';
-import { deleteExportFile, EXPORT_FILE_NAME } from './exportFile';
+import { EXPORT_FILE_NAME } from './exportFile';
 import { deleteCurrentUser, type ExportAccountData } from './generated';
 import { getAuthorizationHeaders } from './mediaUrl';
 
@@ -24,7 +24,7 @@ async function shareExport({ apiUrl, files, share }: Services): Promise<void> {
   await files.downloadFile(apiUrl + EXPORT_PATH, EXPORT_FILE_NAME, getAuthorizationHeaders(token));
   if (getSession()?.token !== token) {
     // The user signed out during the download, and someone else may hold the phone.
-    await deleteExportFile(files);
+    await files.deleteFile(EXPORT_FILE_NAME);
     return;
   }
   await share.shareFile({

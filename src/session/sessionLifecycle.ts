@@ -1,4 +1,4 @@
-import { deleteExportFile } from '../api/exportFile';
+import { deleteExportFiles } from '../api/exportFile';
 import { queryClient } from '../api/queryClient';
 import { clearNotifications } from '../notifications/notificationState';
 import { clearOfflineData } from '../offline/clearOfflineData';
@@ -13,7 +13,7 @@ async function clearCachedData(services: Services): Promise<void> {
   await Promise.all([
     clearOfflineData(services),
     clearNotifications(services),
-    deleteExportFile(services.files),
+    deleteExportFiles(services.files),
     services.images.clearCache(),
   ]);
 }

@@ -2,14 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateCollection } from '../../api/collections';
+import { POSTER_FILE_NAME } from '../../api/exportFile';
 import type { CollectionDetail } from '../../api/generated';
 import type { ConfirmSheetProps } from '../../components/ConfirmSheet';
 import { hideToast, showErrorToast, showToast } from '../../components/toast';
 import { sumRewardPoints } from '../../lib/points';
 import { useServices } from '../../services/ServicesContext';
-
-/** Each poster replaces the last. It cannot be deleted while the receiving app may still read it. */
-const POSTER_FILE_NAME = 'framewalk-poster.jpg';
 
 type ShareMethod = 'clipboard' | 'link' | 'poster';
 

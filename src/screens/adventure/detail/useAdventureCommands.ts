@@ -3,11 +3,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { type AdventureDetail, fetchAdventureGpx, useCopyAdventure } from '../../../api/adventures';
+import { GPX_FILE_NAME } from '../../../api/exportFile';
 import { showErrorToast, showToast } from '../../../components/toast';
 import { useServices } from '../../../services/ServicesContext';
-
-/** One name for every export: the receiving app may read the file later, so it is never deleted. */
-const GPX_FILE_NAME = 'framewalk-adventure.gpx';
 
 export function useExportGpx({ id, title }: AdventureDetail) {
   const { files, share } = useServices();
