@@ -3,7 +3,10 @@ import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => {
-  const { isSharedValue, LayoutAnimationConfig, makeMutable } = jest.requireActual('react-native-reanimated');
+  const { configureReanimatedLogger, isSharedValue, LayoutAnimationConfig, makeMutable } =
+    jest.requireActual('react-native-reanimated');
+  // The mock runs worklets during render, which strict mode reports as misuse.
+  configureReanimatedLogger({ strict: false });
   return {
     ...require('react-native-reanimated/mock'),
     // The library's mock omits these, or has no shared value behind `makeMutable`.
@@ -13,6 +16,8 @@ jest.mock('react-native-reanimated', () => {
     makeMutable,
     useFrameCallback: () => ({ setActive: () => {} }),
     useReducedMotion: () => false,
+    // The library's mock returns a new object on each render.
+    useAnimatedRef: () => require('react').useRef(null),
   };
 });
 jest.mock('react-native-keyboard-controller', () =>
