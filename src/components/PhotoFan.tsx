@@ -4,9 +4,6 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { createStyles } from '../theme';
 import { PhotoFrame } from './PhotoFrame';
 
-/** The share of its width by which a fan of two photos moves right to be centred. */
-const PAIR_OFFSET_RATIO = 0.14;
-
 interface PhotoFanProps {
   /** Centre, left and right images, each filling its parent. The last two are optional. */
   photos: ReactNode[];
@@ -20,10 +17,8 @@ export function PhotoFan({ photos, height = 184, style }: PhotoFanProps) {
   const [centerPhoto, leftPhoto, rightPhoto] = photos;
   const isPair = photos.length === 2;
   const frameProps = { borderWidth: Math.round(height / 40), radius: Math.round(height / 8) };
-  const width = height * 2;
-  const left = leftPhoto && !rightPhoto ? width * PAIR_OFFSET_RATIO : 0;
   return (
-    <View aria-hidden style={[styles.fan, { height, width, left }, style]}>
+    <View aria-hidden style={[styles.fan, { height, width: height * 2 }, style]}>
       {Boolean(leftPhoto) && (
         <PhotoFrame
           {...frameProps}
