@@ -55,6 +55,7 @@ export function createConfig({ isSeeded }: { isSeeded: boolean }): PlaywrightTes
   return {
     forbidOnly: Boolean(process.env.CI),
     fullyParallel: true,
+    retries: process.env.CI ? 1 : 0,
     // The map renders in software, so one browser keeps about two cores busy.
     workers: '50%',
     reporter: 'list',
