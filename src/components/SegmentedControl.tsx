@@ -6,14 +6,15 @@ import { createStyles, spacing, timings } from '../theme';
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
 
-/** An upper estimate for the `label` style at the default text size. */
-const CHARACTER_WIDTH = 8.4;
+/** The average of the `label` style at the default text size. */
+const CHARACTER_WIDTH = 7.8;
 
 /** The largest font scale at which each of `labels` fits its segment on one line. */
 function computeMaxFontScale(labels: string[], trackWidth: number): number {
   const labelWidth = trackWidth / labels.length - 2 * spacing.xs;
   const characterCount = Math.max(...labels.map((label) => label.length));
-  return Math.max(1, labelWidth / (characterCount * CHARACTER_WIDTH));
+  // One spare character allows for wide letters.
+  return Math.max(1, labelWidth / ((characterCount + 1) * CHARACTER_WIDTH));
 }
 
 interface SegmentedControlProps<Value extends string> {
