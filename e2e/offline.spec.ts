@@ -7,13 +7,13 @@ async function submitPhoto(page) {
   await page.getByRole('button', { name: 'Use photo' }).click();
 }
 
-/** Waits for the three adventure lists, the profile, the logbook and its summary. */
+/** Waits for the three adventure lists, the profile, both match lists and the logbook summary. */
 async function waitForPrefetch(page) {
   await page.getByRole('tab', { name: 'Explore' }).waitFor();
   const sql = `SELECT 1 FROM cached_query WHERE operation IN
     ('listAdventures', 'getUserProfile', 'listMatches', 'getLogbookSummary')`;
   await page.waitForFunction(
-    (value) => window.fakeServices!.database.selectRows(value).length === 6,
+    (value) => window.fakeServices!.database.selectRows(value).length === 7,
     sql,
     { polling: 500, timeout: 60_000 },
   );
