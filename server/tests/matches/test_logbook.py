@@ -57,7 +57,8 @@ async def test_pins_equal_their_declared_model(client, framies):
 
     pins = await client.get_json("/matches/pins")
 
-    expected = TruncatedList[LogbookPin](items=[match], is_truncated=False)
+    pin = match | {"framieTitle": framies[0]["title"]}
+    expected = TruncatedList[LogbookPin](items=[pin], is_truncated=False)
     assert pins == expected.model_dump(mode="json", by_alias=True)
 
 
