@@ -57,7 +57,13 @@ async def test_pins_equal_their_declared_model(client, framies):
 
     pins = await client.get_json("/matches/pins")
 
-    pin = match | {"framieTitle": framies[0]["title"]}
+    pin = LogbookPin(
+        id=match["id"],
+        framie_title=match["framieTitle"],
+        lat=match["lat"],
+        lng=match["lng"],
+        photo_path=match["photoPath"],
+    )
     expected = TruncatedList[LogbookPin](items=[pin], is_truncated=False)
     assert pins == expected.model_dump(mode="json", by_alias=True)
 
