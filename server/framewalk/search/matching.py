@@ -110,7 +110,10 @@ class _TierSearch:
         )
         if self.after:
             statement = statement.where(tuple_(*sort_columns) > (self.after.key, self.after.id))
-        rows = await self.session.execute(statement.order_by(*sort_columns).limit(self.row_count))
+        # The planner underestimates prefix ranges and, given a known limit, would sort all their
+        # rows. A subquery hides the limit, which makes it prefer the ordered index scan.
+        hidden_limit = select(literal(self.row_count)).scalar_subquery()
+        rows = await self.session.execute(statement.order_by(*sort_columns).limit(hidden_limit))
         return [SearchHit(self.tier, key, row_id) for key, row_id in rows]
 
     async def find_substring_hits(self, terms: list[str]) -> list[SearchHit]:
