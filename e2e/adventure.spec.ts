@@ -1,6 +1,7 @@
 import { getAdventure, updateAdventure } from '../src/api/generated';
 import type { Position } from '../src/lib/geo';
 import { expect, offsetPosition, test, type TestUser } from './support';
+import { waitUntilDraggable } from './support/sortable';
 
 const TITLES = ['Old mill', 'Water tower', 'Town hall'];
 
@@ -22,6 +23,7 @@ test('dragging a stop saves the new order', async ({ device, origin, page, user 
   const adventure = await user.createAdventure(await createFramies(user, origin));
   await device.launchApp(`framewalk://a/${adventure.id}`);
   const handles = page.getByTestId('drag-handle');
+  await waitUntilDraggable(handles.first());
   await handles.last().hover();
   const target = (await handles.last().boundingBox())!;
 

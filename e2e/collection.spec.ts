@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import { getCollection, listCollections } from '../src/api/generated';
 import { API_URL, expect, getButton, test, TestUser } from './support';
 import { createCompletedAdventure, createFilledCollection } from './support/collections';
+import { waitUntilDraggable } from './support/sortable';
 
 const JPEG_SIGNATURE = 'ffd8ff';
 
@@ -72,6 +73,7 @@ test('dragging a photo changes the saved order', async ({ device, origin, page, 
   await getButton(page, 'Edit collection').click();
   const target = getButton(page, 'Stone bridge, photo 1 of 3');
   const source = getButton(page, 'Roman arena, photo 3 of 3');
+  await waitUntilDraggable(source);
   await source.hover();
   const { x, y, width, height } = (await target.boundingBox())!;
 
