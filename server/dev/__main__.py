@@ -36,6 +36,8 @@ MONACO_TILES_PATH = Path(__file__).parents[2] / "assets/map/monaco.pmtiles"
 # Repetitive on purpose: the production entry point refuses it.
 DEV_JWT_SECRET = "dev-" * 8
 LOCALHOST_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
+# Node reuses an idle connection for 5 s, so uvicorn's default of 5 s can close one under a request.
+KEEP_ALIVE_TIMEOUT_S = 75
 
 
 def create_dev_settings(port: int) -> Settings:
@@ -122,7 +124,13 @@ def run_server(
     settings = create_dev_settings(port)
     structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     asyncio.run(prepare_dev_data(settings, seed=seed, reset=reset))
-    uvicorn.run(create_dev_app(settings), host=host, port=port, log_level="warning")
+    uvicorn.run(
+        create_dev_app(settings),
+        host=host,
+        port=port,
+        log_level="warning",
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_S,
+    )
 
 
 if __name__ == "__main__":
