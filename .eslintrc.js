@@ -103,7 +103,7 @@ module.exports = {
     },
     {
       files: ['src/**', 'index.js'],
-      excludedFiles: ['*.test.*', 'src/testing/**'],
+      excludedFiles: ['*.test.*'],
       rules: {
         'no-restricted-globals': [
           'error',

@@ -21,7 +21,7 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  setupFiles: ['<rootDir>/src/testing/setup.ts'],
+  setupFiles: ['<rootDir>/dev/testing/setup.ts'],
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 60_000,
   transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },

@@ -5,7 +5,7 @@ import path from 'node:path';
 
 const MAX_BYTECODE_BYTES = 7_500_000;
 const TEST_LOGIN_DOMAIN = 'framewalk.test';
-const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|server|src\/testing)\//;
+const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|e2e|server)\//;
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',

@@ -1,8 +1,8 @@
+import { createErrorResponse } from '../../dev/testing/FakeApi';
+import { createTestContext } from '../../dev/testing/render';
+import { TEST_TOKEN } from '../../dev/testing/sessionFactories';
 import { getSession } from '../session/sessionStore';
 import { SESSION_STORAGE_KEY } from '../session/storageKey';
-import { createErrorResponse } from '../testing/FakeApi';
-import { createTestContext } from '../testing/render';
-import { TEST_TOKEN } from '../testing/sessionFactories';
 import { ApiError, type ApiErrorCode } from './ApiError';
 import { getErrorMessage } from './errorMessages';
 import { getCurrentUser } from './generated';

@@ -1,6 +1,6 @@
 import { type AxiosAdapter, type AxiosProgressEvent, CanceledError } from 'axios';
 
-import { createTestContext } from '../testing/render';
+import { createTestContext } from '../../dev/testing/render';
 import { client } from './generated/client.gen';
 import { uploadPhoto } from './media';
 

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 
-import { renderWithProviders } from '../testing/render';
+import { renderWithProviders } from '../../dev/testing/render';
 import { ActionSheet } from './ActionSheet';
 
 function Menu({ onEdit }: { onEdit(): void }) {

@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { createErrorResponse, createNetworkFailure, neverRespond } from '../../dev/testing/FakeApi';
+import { renderWithProviders } from '../../dev/testing/render';
+import { createMe } from '../../dev/testing/sessionFactories';
 import { getCurrentUserOptions } from '../api/generated/@tanstack/react-query.gen';
 import { queryClient } from '../api/queryClient';
-import { createErrorResponse, createNetworkFailure, neverRespond } from '../testing/FakeApi';
-import { renderWithProviders } from '../testing/render';
-import { createMe } from '../testing/sessionFactories';
 import { QueryState } from './QueryState';
 import { SkeletonRows } from './Skeleton';
 import { Text } from './Text';

@@ -1,8 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
+import { renderWithProviders } from '../../dev/testing/render';
 import { DistanceText } from '../components/DistanceText';
-import { renderWithProviders } from '../testing/render';
 import { useLocationTracking } from './useLocation';
 
 const TARGET = { lat: 0.001, lng: 0 };

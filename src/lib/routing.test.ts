@@ -1,4 +1,4 @@
-import { createPosition } from '../testing/adventureFactories';
+import { createPosition } from '../../dev/testing/adventureFactories';
 import { computeDistanceM, type Position } from './geo';
 import { computeRouteLengthM, estimateWalkingMinutes, findShortestRoute } from './routing';
 import { createSeededRandom } from './seededRandom';

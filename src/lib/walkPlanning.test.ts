@@ -1,4 +1,4 @@
-import { createPosition } from '../testing/adventureFactories';
+import { createPosition } from '../../dev/testing/adventureFactories';
 import { createSeededRandom } from './seededRandom';
 import { estimateTotalMinutes, planWalk } from './walkPlanning';
 

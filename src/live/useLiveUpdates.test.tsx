@@ -2,13 +2,13 @@ import { focusManager, useQuery } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
 
 import type { DeviceSettingsUpdate } from '../../dev/fakes/deviceState';
+import { createErrorResponse } from '../../dev/testing/FakeApi';
+import { renderWithProviders } from '../../dev/testing/render';
+import { createMe } from '../../dev/testing/sessionFactories';
 import { getRankingsOptions } from '../api/generated/@tanstack/react-query.gen';
 import { useMe } from '../api/me';
 import { queryClient } from '../api/queryClient';
 import { getSession, useSessionStatus } from '../session/sessionStore';
-import { createErrorResponse } from '../testing/FakeApi';
-import { renderWithProviders } from '../testing/render';
-import { createMe } from '../testing/sessionFactories';
 import { useLiveUpdates } from './useLiveUpdates';
 
 function LiveQueries() {

@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { getCurrentRoute, renderApp } from '../testing/render';
+import { getCurrentRoute, renderApp } from '../../dev/testing/render';
 
 test('selects Explore at launch', async () => {
   await renderApp();

@@ -1,7 +1,7 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { getCurrentRoute, renderApp } from '../testing/render';
-import { createMe } from '../testing/sessionFactories';
+import { getCurrentRoute, renderApp } from '../../dev/testing/render';
+import { createMe } from '../../dev/testing/sessionFactories';
 import { usePendingLinkStore } from './useLinks';
 
 test('keeps the link of a notification that is pressed while signed out', async () => {

@@ -1,10 +1,15 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 
+import {
+  createTestContext,
+  renderApp,
+  renderScreen,
+  type TestOptions,
+} from '../../dev/testing/render';
+import { enqueueTestMatch } from '../../dev/testing/uploadHelpers';
 import { App } from '../App';
 import { navigationRef } from '../navigation/navigationRef';
 import { updatePreferences } from '../preferences/preferencesStore';
-import { createTestContext, renderApp, renderScreen, type TestOptions } from '../testing/render';
-import { enqueueTestMatch } from '../testing/uploadHelpers';
 
 const ALLOW_BUTTON = { name: 'Turn on notifications' };
 const options: TestOptions = {

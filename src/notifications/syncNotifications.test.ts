@@ -1,11 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 
+import { createNetworkFailure } from '../../dev/testing/FakeApi';
+import { createTestContext, type TestOptions } from '../../dev/testing/render';
 import type { PendingNotification } from '../api/generated';
 import { useToastStore } from '../components/toast';
 import { runBackgroundSync } from '../offline/backgroundSync';
 import { endSession } from '../session/sessionLifecycle';
-import { createNetworkFailure } from '../testing/FakeApi';
-import { createTestContext, type TestOptions } from '../testing/render';
 import { syncNotifications } from './syncNotifications';
 
 const ACKNOWLEDGE_ROUTE = 'POST /notifications/acknowledge';

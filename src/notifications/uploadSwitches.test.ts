@@ -1,9 +1,9 @@
+import { createErrorResponse } from '../../dev/testing/FakeApi';
+import { FakeUploadServer } from '../../dev/testing/FakeUploadServer';
+import { createTestContext } from '../../dev/testing/render';
+import { enqueueTestMatch } from '../../dev/testing/uploadHelpers';
 import { getOfflineRuntime } from '../offline/runtime';
 import { updatePreferences } from '../preferences/preferencesStore';
-import { createErrorResponse } from '../testing/FakeApi';
-import { FakeUploadServer } from '../testing/FakeUploadServer';
-import { createTestContext } from '../testing/render';
-import { enqueueTestMatch } from '../testing/uploadHelpers';
 
 test.each([
   ['isUploadAcceptedNotificationOn', new FakeUploadServer().stubs],

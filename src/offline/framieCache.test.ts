@@ -1,9 +1,9 @@
+import { createFramieSummary } from '../../dev/testing/framieFactories';
+import { createTestContext } from '../../dev/testing/render';
 import type { FramieSummary } from '../api/generated';
 import type { Bounds } from '../lib/geo';
 import type { Database } from '../services/storage';
 import { endSession } from '../session/sessionLifecycle';
-import { createFramieSummary } from '../testing/framieFactories';
-import { createTestContext } from '../testing/render';
 import {
   findCachedFramie,
   loadViewedArea,

@@ -1,5 +1,10 @@
 import { type QueryKey, QueryObserver } from '@tanstack/react-query';
 
+import { createErrorResponse } from '../../dev/testing/FakeApi';
+import { createFramieDetail } from '../../dev/testing/framieFactories';
+import { createTestContext } from '../../dev/testing/render';
+import { createMe } from '../../dev/testing/sessionFactories';
+import { restartApp } from '../../dev/testing/uploadHelpers';
 import {
   getFramieOptions,
   listFramiesOptions,
@@ -8,11 +13,6 @@ import {
 import { queryClient } from '../api/queryClient';
 import { endSession } from '../session/sessionLifecycle';
 import { saveSession } from '../session/sessionStore';
-import { createErrorResponse } from '../testing/FakeApi';
-import { createFramieDetail } from '../testing/framieFactories';
-import { createTestContext } from '../testing/render';
-import { createMe } from '../testing/sessionFactories';
-import { restartApp } from '../testing/uploadHelpers';
 import { MAX_QUERY_COUNT } from './queryCache';
 
 const createOptions = (id = 'mill') => getFramieOptions({ path: { framie_id: id } });

@@ -1,5 +1,5 @@
+import { createTestContext } from '../../dev/testing/render';
 import { EXPORT_FILE_NAME, GPX_FILE_NAME, POSTER_FILE_NAME } from '../api/exportFile';
-import { createTestContext } from '../testing/render';
 import { endSession } from './sessionLifecycle';
 
 test.each([EXPORT_FILE_NAME, GPX_FILE_NAME, POSTER_FILE_NAME])(

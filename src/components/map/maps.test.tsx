@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../testing/interactions';
-import { renderWithProviders } from '../../testing/render';
+import { pressButton } from '../../../dev/testing/interactions';
+import { renderWithProviders } from '../../../dev/testing/render';
 import { BaseMap, ClusteredPhotoMap, RouteMap } from '.';
 
 const CASINO = { id: 'casino', title: 'Casino', photoPath: null, lat: 43.7392, lng: 7.4281 };

@@ -2,16 +2,16 @@ import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../dev/fakes';
+import { createOwnAdventure, createStop } from '../../../dev/testing/adventureFactories';
+import { createFramieDetail } from '../../../dev/testing/framieFactories';
+import { createTestContext, type TestOptions } from '../../../dev/testing/render';
+import { restartApp } from '../../../dev/testing/uploadHelpers';
 import {
   getAdventureQueryKey,
   getFramieOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { queryClient } from '../../api/queryClient';
 import { endSession } from '../../session/sessionLifecycle';
-import { createOwnAdventure, createStop } from '../../testing/adventureFactories';
-import { createFramieDetail } from '../../testing/framieFactories';
-import { createTestContext, type TestOptions } from '../../testing/render';
-import { restartApp } from '../../testing/uploadHelpers';
 import { MAX_QUERY_COUNT } from '../queryCache';
 import { AdventureDownloader } from './AdventureDownloader';
 import { useDownloadStore } from './useAdventureDownload';

@@ -1,15 +1,12 @@
 import { focusManager } from '@tanstack/react-query';
 
-import type { FramieCreate, MatchCreate } from '../../api/generated';
-import { updatePreferences } from '../../preferences/preferencesStore';
-import { endSession, startSession } from '../../session/sessionLifecycle';
 import {
   createErrorResponse,
   createNetworkFailure,
   neverRespond,
   type RecordedRequest,
-} from '../../testing/FakeApi';
-import { createMe } from '../../testing/sessionFactories';
+} from '../../../dev/testing/FakeApi';
+import { createMe } from '../../../dev/testing/sessionFactories';
 import {
   advanceTime,
   createQueueContext,
@@ -21,7 +18,10 @@ import {
   listUploads,
   restartApp,
   TEST_CAPTURE,
-} from '../../testing/uploadHelpers';
+} from '../../../dev/testing/uploadHelpers';
+import type { FramieCreate, MatchCreate } from '../../api/generated';
+import { updatePreferences } from '../../preferences/preferencesStore';
+import { endSession, startSession } from '../../session/sessionLifecycle';
 import { runBackgroundSync } from '../backgroundSync';
 import { discardAccountUploads, enqueueFramieCover } from './enqueue';
 import { selectUploads } from './uploadTable';

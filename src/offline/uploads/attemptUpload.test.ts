@@ -2,7 +2,7 @@ import {
   createErrorResponse,
   createNetworkFailure,
   createProxyErrorResponse,
-} from '../../testing/FakeApi';
+} from '../../../dev/testing/FakeApi';
 import {
   advanceTime,
   createQueueContext,
@@ -11,7 +11,7 @@ import {
   getTestPhotoUri,
   HOUR_MS,
   listUploads,
-} from '../../testing/uploadHelpers';
+} from '../../../dev/testing/uploadHelpers';
 import { retryUploads } from './enqueue';
 
 beforeEach(() => jest.useFakeTimers());

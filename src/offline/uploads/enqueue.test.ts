@@ -1,5 +1,5 @@
-import { neverRespond } from '../../testing/FakeApi';
-import { createMe } from '../../testing/sessionFactories';
+import { neverRespond } from '../../../dev/testing/FakeApi';
+import { createMe } from '../../../dev/testing/sessionFactories';
 import {
   advanceTime,
   createQueueContext,
@@ -7,7 +7,7 @@ import {
   getTestPhotoUri,
   listUploads,
   restartApp,
-} from '../../testing/uploadHelpers';
+} from '../../../dev/testing/uploadHelpers';
 import { discardUpload } from './enqueue';
 import { selectUploads } from './uploadTable';
 

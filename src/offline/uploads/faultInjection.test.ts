@@ -1,22 +1,22 @@
 import type { FakeServices } from '../../../dev/fakes';
-import type { MatchCreate } from '../../api/generated';
-import type { Services } from '../../services';
-import type { Database, FileStorage } from '../../services/storage';
 import {
   createErrorResponse,
   createNetworkFailure,
   neverRespond,
   type RecordedRequest,
-} from '../../testing/FakeApi';
-import { FakeUploadServer } from '../../testing/FakeUploadServer';
-import { createTestContext, type TestContext } from '../../testing/render';
-import { createMe } from '../../testing/sessionFactories';
+} from '../../../dev/testing/FakeApi';
+import { FakeUploadServer } from '../../../dev/testing/FakeUploadServer';
+import { createTestContext, type TestContext } from '../../../dev/testing/render';
+import { createMe } from '../../../dev/testing/sessionFactories';
 import {
   enqueueTestFramie,
   enqueueTestMatch,
   getTestPhotoUri,
   restartApp,
-} from '../../testing/uploadHelpers';
+} from '../../../dev/testing/uploadHelpers';
+import type { MatchCreate } from '../../api/generated';
+import type { Services } from '../../services';
+import type { Database, FileStorage } from '../../services/storage';
 import { stopOfflineRuntime } from '../runtime';
 import { retryUploads } from './enqueue';
 import { selectUploads } from './uploadTable';

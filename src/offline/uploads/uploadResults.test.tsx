@@ -2,23 +2,31 @@ import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../dev/fakes';
-import { getAdventureOptions } from '../../api/generated/@tanstack/react-query.gen';
-import { queryClient } from '../../api/queryClient';
-import { MediaImage } from '../../components/MediaImage';
-import { navigationRef } from '../../navigation/navigationRef';
-import { createMatchPhoto, createOwnAdventure, createStop } from '../../testing/adventureFactories';
-import { createErrorResponse, createNetworkFailure } from '../../testing/FakeApi';
-import { FakeUploadServer } from '../../testing/FakeUploadServer';
-import { createFramieDetail } from '../../testing/framieFactories';
+import {
+  createMatchPhoto,
+  createOwnAdventure,
+  createStop,
+} from '../../../dev/testing/adventureFactories';
+import { createErrorResponse, createNetworkFailure } from '../../../dev/testing/FakeApi';
+import { FakeUploadServer } from '../../../dev/testing/FakeUploadServer';
+import { createFramieDetail } from '../../../dev/testing/framieFactories';
 import {
   createTestContext,
   getCurrentRoute,
   renderApp,
   renderScreen,
   renderWithProviders,
-} from '../../testing/render';
-import { createMe } from '../../testing/sessionFactories';
-import { enqueueTestFramie, enqueueTestMatch, restartApp } from '../../testing/uploadHelpers';
+} from '../../../dev/testing/render';
+import { createMe } from '../../../dev/testing/sessionFactories';
+import {
+  enqueueTestFramie,
+  enqueueTestMatch,
+  restartApp,
+} from '../../../dev/testing/uploadHelpers';
+import { getAdventureOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { queryClient } from '../../api/queryClient';
+import { MediaImage } from '../../components/MediaImage';
+import { navigationRef } from '../../navigation/navigationRef';
 import { findCachedFramie } from '../framieCache';
 import { getOfflineRuntime } from '../runtime';
 import { insertCompletion } from './completionTable';

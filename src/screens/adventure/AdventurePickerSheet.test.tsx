@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import type { OwnAdventureSummary } from '../../api/generated';
 import {
   createAdventureListStub,
   createAdventureSummary,
   createOwnAdventure,
-} from '../../testing/adventureFactories';
-import { type ApiStubs, createErrorResponse } from '../../testing/FakeApi';
-import { pressButton } from '../../testing/interactions';
-import { renderWithProviders } from '../../testing/render';
+} from '../../../dev/testing/adventureFactories';
+import { type ApiStubs, createErrorResponse } from '../../../dev/testing/FakeApi';
+import { pressButton } from '../../../dev/testing/interactions';
+import { renderWithProviders } from '../../../dev/testing/render';
+import type { OwnAdventureSummary } from '../../api/generated';
 import { AdventurePickerSheet } from './AdventurePickerSheet';
 
 function renderPicker(overrides: Partial<OwnAdventureSummary>, api?: ApiStubs) {

@@ -1,9 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createAdventureListStub, createAdventureSummary } from '../../testing/adventureFactories';
-import { type ApiStubs, createErrorResponse } from '../../testing/FakeApi';
-import { pressButton } from '../../testing/interactions';
-import { getCurrentRoute, renderScreen } from '../../testing/render';
+import {
+  createAdventureListStub,
+  createAdventureSummary,
+} from '../../../dev/testing/adventureFactories';
+import { type ApiStubs, createErrorResponse } from '../../../dev/testing/FakeApi';
+import { pressButton } from '../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen } from '../../../dev/testing/render';
 
 function renderList(stub: ApiStubs[string]) {
   return renderScreen('Tabs', { screen: 'Adventures' }, { api: { 'GET /adventures': stub } });

@@ -1,8 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { type ApiStubs, createErrorResponse } from '../../testing/FakeApi';
-import { renderApp } from '../../testing/render';
-import { createMe, TEST_TOKEN } from '../../testing/sessionFactories';
+import { type ApiStubs, createErrorResponse } from '../../../dev/testing/FakeApi';
+import { renderApp } from '../../../dev/testing/render';
+import { createMe, TEST_TOKEN } from '../../../dev/testing/sessionFactories';
 
 function renderProfileSetup(api: ApiStubs = {}) {
   let user = createMe({ handle: null, displayName: null });

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createErrorResponse } from '../../testing/FakeApi';
-import { pressButton } from '../../testing/interactions';
-import { getCurrentRoute, renderScreen } from '../../testing/render';
-import { createMe } from '../../testing/sessionFactories';
+import { createErrorResponse } from '../../../dev/testing/FakeApi';
+import { pressButton } from '../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen } from '../../../dev/testing/render';
+import { createMe } from '../../../dev/testing/sessionFactories';
 
 async function fillPasswords() {
   await userEvent.paste(screen.getByLabelText('Current password'), 'old password');

@@ -1,8 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createErrorResponse, createNetworkFailure } from '../../testing/FakeApi';
-import { renderApp } from '../../testing/render';
-import { createMe } from '../../testing/sessionFactories';
+import { createErrorResponse, createNetworkFailure } from '../../../dev/testing/FakeApi';
+import { renderApp } from '../../../dev/testing/render';
+import { createMe } from '../../../dev/testing/sessionFactories';
 
 const SESSION = { token: 'new-token', user: createMe() };
 

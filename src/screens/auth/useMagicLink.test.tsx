@@ -1,8 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import { createErrorResponse } from '../../testing/FakeApi';
-import { renderApp } from '../../testing/render';
-import { createMe } from '../../testing/sessionFactories';
+import { createErrorResponse } from '../../../dev/testing/FakeApi';
+import { renderApp } from '../../../dev/testing/render';
+import { createMe } from '../../../dev/testing/sessionFactories';
 
 const MAGIC_LINK = 'framewalk://auth/magic?token=abc';
 

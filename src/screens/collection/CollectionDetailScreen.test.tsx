@@ -1,10 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import {
+  createCollectionDetail,
+  createSavedCollection,
+} from '../../../dev/testing/collectionFactories';
+import { type ApiStubs, createErrorResponse } from '../../../dev/testing/FakeApi';
+import { pressButton } from '../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen } from '../../../dev/testing/render';
 import type { CollectionDetail } from '../../api/generated';
-import { createCollectionDetail, createSavedCollection } from '../../testing/collectionFactories';
-import { type ApiStubs, createErrorResponse } from '../../testing/FakeApi';
-import { pressButton } from '../../testing/interactions';
-import { getCurrentRoute, renderScreen } from '../../testing/render';
 
 const OTHER_OWNER = { id: 'user-2', handle: 'atlas', displayName: 'Atlas', avatarPath: null };
 

@@ -1,15 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { CollectionDetail } from '../../api/generated';
 import {
   createCollectionDetail,
   createCollectionPhoto,
   createLogbookEntry,
   createSavedCollection,
-} from '../../testing/collectionFactories';
-import type { ApiStubs } from '../../testing/FakeApi';
-import { pressButton } from '../../testing/interactions';
-import { getCurrentRoute, renderScreen } from '../../testing/render';
+} from '../../../dev/testing/collectionFactories';
+import type { ApiStubs } from '../../../dev/testing/FakeApi';
+import { pressButton } from '../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen } from '../../../dev/testing/render';
+import type { CollectionDetail } from '../../api/generated';
 
 const LOGBOOK_PAGE = {
   items: [

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MONACO_POSITION, SYSTEM_SETTINGS_URL } from '../../../dev/fakes/deviceState';
+import { createErrorResponse, createPage, neverRespond } from '../../../dev/testing/FakeApi';
+import { createFramieSummary } from '../../../dev/testing/framieFactories';
+import { pressButton } from '../../../dev/testing/interactions';
+import { getCurrentRoute, renderApp, type TestContext } from '../../../dev/testing/render';
+import { enqueueTestMatch, listUploads } from '../../../dev/testing/uploadHelpers';
 import type { FramieSummary } from '../../api/generated';
 import { loadViewedArea, saveViewedArea, storeViewportFramies } from '../../offline/framieCache';
 import { readLastSearchedPlace, saveLastSearchedPlace } from '../../preferences/lastSearchedPlace';
-import { createErrorResponse, createPage, neverRespond } from '../../testing/FakeApi';
-import { createFramieSummary } from '../../testing/framieFactories';
-import { pressButton } from '../../testing/interactions';
-import { getCurrentRoute, renderApp, type TestContext } from '../../testing/render';
-import { enqueueTestMatch, listUploads } from '../../testing/uploadHelpers';
 
 const STAIRCASE = createFramieSummary();
 const STALL = createFramieSummary({

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createPage } from '../../../dev/testing/FakeApi';
+import { createFramieSummary } from '../../../dev/testing/framieFactories';
+import { renderScreen } from '../../../dev/testing/render';
 import { enqueueFramie } from '../../offline/uploads/enqueue';
-import { createPage } from '../../testing/FakeApi';
-import { createFramieSummary } from '../../testing/framieFactories';
-import { renderScreen } from '../../testing/render';
 
 function renderMyFramies(items: object[]) {
   return renderScreen('MyFramies', undefined, {

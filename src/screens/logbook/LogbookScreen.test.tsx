@@ -1,15 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { enqueueMatch } from '../../offline/uploads/enqueue';
-import { createLogbookEntry } from '../../testing/collectionFactories';
+import { createLogbookEntry } from '../../../dev/testing/collectionFactories';
 import {
   type ApiStubs,
   createErrorResponse,
   createPage,
   type RecordedRequest,
-} from '../../testing/FakeApi';
-import { pressButton } from '../../testing/interactions';
-import { getCurrentRoute, renderScreen } from '../../testing/render';
+} from '../../../dev/testing/FakeApi';
+import { pressButton } from '../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen } from '../../../dev/testing/render';
+import { enqueueMatch } from '../../offline/uploads/enqueue';
 
 const BRIDGE = createLogbookEntry();
 const TEMPLE = createLogbookEntry({

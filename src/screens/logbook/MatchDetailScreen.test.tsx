@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createMatchDetail } from '../../../dev/testing/collectionFactories';
+import { pressButton } from '../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen } from '../../../dev/testing/render';
 import type { MatchDetail } from '../../api/generated';
-import { createMatchDetail } from '../../testing/collectionFactories';
-import { pressButton } from '../../testing/interactions';
-import { getCurrentRoute, renderScreen } from '../../testing/render';
 
 async function renderMatch(overrides: Partial<MatchDetail> = {}) {
   const api = { 'GET /matches/match-1': createMatchDetail(overrides) };

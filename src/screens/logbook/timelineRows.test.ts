@@ -1,4 +1,4 @@
-import { createLogbookEntry } from '../../testing/collectionFactories';
+import { createLogbookEntry } from '../../../dev/testing/collectionFactories';
 import { createMatchRows } from './timelineRows';
 
 function createRows(...takenAtValues: string[]) {

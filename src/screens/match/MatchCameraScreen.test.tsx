@@ -3,14 +3,19 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 
 import { MONACO_POSITION } from '../../../dev/fakes/deviceState';
+import { ADVENTURE_ID, createOwnAdventure } from '../../../dev/testing/adventureFactories';
+import { createErrorResponse } from '../../../dev/testing/FakeApi';
+import { createFramieDetail, createFramieSummary } from '../../../dev/testing/framieFactories';
+import { pressButton } from '../../../dev/testing/interactions';
+import {
+  getCurrentRoute,
+  renderApp,
+  renderScreen,
+  type TestOptions,
+} from '../../../dev/testing/render';
+import { enqueueTestFramie, listUploads } from '../../../dev/testing/uploadHelpers';
 import { navigationRef } from '../../navigation/navigationRef';
 import { storeFramies } from '../../offline/framieCache';
-import { ADVENTURE_ID, createOwnAdventure } from '../../testing/adventureFactories';
-import { createErrorResponse } from '../../testing/FakeApi';
-import { createFramieDetail, createFramieSummary } from '../../testing/framieFactories';
-import { pressButton } from '../../testing/interactions';
-import { getCurrentRoute, renderApp, renderScreen, type TestOptions } from '../../testing/render';
-import { enqueueTestFramie, listUploads } from '../../testing/uploadHelpers';
 
 const FRAMIE = createFramieDetail({ title: 'Old mill', ...MONACO_POSITION });
 const FAR_POSITION = { ...MONACO_POSITION, lat: MONACO_POSITION.lat - 500 / 111_195 };

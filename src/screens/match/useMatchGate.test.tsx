@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { MONACO_POSITION } from '../../../dev/fakes/deviceState';
-import { renderWithProviders } from '../../testing/render';
+import { renderWithProviders } from '../../../dev/testing/render';
 import { useMatchGate } from './useMatchGate';
 
 function GateState() {

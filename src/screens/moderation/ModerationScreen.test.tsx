@@ -1,15 +1,15 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import type { ModerationItem } from '../../api/generated';
 import {
   type ApiStubs,
   createErrorResponse,
   createPage,
   neverRespond,
-} from '../../testing/FakeApi';
-import { pressButton } from '../../testing/interactions';
-import { renderScreen } from '../../testing/render';
-import { createMe } from '../../testing/sessionFactories';
+} from '../../../dev/testing/FakeApi';
+import { pressButton } from '../../../dev/testing/interactions';
+import { renderScreen } from '../../../dev/testing/render';
+import { createMe } from '../../../dev/testing/sessionFactories';
+import type { ModerationItem } from '../../api/generated';
 
 const item: ModerationItem = {
   targetType: 'framie',

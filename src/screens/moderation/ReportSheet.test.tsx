@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { type ApiStubs, createNetworkFailure } from '../../testing/FakeApi';
-import { renderWithProviders } from '../../testing/render';
+import { type ApiStubs, createNetworkFailure } from '../../../dev/testing/FakeApi';
+import { renderWithProviders } from '../../../dev/testing/render';
 import { ReportSheet } from './ReportSheet';
 
 const acceptingApi = { 'POST /reports': ({ body }) => body } satisfies ApiStubs;

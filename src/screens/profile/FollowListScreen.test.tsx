@@ -1,11 +1,11 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { createPage } from '../../../dev/testing/FakeApi';
+import { getCurrentRoute, renderScreen } from '../../../dev/testing/render';
+import { createMe } from '../../../dev/testing/sessionFactories';
+import { createUser } from '../../../dev/testing/userFactories';
 import type { UserListItem } from '../../api/generated';
 import { queryClient } from '../../api/queryClient';
-import { createPage } from '../../testing/FakeApi';
-import { getCurrentRoute, renderScreen } from '../../testing/render';
-import { createMe } from '../../testing/sessionFactories';
-import { createUser } from '../../testing/userFactories';
 
 const ME = createMe();
 

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPage } from '../../testing/FakeApi';
-import { renderScreen } from '../../testing/render';
-import { createPointEvent } from '../../testing/rewardFactories';
+import { createPage } from '../../../dev/testing/FakeApi';
+import { renderScreen } from '../../../dev/testing/render';
+import { createPointEvent } from '../../../dev/testing/rewardFactories';
 
 function renderHistory(pointValues: number[]) {
   const items = pointValues.map((points, index) =>

@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createPage } from '../../testing/FakeApi';
-import { renderWithProviders, type TestOptions } from '../../testing/render';
-import { createMe } from '../../testing/sessionFactories';
-import { createMedal, createProfile, createUser } from '../../testing/userFactories';
+import { createPage } from '../../../dev/testing/FakeApi';
+import { renderWithProviders, type TestOptions } from '../../../dev/testing/render';
+import { createMe } from '../../../dev/testing/sessionFactories';
+import { createMedal, createProfile, createUser } from '../../../dev/testing/userFactories';
 import { ProfileScreen } from './ProfileScreen';
 
 function renderProfile({ api, ...options }: TestOptions = {}) {

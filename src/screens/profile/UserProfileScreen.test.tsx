@@ -5,10 +5,10 @@ import {
   createErrorResponse,
   createPage,
   neverRespond,
-} from '../../testing/FakeApi';
-import { pressButton } from '../../testing/interactions';
-import { getCurrentRoute, renderScreen } from '../../testing/render';
-import { createProfile } from '../../testing/userFactories';
+} from '../../../dev/testing/FakeApi';
+import { pressButton } from '../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen } from '../../../dev/testing/render';
+import { createProfile } from '../../../dev/testing/userFactories';
 
 function renderProfile(api: ApiStubs = {}) {
   const defaultApi = {

@@ -1,9 +1,9 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 
+import { createErrorResponse } from '../../../dev/testing/FakeApi';
+import { renderWithProviders } from '../../../dev/testing/render';
+import { createRankingEntry } from '../../../dev/testing/userFactories';
 import type { RankingEntry } from '../../api/generated';
-import { createErrorResponse } from '../../testing/FakeApi';
-import { renderWithProviders } from '../../testing/render';
-import { createRankingEntry } from '../../testing/userFactories';
 import { RankingsView } from './RankingsView';
 
 const LEADER = createRankingEntry('atlas', 1, 80);

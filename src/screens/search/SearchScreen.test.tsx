@@ -1,15 +1,15 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
-import { queryClient } from '../../api/queryClient';
 import {
   createErrorResponse,
   createPage,
   neverRespond,
   type RecordedRequest,
-} from '../../testing/FakeApi';
-import { renderWithProviders, type TestOptions } from '../../testing/render';
-import { createUser } from '../../testing/userFactories';
+} from '../../../dev/testing/FakeApi';
+import { renderWithProviders, type TestOptions } from '../../../dev/testing/render';
+import { createUser } from '../../../dev/testing/userFactories';
+import { queryClient } from '../../api/queryClient';
 import { SearchScreen } from './SearchScreen';
 
 const ATLAS_PAGE = createPage([createUser('atlas')]);

@@ -1,4 +1,4 @@
-import { createRankingEntry } from '../../testing/userFactories';
+import { createRankingEntry } from '../../../dev/testing/userFactories';
 import { computeCountdown, splitPodium } from './rankingRules';
 
 test('a fourth user who ties with the podium goes in the rows', () => {

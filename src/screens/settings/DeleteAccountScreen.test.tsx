@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { type ApiStubs, createErrorResponse, neverRespond } from '../../../dev/testing/FakeApi';
+import { pressButton } from '../../../dev/testing/interactions';
+import { renderScreen } from '../../../dev/testing/render';
+import { createMe } from '../../../dev/testing/sessionFactories';
+import { enqueueTestMatch } from '../../../dev/testing/uploadHelpers';
 import { selectUploads } from '../../offline/uploads/uploadTable';
 import { updatePreferences } from '../../preferences/preferencesStore';
 import { getSession } from '../../session/sessionStore';
-import { type ApiStubs, createErrorResponse, neverRespond } from '../../testing/FakeApi';
-import { pressButton } from '../../testing/interactions';
-import { renderScreen } from '../../testing/render';
-import { createMe } from '../../testing/sessionFactories';
-import { enqueueTestMatch } from '../../testing/uploadHelpers';
 
 /** The photo stays queued, because it waits for Wi-Fi. */
 async function renderWithQueuedPhoto(api: ApiStubs = {}) {

@@ -1,13 +1,13 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { SYSTEM_SETTINGS_URL } from '../../../dev/fakes/deviceState';
+import { createNetworkFailure, createPage, neverRespond } from '../../../dev/testing/FakeApi';
+import { renderScreen, type TestOptions } from '../../../dev/testing/render';
+import { createMe } from '../../../dev/testing/sessionFactories';
+import { enqueueTestMatch } from '../../../dev/testing/uploadHelpers';
 import { EXPORT_FILE_NAME } from '../../api/exportFile';
 import { usePreferencesStore } from '../../preferences/preferencesStore';
 import { endSession } from '../../session/sessionLifecycle';
-import { createNetworkFailure, createPage, neverRespond } from '../../testing/FakeApi';
-import { renderScreen, type TestOptions } from '../../testing/render';
-import { createMe } from '../../testing/sessionFactories';
-import { enqueueTestMatch } from '../../testing/uploadHelpers';
 
 const preferences = { newFollower: true, framieMatched: true, adventureCopied: true };
 

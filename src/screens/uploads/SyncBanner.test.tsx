@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createErrorResponse } from '../../testing/FakeApi';
-import { renderWithProviders } from '../../testing/render';
-import { enqueueTestMatch } from '../../testing/uploadHelpers';
+import { createErrorResponse } from '../../../dev/testing/FakeApi';
+import { renderWithProviders } from '../../../dev/testing/render';
+import { enqueueTestMatch } from '../../../dev/testing/uploadHelpers';
 import { SyncBanner } from './SyncBanner';
 
 test('says nothing online with an empty queue', async () => {

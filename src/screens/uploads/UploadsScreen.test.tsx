@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createErrorResponse, neverRespond } from '../../../dev/testing/FakeApi';
+import { FakeUploadServer } from '../../../dev/testing/FakeUploadServer';
+import { pressButton } from '../../../dev/testing/interactions';
+import { renderScreen, type TestOptions } from '../../../dev/testing/render';
+import { enqueueTestMatch } from '../../../dev/testing/uploadHelpers';
 import { updatePreferences } from '../../preferences/preferencesStore';
-import { createErrorResponse, neverRespond } from '../../testing/FakeApi';
-import { FakeUploadServer } from '../../testing/FakeUploadServer';
-import { pressButton } from '../../testing/interactions';
-import { renderScreen, type TestOptions } from '../../testing/render';
-import { enqueueTestMatch } from '../../testing/uploadHelpers';
 
 const REFUSING_API = { 'POST /media': createErrorResponse(404, 'framie_not_found') };
 

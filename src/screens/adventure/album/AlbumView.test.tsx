@@ -1,16 +1,16 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import type { OwnAdventure } from '../../../api/generated';
-import { queryClient } from '../../../api/queryClient';
 import {
   ADVENTURE_ID,
   createMatchPhoto,
   createOwnAdventure,
   createPosition,
   createStop,
-} from '../../../testing/adventureFactories';
-import { pressButton } from '../../../testing/interactions';
-import { getCurrentRoute, renderScreen } from '../../../testing/render';
+} from '../../../../dev/testing/adventureFactories';
+import { pressButton } from '../../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen } from '../../../../dev/testing/render';
+import type { OwnAdventure } from '../../../api/generated';
+import { queryClient } from '../../../api/queryClient';
 
 const MATCHED_PIER = createStop('Pier', 100, { match: createMatchPhoto() });
 

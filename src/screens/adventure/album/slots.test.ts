@@ -1,6 +1,10 @@
+import {
+  createMatchPhoto,
+  createPosition,
+  createStop,
+} from '../../../../dev/testing/adventureFactories';
 import type { OwnStop } from '../../../api/generated';
 import type { Upload } from '../../../offline/uploads/types';
-import { createMatchPhoto, createPosition, createStop } from '../../../testing/adventureFactories';
 import { countMatchedSlots, createSlots, findNearestOpenStop } from './slots';
 
 const match = createMatchPhoto();

@@ -1,16 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import type { Rewards } from '../../../api/generated';
 import {
   ADVENTURE_ID,
   createCompletionRewards,
   createMatchPhoto,
   createOwnAdventure,
   createStop,
-} from '../../../testing/adventureFactories';
-import type { ApiStubs } from '../../../testing/FakeApi';
-import { renderScreen } from '../../../testing/render';
-import { createPointEvent } from '../../../testing/rewardFactories';
+} from '../../../../dev/testing/adventureFactories';
+import type { ApiStubs } from '../../../../dev/testing/FakeApi';
+import { renderScreen } from '../../../../dev/testing/render';
+import { createPointEvent } from '../../../../dev/testing/rewardFactories';
+import type { Rewards } from '../../../api/generated';
 
 const [COMPLETED] = createCompletionRewards().completedAdventures;
 

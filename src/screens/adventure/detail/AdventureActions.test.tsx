@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { ADVENTURE_ID, createOwnAdventure } from '../../../testing/adventureFactories';
-import { type ApiStubs, createErrorResponse } from '../../../testing/FakeApi';
-import { pressButton } from '../../../testing/interactions';
-import { getCurrentRoute, renderScreen } from '../../../testing/render';
+import { ADVENTURE_ID, createOwnAdventure } from '../../../../dev/testing/adventureFactories';
+import { type ApiStubs, createErrorResponse } from '../../../../dev/testing/FakeApi';
+import { pressButton } from '../../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen } from '../../../../dev/testing/render';
 
 async function renderOpenMenu(stubs?: ApiStubs) {
   const api = {

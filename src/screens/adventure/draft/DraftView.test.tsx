@@ -1,20 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import type { OwnStop } from '../../../api/generated';
 import {
   ADVENTURE_ID,
   createCompletionRewards,
   createOwnAdventure,
   createStop,
-} from '../../../testing/adventureFactories';
+} from '../../../../dev/testing/adventureFactories';
 import {
   type ApiStubs,
   createErrorResponse,
   neverRespond,
   type RecordedRequest,
-} from '../../../testing/FakeApi';
-import { pressButton } from '../../../testing/interactions';
-import { getCurrentRoute, renderScreen } from '../../../testing/render';
+} from '../../../../dev/testing/FakeApi';
+import { pressButton } from '../../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen } from '../../../../dev/testing/render';
+import type { OwnStop } from '../../../api/generated';
 
 const PIER = createStop('Pier', 0);
 const TOWER = createStop('Tower', 800);

@@ -1,9 +1,13 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import {
+  ADVENTURE_ID,
+  createOwnAdventure,
+  createStop,
+} from '../../../../dev/testing/adventureFactories';
+import { createFramieSummary } from '../../../../dev/testing/framieFactories';
+import { getCurrentRoute, renderScreen } from '../../../../dev/testing/render';
 import type { OwnStop } from '../../../api/generated';
-import { ADVENTURE_ID, createOwnAdventure, createStop } from '../../../testing/adventureFactories';
-import { createFramieSummary } from '../../../testing/framieFactories';
-import { getCurrentRoute, renderScreen } from '../../../testing/render';
 
 function renderAddStops(stops: OwnStop[]) {
   const items = ['Pier', 'Market'].map((title) => createFramieSummary({ id: title, title }));

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { ADVENTURE_ID, createOwnAdventure } from '../../../testing/adventureFactories';
-import { createNetworkFailure } from '../../../testing/FakeApi';
-import { pressButton } from '../../../testing/interactions';
-import { getCurrentRoute, renderScreen } from '../../../testing/render';
+import { ADVENTURE_ID, createOwnAdventure } from '../../../../dev/testing/adventureFactories';
+import { createNetworkFailure } from '../../../../dev/testing/FakeApi';
+import { pressButton } from '../../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen } from '../../../../dev/testing/render';
 
 async function submitTitle(title: string, buttonName = 'Create adventure') {
   fireEvent.changeText(await screen.findByLabelText('Title'), title);

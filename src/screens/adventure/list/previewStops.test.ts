@@ -1,4 +1,4 @@
-import { createAdventureSummary, createStop } from '../../../testing/adventureFactories';
+import { createAdventureSummary, createStop } from '../../../../dev/testing/adventureFactories';
 import { selectPreviewStops } from './previewStops';
 
 const PIER = createStop('Pier', 100);

@@ -1,18 +1,18 @@
 import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { Position } from '../../../lib/geo';
-import { navigationRef } from '../../../navigation/navigationRef';
 import {
   createAdventureListStub,
   createAdventureSummary,
   createOwnAdventure,
   createPosition,
-} from '../../../testing/adventureFactories';
-import { createErrorResponse, type RecordedRequest } from '../../../testing/FakeApi';
-import { createFramieSummary } from '../../../testing/framieFactories';
-import { pressButton } from '../../../testing/interactions';
-import { getCurrentRoute, renderScreen, type TestOptions } from '../../../testing/render';
+} from '../../../../dev/testing/adventureFactories';
+import { createErrorResponse, type RecordedRequest } from '../../../../dev/testing/FakeApi';
+import { createFramieSummary } from '../../../../dev/testing/framieFactories';
+import { pressButton } from '../../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen, type TestOptions } from '../../../../dev/testing/render';
+import type { Position } from '../../../lib/geo';
+import { navigationRef } from '../../../navigation/navigationRef';
 
 const FRAMIES = [
   createFramieSummary({

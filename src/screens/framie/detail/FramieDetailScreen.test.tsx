@@ -1,14 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { MONACO_POSITION } from '../../../../dev/fakes/deviceState';
+import { createErrorResponse } from '../../../../dev/testing/FakeApi';
+import { createFramieDetail, createFramieSummary } from '../../../../dev/testing/framieFactories';
+import { pressButton } from '../../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen, type TestOptions } from '../../../../dev/testing/render';
 import type { FramieDetail } from '../../../api/generated';
 import { findCachedFramie, storeViewportFramies } from '../../../offline/framieCache';
 import { enqueueMatch } from '../../../offline/uploads/enqueue';
 import type { Services } from '../../../services';
-import { createErrorResponse } from '../../../testing/FakeApi';
-import { createFramieDetail, createFramieSummary } from '../../../testing/framieFactories';
-import { pressButton } from '../../../testing/interactions';
-import { getCurrentRoute, renderScreen, type TestOptions } from '../../../testing/render';
 
 const FRAMIE_ID = createFramieSummary().id;
 

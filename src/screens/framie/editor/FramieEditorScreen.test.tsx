@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MONACO_POSITION } from '../../../../dev/fakes/deviceState';
+import { createErrorResponse } from '../../../../dev/testing/FakeApi';
+import { createFramieDetail, createFramieSummary } from '../../../../dev/testing/framieFactories';
+import { pressButton } from '../../../../dev/testing/interactions';
+import { getCurrentRoute, renderScreen, type TestOptions } from '../../../../dev/testing/render';
+import { createMe } from '../../../../dev/testing/sessionFactories';
 import type { FramieDetail } from '../../../api/generated';
 import { useUploadStore } from '../../../offline/uploads/uploadStore';
 import type { Services } from '../../../services';
-import { createErrorResponse } from '../../../testing/FakeApi';
-import { createFramieDetail, createFramieSummary } from '../../../testing/framieFactories';
-import { pressButton } from '../../../testing/interactions';
-import { getCurrentRoute, renderScreen, type TestOptions } from '../../../testing/render';
-import { createMe } from '../../../testing/sessionFactories';
 import { readDraft, writeDraft } from './draftStorage';
 import { createInitialDraft, framieFormSchema, getCoverFileName } from './framieForm';
 import { saveFramie } from './saveFramie';

@@ -5,7 +5,7 @@ import {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
-import type { ErrorCode } from '../api/generated';
+import type { ErrorCode } from '../../src/api/generated';
 
 export interface RecordedRequest {
   /** For example "GET /framies/1". */

@@ -1,4 +1,4 @@
-import type { FramieCreate, MatchCreate, Rewards } from '../api/generated';
+import type { FramieCreate, MatchCreate, Rewards } from '../../src/api/generated';
 import { type ApiStubs, createErrorResponse, type RecordedRequest } from './FakeApi';
 import { createPointEvent, createRewards } from './rewardFactories';
 

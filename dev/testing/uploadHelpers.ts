@@ -1,11 +1,15 @@
-import type { DeviceSettings } from '../../dev/fakes/deviceState';
-import { queryClient } from '../api/queryClient';
-import { initializeApp } from '../initializeApp';
-import { getOfflineRuntime, stopOfflineRuntime } from '../offline/runtime';
-import { type EnqueuedUpload, enqueueFramie, enqueueMatch } from '../offline/uploads/enqueue';
-import type { MatchPayload } from '../offline/uploads/types';
-import { useUploadStore } from '../offline/uploads/uploadStore';
-import type { Services } from '../services';
+import { queryClient } from '../../src/api/queryClient';
+import { initializeApp } from '../../src/initializeApp';
+import { getOfflineRuntime, stopOfflineRuntime } from '../../src/offline/runtime';
+import {
+  type EnqueuedUpload,
+  enqueueFramie,
+  enqueueMatch,
+} from '../../src/offline/uploads/enqueue';
+import type { MatchPayload } from '../../src/offline/uploads/types';
+import { useUploadStore } from '../../src/offline/uploads/uploadStore';
+import type { Services } from '../../src/services';
+import type { DeviceSettings } from '../fakes/deviceState';
 import type { RecordedRequest } from './FakeApi';
 import { FakeUploadServer } from './FakeUploadServer';
 import { createTestContext } from './render';

@@ -1,5 +1,5 @@
-import { MONACO_POSITION } from '../../dev/fakes/deviceState';
-import type { FramieDetail, FramieSummary } from '../api/generated';
+import type { FramieDetail, FramieSummary } from '../../src/api/generated';
+import { MONACO_POSITION } from '../fakes/deviceState';
 
 export function createFramieSummary(overrides: Partial<FramieSummary> = {}): FramieSummary {
   return {

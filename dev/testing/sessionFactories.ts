@@ -1,4 +1,4 @@
-import type { CurrentUser } from '../api/generated';
+import type { CurrentUser } from '../../src/api/generated';
 
 export const TEST_TOKEN = 'test-token';
 

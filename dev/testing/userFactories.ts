@@ -1,4 +1,9 @@
-import type { ProfileMedal, RankingEntry, UserListItem, UserProfile } from '../api/generated';
+import type {
+  ProfileMedal,
+  RankingEntry,
+  UserListItem,
+  UserProfile,
+} from '../../src/api/generated';
 
 /** The id is the handle, so that stubbed routes read as "GET /users/atlas". */
 export function createUser(handle: string, overrides: Partial<UserListItem> = {}): UserListItem {

@@ -1,4 +1,3 @@
-import { MONACO_POSITION } from '../../dev/fakes/deviceState';
 import type {
   MatchPhoto,
   OwnAdventure,
@@ -6,8 +5,9 @@ import type {
   OwnAdventureSummary,
   OwnStop,
   Rewards,
-} from '../api/generated';
-import type { Position } from '../lib/geo';
+} from '../../src/api/generated';
+import type { Position } from '../../src/lib/geo';
+import { MONACO_POSITION } from '../fakes/deviceState';
 import type { RecordedRequest } from './FakeApi';
 import { createRewards } from './rewardFactories';
 

@@ -4,7 +4,7 @@ import type {
   LogbookEntry,
   MatchDetail,
   SavedCollection,
-} from '../api/generated';
+} from '../../src/api/generated';
 import { createPointEvent, createRewards } from './rewardFactories';
 import { createMe } from './sessionFactories';
 

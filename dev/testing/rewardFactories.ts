@@ -1,4 +1,4 @@
-import type { PointEventItem, Rewards } from '../api/generated';
+import type { PointEventItem, Rewards } from '../../src/api/generated';
 
 export function createPointEvent(overrides: Partial<PointEventItem> = {}): PointEventItem {
   return {
