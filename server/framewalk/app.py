@@ -32,6 +32,8 @@ def create_app(resources: Resources) -> FastAPI:
         lifespan=manage_lifespan,
         # The default documentation pages load their scripts from a third party.
         docs=None,
+        # Behind a proxy, the redirect would name this process's own scheme and host.
+        redirect_slashes=False,
         middleware=[
             Middleware(RequestLogMiddleware),
             Middleware(NoStoreMiddleware),

@@ -2,13 +2,14 @@ from collections.abc import Mapping
 from http import HTTPStatus
 
 import structlog
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from pydantic import BaseModel
 from starlette.exceptions import HTTPException
 
 from framewalk.errors import ApiError, ErrorCode, ServiceUnavailableError
+from framewalk.pages.rendering import render_broken_link_page
 
 logger = structlog.get_logger()
 
@@ -44,8 +45,10 @@ def register_error_handlers(app: FastAPI) -> None:
         return render_error(HTTPStatus.UNPROCESSABLE_ENTITY, body)
 
     @app.exception_handler(HTTPException)
-    async def handle_http_exception(_: Request, error: HTTPException) -> JSONResponse:
+    async def handle_http_exception(request: Request, error: HTTPException) -> Response:
         is_not_found = error.status_code == HTTPStatus.NOT_FOUND
+        if is_not_found and "text/html" in request.headers.get("Accept", ""):
+            return render_broken_link_page()
         code = ErrorCode.NOT_FOUND if is_not_found else ErrorCode.INVALID_REQUEST
         body = ErrorResponse(code=code, message=error.detail)
         return render_error(error.status_code, body, error.headers)

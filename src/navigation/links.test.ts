@@ -7,6 +7,8 @@ test.each([
   ['framewalk://a/2', 'AdventureDetail', { adventureId: '2' }],
   ['framewalk://uploads', 'Uploads', undefined],
   ['https://framewalk.test/u/3/', 'UserProfile', { userId: '3' }],
+  ['https://framewalk.test/f/1).', 'FramieDetail', { framieId: '1' }],
+  ['https://framewalk.test/c/aB-9%E3%80%82', 'CollectionDetail', { shareSlug: 'aB-9' }],
   ['https://framewalk.test/c/aB-9#photos', 'CollectionDetail', { shareSlug: 'aB-9' }],
   ['https://framewalk.test/c/aB?collectionId=4', 'CollectionDetail', { shareSlug: 'aB' }],
 ])('%s opens %s', (url, name, params) => {

@@ -6,6 +6,9 @@ export const APP_LINK_PREFIX = 'framewalk://';
 
 const MAGIC_LINK_ROUTE = 'MagicLink';
 
+/** Chat apps often include the punctuation that follows a link. */
+const TRAILING_TEXT_PATTERN = /[^\w/-].*/;
+
 const LINK_PATHS: PathConfigMap<RootStackParamList & { [MAGIC_LINK_ROUTE]: undefined }> = {
   [MAGIC_LINK_ROUTE]: 'auth/magic',
   AdventureDetail: 'a/:adventureId',
@@ -32,15 +35,6 @@ export interface ScreenLink {
 
 export type Link = ScreenLink | { kind: 'magic'; token: string };
 
-function parseRoute(path: string) {
-  try {
-    return getStateFromPath(path, { screens: LINK_PATHS })?.routes[0];
-  } catch {
-    // Malformed percent-encoding.
-    return undefined;
-  }
-}
-
 /** Returns null for a URL that the app does not handle. */
 export function parseLink(url: string, apiUrl: string): Link | null {
   const prefix = [APP_LINK_PREFIX, `${apiUrl}/`].find((candidate) => url.startsWith(candidate));
@@ -49,7 +43,8 @@ export function parseLink(url: string, apiUrl: string): Link | null {
   }
   const [, path = '', query] = /^([^?#]*)\??([^#]*)/.exec(url.slice(prefix.length)) ?? [];
   // The query is left out, or it would become route params.
-  const route = parseRoute(path);
+  const state = getStateFromPath(path.replace(TRAILING_TEXT_PATTERN, ''), { screens: LINK_PATHS });
+  const route = state?.routes[0];
   if (!route) {
     return null;
   }

@@ -10,13 +10,13 @@ from framewalk.auth.schemas import (
     MagicLinkRequest,
     MagicLinkSignInResult,
     MagicLinkVerification,
-    MagicToken,
     SignInRequest,
     SignInResult,
     SignUpRequest,
 )
 from framewalk.auth.service import create_account, sign_in_with_password
 from framewalk.auth.sessions import end_session
+from framewalk.pages.rendering import render_broken_link_page
 from framewalk.rate_limits.dependencies import limit_by_address
 from framewalk.rate_limits.service import (
     MAGIC_LINKS_PER_ADDRESS,
@@ -55,9 +55,9 @@ async def request_magic_link(body: MagicLinkRequest, transaction: RequestTransac
 
 
 @router.api_route("/magic", methods=["GET", "HEAD"], include_in_schema=False)
-async def get_magic_link_page(token: MagicToken) -> HTMLResponse:
+async def get_magic_link_page(token: str = "") -> HTMLResponse:
     """Mail scanners request this page, so it must not redeem the token."""
-    return render_magic_link_page(token)
+    return render_magic_link_page(token) if token else render_broken_link_page()
 
 
 @router.post("/magic/verify", dependencies=[limit_by_address(SIGN_INS_PER_ADDRESS)])

@@ -35,7 +35,8 @@ async def create_collection(
         title=fields.title,
         visibility=fields.visibility,
         adventure_id=fields.adventure_id,
-        share_slug=secrets.token_urlsafe(SHARE_SLUG_BYTES),
+        # Hexadecimal, because chat apps drop a final "-" or "_" from a link.
+        share_slug=secrets.token_hex(SHARE_SLUG_BYTES),
         created_at=transaction.now,
     )
     session.add(collection)

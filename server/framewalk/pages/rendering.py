@@ -35,3 +35,16 @@ def render_page(
 def render_link_page(*, title: str, message: str, app_path: str) -> HTMLResponse:
     """Render a page whose only action opens `framewalk://<app_path>`."""
     return render_page("link.html", title=title, message=message, app_url=APP_URL_PREFIX + app_path)
+
+
+def render_not_found_page(*, title: str, message: str) -> HTMLResponse:
+    return render_page(
+        "notice.html", status_code=HTTPStatus.NOT_FOUND, title=title, message=message
+    )
+
+
+def render_broken_link_page() -> HTMLResponse:
+    return render_not_found_page(
+        title="This link leads nowhere",
+        message="Part of it may be missing. Copy the whole link, or ask for a new one.",
+    )

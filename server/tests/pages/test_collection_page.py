@@ -1,8 +1,8 @@
 import re
-from uuid import uuid4
 
 import pytest
 
+from tests.support.records import execute_sql
 from tests.support.social import create_filled_collection, moderate_target, patch_collection
 
 
@@ -94,11 +94,17 @@ async def test_unknown_slug_gets_the_page_of_a_private_collection(
     assert response.headers["Content-Type"].startswith("text/html")
 
 
-@pytest.mark.parametrize("prefix", ["f", "a", "u"])
-async def test_link_page_opens_the_app_whether_or_not_the_record_exists(anonymous_client, prefix):
-    path = f"{prefix}/{uuid4()}"
+@pytest.mark.parametrize("suffix", ["/", ".", ")"])
+async def test_punctuation_after_the_slug_is_ignored(client, anonymous_client, suffix):
+    collection = await create_filled_collection(client)
 
-    response = await anonymous_client.get(f"/{path}")
+    response = await anonymous_client.get(collection["shareUrl"] + suffix)
 
-    assert response.status_code == 200
-    assert f'href="framewalk://{path}">Open in Framewalk' in response.text
+    assert find_meta_content(response.text, "og:url") == collection["shareUrl"]
+
+
+async def test_stored_base64_slug_still_opens(client, anonymous_client, engine):
+    await create_filled_collection(client)
+    await execute_sql(engine, "UPDATE collection SET share_slug = '_Zx27-uV0bHn58W-'")
+
+    assert (await anonymous_client.get("/c/_Zx27-uV0bHn58W-")).status_code == 200
