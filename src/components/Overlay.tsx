@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -9,8 +10,15 @@ interface OverlayProps {
   children: ReactNode;
 }
 
-/** A full-screen layer above every navigator. */
+/** A full-screen layer above every navigator, hidden while a link's screen covers its own. */
 export function Overlay({ onRequestClose, children }: OverlayProps) {
+  const isFocused = useIsFocused();
+  // A covered screen can open one too, to confirm its own removal from the stack.
+  const [wasOpenedInFocus] = useState(isFocused);
+  if (wasOpenedInFocus && !isFocused) {
+    return null;
+  }
+
   const content = (
     <GestureHandlerRootView
       // FullWindowOverlay ignores the order of its children, so this view must not be flattened.
