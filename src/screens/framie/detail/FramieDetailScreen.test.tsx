@@ -4,10 +4,17 @@ import { MONACO_POSITION } from '../../../../dev/fakes/deviceState';
 import { createErrorResponse } from '../../../../dev/testing/FakeApi';
 import { createFramieDetail, createFramieSummary } from '../../../../dev/testing/framieFactories';
 import { pressButton } from '../../../../dev/testing/interactions';
-import { getCurrentRoute, renderScreen, type TestOptions } from '../../../../dev/testing/render';
+import {
+  getCurrentRoute,
+  renderApp,
+  renderScreen,
+  type TestOptions,
+} from '../../../../dev/testing/render';
+import { enqueueTestFramie } from '../../../../dev/testing/uploadHelpers';
 import type { FramieDetail } from '../../../api/generated';
+import { navigationRef } from '../../../navigation/navigationRef';
 import { findCachedFramie, storeViewportFramies } from '../../../offline/framieCache';
-import { enqueueMatch } from '../../../offline/uploads/enqueue';
+import { discardUpload, enqueueMatch } from '../../../offline/uploads/enqueue';
 import type { Services } from '../../../services';
 
 const FRAMIE_ID = createFramieSummary().id;
@@ -138,4 +145,14 @@ test('shows a queued match as pending', async () => {
 
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Retake' })).toBeOnTheScreen();
+});
+
+test('says that a queued framie is gone after it is discarded offline', async () => {
+  await renderApp({ device: { connectivity: 'offline' } });
+  const { id, framieId } = await act(() => enqueueTestFramie());
+  await act(async () => navigationRef.navigate('FramieDetail', { framieId }));
+
+  await act(() => discardUpload(id));
+
+  expect(screen.getByText('This framie is gone')).toBeOnTheScreen();
 });

@@ -32,7 +32,7 @@ function FramieSkeleton() {
 
 export function FramieDetailScreen({ navigation, route }: RootScreenProps<'FramieDetail'>) {
   const { t } = useTranslation('framie');
-  const { framie, query } = useDisplayedFramie(route.params.framieId);
+  const { framie, query, isDiscarded } = useDisplayedFramie(route.params.framieId);
   useLocationTracking();
 
   if (framie) {
@@ -52,7 +52,7 @@ export function FramieDetailScreen({ navigation, route }: RootScreenProps<'Frami
 
   function renderState() {
     // A link with a malformed id is an invalid request.
-    if (hasErrorCode(query.error, 'framie_not_found', 'invalid_request')) {
+    if (isDiscarded || hasErrorCode(query.error, 'framie_not_found', 'invalid_request')) {
       return (
         <EmptyState
           icon={MapPinOff}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { hasErrorCode } from '../../../api/ApiError';
 import { evictFramie, useFramie } from '../../../api/framies';
@@ -17,9 +17,12 @@ export type FramieQuery = ReturnType<typeof useFramie>;
 export function useDisplayedFramie(framieId: string): {
   framie: DisplayedFramie | null;
   query: FramieQuery;
+  /** Its upload left the queue without reaching the server. */
+  isDiscarded: boolean;
 } {
   const { database } = useServices();
   const upload = useQueuedFramie(framieId);
+  const [wasQueued] = useState(upload !== undefined);
   const pendingCover = usePendingCover(framieId);
   const queuedFramie = upload && toListedFramie(upload);
   const query = useFramie(framieId, { isEnabled: !queuedFramie?.uploadStatus });
@@ -34,7 +37,9 @@ export function useDisplayedFramie(framieId: string): {
 
   const framie: DisplayedFramie | null = query.data ?? queuedFramie ?? cachedFramie;
   if (!framie || isGone) {
-    return { framie: null, query };
+    // An accepted upload leaves the queue only after its framie has loaded.
+    return { framie: null, query, isDiscarded: wasQueued };
   }
-  return { framie: pendingCover ? { ...framie, localUri: pendingCover.localUri } : framie, query };
+  const displayedFramie = pendingCover ? { ...framie, localUri: pendingCover.localUri } : framie;
+  return { framie: displayedFramie, query, isDiscarded: false };
 }
