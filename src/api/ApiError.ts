@@ -43,13 +43,18 @@ export function hasErrorCode(error: unknown, ...codes: ApiErrorCode[]): boolean 
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-export function isNotFoundError(error: unknown): boolean {
-  return error instanceof ApiError && error.status === 404;
+/** A proxy's or captive portal's own 4xx page says nothing about the resource. */
+function isPermanentError(error: unknown): error is ApiError {
+  return error instanceof ApiError && !error.isTransient && error.code !== 'unknown';
 }
 
-/** A `catch` handler that ignores a non-transient error such as 404, and rethrows any other failure. */
+export function isNotFoundError(error: unknown): boolean {
+  return isPermanentError(error) && error.status === 404;
+}
+
+/** A `catch` handler that ignores the API's own 4xx, and rethrows any other failure. */
 export function ignorePermanentError(error: unknown): void {
-  if (!(error instanceof ApiError) || error.isTransient) {
+  if (!isPermanentError(error)) {
     throw error;
   }
 }

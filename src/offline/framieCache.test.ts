@@ -85,6 +85,20 @@ test('evicts the framie that was viewed longest ago', async () => {
   expect(findCachedFramie(database, 'bakery')).toEqual(BAKERY);
 });
 
+test('keeps a framie that was viewed again after the clock was set back', async () => {
+  const others = Array.from({ length: MAX_CACHED_FRAMIE_COUNT - 1 }, (_, index) => ({
+    ...MURAL,
+    id: `${index}`,
+  }));
+  const { database } = await createCache([MURAL, ...others]);
+  const getTime = jest.spyOn(Date, 'now').mockReturnValue(0);
+
+  storeFramies(database, [MURAL, BAKERY]);
+
+  getTime.mockRestore();
+  expect(findCachedFramie(database, 'mural')).toEqual(MURAL);
+});
+
 test('forgets the framies and the viewed area at sign-out', async () => {
   const services = await createCache([MURAL]);
   saveViewedArea(services.database, { center: MURAL, zoom: 14 });

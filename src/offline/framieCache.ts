@@ -35,15 +35,16 @@ function selectFramies(database: SqlExecutor, clauses: string, values: SqlValue[
 export function storeFramies(database: SqlExecutor, framies: FramieSummary[]): void {
   // One statement for all rows: each call blocks the JavaScript thread while the map moves.
   database.execute(
-    `INSERT OR REPLACE INTO cached_framie (id, category, lat, lng, match_count, viewed_at_ms, data)
+    `INSERT OR REPLACE INTO cached_framie (id, category, lat, lng, match_count, data)
      SELECT value ->> 'id', value ->> 'category', value ->> 'lat', value ->> 'lng',
-            value ->> 'matchCount', ?, value
+            value ->> 'matchCount', value
      FROM json_each(?)`,
-    [Date.now(), JSON.stringify(framies)],
+    [JSON.stringify(framies)],
   );
+  // A replaced row gets the highest rowid, which no change of the clock affects.
   database.execute(
     `DELETE FROM cached_framie WHERE rowid IN (
-       SELECT rowid FROM cached_framie ORDER BY viewed_at_ms DESC, rowid DESC LIMIT -1 OFFSET ?
+       SELECT rowid FROM cached_framie ORDER BY rowid DESC LIMIT -1 OFFSET ?
      )`,
     [MAX_CACHED_FRAMIE_COUNT],
   );

@@ -1,7 +1,7 @@
 import type { Database } from '../services/storage';
 
 /** Index `n` upgrades schema version `n`. Never edit a released entry; append a new one. */
-const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly string[] = [
   `
   CREATE TABLE pending_upload (
     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -72,6 +72,13 @@ const MIGRATIONS: readonly string[] = [
     resource_key TEXT NOT NULL,
     PRIMARY KEY (resource_key, adventure_id)
   );
+  `,
+  `
+  CREATE TABLE pending_account_deletion (user_id TEXT PRIMARY KEY);
+
+  DROP INDEX ix_cached_query_updated_at;
+  DROP INDEX ix_cached_framie_viewed_at;
+  ALTER TABLE cached_framie DROP COLUMN viewed_at_ms;
   `,
 ];
 

@@ -1,6 +1,6 @@
 import { type QueryKey, QueryObserver } from '@tanstack/react-query';
 
-import { createErrorResponse } from '../../dev/testing/FakeApi';
+import { createErrorResponse, createProxyErrorResponse } from '../../dev/testing/FakeApi';
 import { createFramieDetail } from '../../dev/testing/framieFactories';
 import { createTestContext } from '../../dev/testing/render';
 import { createMe } from '../../dev/testing/sessionFactories';
@@ -8,6 +8,7 @@ import { restartApp } from '../../dev/testing/uploadHelpers';
 import {
   getFramieOptions,
   listFramiesOptions,
+  listLogbookPinsOptions,
   listMatchesInfiniteOptions,
 } from '../api/generated/@tanstack/react-query.gen';
 import { queryClient } from '../api/queryClient';
@@ -64,6 +65,38 @@ test('evicts the oldest query', async () => {
   expect(getFirstResult(createOptions('0')).data).toEqual(createFramieDetail());
 });
 
+test('evicts the oldest query after the clock is set back', async () => {
+  const { services } = await createTestContext();
+  const updatedAt = Date.now() + 3_600_000;
+  for (let index = 0; index < MAX_QUERY_COUNT; index++) {
+    queryClient.setQueryData(createOptions(`${index}`).queryKey, createFramieDetail(), {
+      updatedAt,
+    });
+  }
+
+  queryClient.setQueryData(createOptions().queryKey, createFramieDetail());
+  await restartApp(services);
+
+  expect(getFirstResult(createOptions()).data).toEqual(createFramieDetail());
+});
+
+test('stores the 10,000 pins of the largest logbook', async () => {
+  const { services } = await createTestContext();
+  const { queryKey } = listLogbookPinsOptions();
+  const items = Array.from({ length: 10_000 }, () => ({
+    id: services.createUuid(),
+    framieTitle: 'Gallery staircase',
+    lat: 43.736214,
+    lng: 7.422231,
+    photoPath: `${'0'.repeat(32)}.jpg`,
+  }));
+
+  queryClient.setQueryData(queryKey, { items, isTruncated: false });
+  await restartApp(services);
+
+  expect(getFirstResult({ queryKey }).data).toHaveProperty('items.length', 10_000);
+});
+
 test('stores the first ten pages of a list', async () => {
   const { services } = await createTestContext();
   const queryKey: QueryKey = listMatchesInfiniteOptions().queryKey;
@@ -93,6 +126,16 @@ test('forgets a resource that answers 404', async () => {
   await restartApp(services);
 
   expect(getFirstResult(createOptions()).data).toBeUndefined();
+});
+
+test('keeps a resource when a proxy answers 404', async () => {
+  const { api, services } = await fetchFramie();
+  api.stub({ 'GET /framies/*': createProxyErrorResponse(404) });
+
+  await queryClient.prefetchQuery({ ...createOptions(), staleTime: 0 });
+  await restartApp(services);
+
+  expect(getFirstResult(createOptions()).data).toEqual({ title: 'Old mill' });
 });
 
 test('deletes every stored query at sign-out', async () => {

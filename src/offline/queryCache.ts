@@ -41,7 +41,8 @@ function deleteQuery(database: SqlExecutor, query: Query): void {
 
 function storeQuery(database: SqlExecutor, userId: string, operation: string, query: Query): void {
   const json = serializeData(query);
-  if (json.length > MAX_JSON_LENGTH) {
+  // The pins are not paged. The API limits them to 10,000, about 2 MB.
+  if (json.length > MAX_JSON_LENGTH && operation !== 'listLogbookPins') {
     deleteQuery(database, query);
     return;
   }
@@ -50,11 +51,12 @@ function storeQuery(database: SqlExecutor, userId: string, operation: string, qu
      VALUES (?, ?, ?, ?, ?)`,
     [query.queryHash, userId, operation, query.state.dataUpdatedAt, json],
   );
+  // A replaced row gets the highest rowid, which no change of the clock affects.
   database.execute(
     `DELETE FROM cached_query WHERE hash IN (
        SELECT hash FROM cached_query
        WHERE hash NOT IN (SELECT resource_key FROM download_resource)
-       ORDER BY updated_at_ms DESC, rowid DESC LIMIT -1 OFFSET ?
+       ORDER BY rowid DESC LIMIT -1 OFFSET ?
      )`,
     [MAX_QUERY_COUNT],
   );
