@@ -17,6 +17,7 @@ function reportLocation(settings: DeviceSettings, listener: LocationListener): v
       lng: settings.position.lng,
       accuracyM: permission === 'approximate' ? APPROXIMATE_ACCURACY_M : settings.accuracyM,
       timestampMs: Date.now(),
+      monotonicTimeMs: performance.now(),
     });
   }
 }

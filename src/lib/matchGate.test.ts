@@ -5,16 +5,24 @@ const METRES_PER_DEGREE = (6_371_008.8 * Math.PI) / 180;
 
 type Scenario = Partial<MatchGateInput & { distanceM: number; accuracyM: number; ageMs: number }>;
 
+beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
+afterEach(() => jest.useRealTimers());
+
 /** The device stands `distanceM` south of the framie. */
 function evaluate({ distanceM = 0, accuracyM = 10, ageMs = 0, ...overrides }: Scenario) {
   const lat = -distanceM / METRES_PER_DEGREE;
   return evaluateMatchGate({
     target: { lat: 0, lng: 0 },
     permission: 'granted',
-    fix: { lat, lng: 0, accuracyM, timestampMs: NOW_MS - ageMs },
+    fix: {
+      lat,
+      lng: 0,
+      accuracyM,
+      timestampMs: NOW_MS - ageMs,
+      monotonicTimeMs: performance.now(),
+    },
     errorCode: null,
     trackingStartMs: 0,
-    nowMs: NOW_MS,
     ...overrides,
   });
 }
@@ -41,7 +49,13 @@ test.each<[Scenario, string]>([
 });
 
 test('points east across the antimeridian', () => {
-  const fix = { lat: 0, lng: 179.99, accuracyM: 10, timestampMs: NOW_MS };
+  const fix = {
+    lat: 0,
+    lng: 179.99,
+    accuracyM: 10,
+    timestampMs: NOW_MS,
+    monotonicTimeMs: performance.now(),
+  };
 
   const gate = evaluate({ fix, target: { lat: 0, lng: -179.99 } });
 

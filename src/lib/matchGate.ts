@@ -2,6 +2,7 @@ import bearing from '@turf/bearing';
 
 import type { LocationErrorCode, LocationFix } from '../services/location';
 import type { PermissionStatus } from '../services/permissions';
+import { computeFixAgeMs } from './fixAge';
 import { computeDistanceM, type Position, toLngLat } from './geo';
 
 export const MATCH_RADIUS_M = 150;
@@ -30,7 +31,6 @@ export interface MatchGateInput {
   errorCode: LocationErrorCode | null;
   /** When the screen started the GPS. An old fix from before then is not a lost signal. */
   trackingStartMs: number;
-  nowMs: number;
 }
 
 const COMPASS_DIRECTIONS = [
@@ -66,8 +66,9 @@ function evaluateFix(fix: LocationFix, target: Position): MatchGate {
   return { state: 'in_range', fix, distanceM };
 }
 
+/** Evaluates the gate at the time of the call. */
 export function evaluateMatchGate(input: MatchGateInput): MatchGate {
-  const { target, permission, fix, errorCode, trackingStartMs, nowMs } = input;
+  const { target, permission, fix, errorCode, trackingStartMs } = input;
   if (permission !== undefined && permission !== 'granted') {
     return { state: `permission_${permission}` };
   }
@@ -80,7 +81,7 @@ export function evaluateMatchGate(input: MatchGateInput): MatchGate {
   if (permission === undefined || fix === null) {
     return { state: 'waiting_for_fix' };
   }
-  if (nowMs - fix.timestampMs > MAX_FIX_AGE_MS) {
+  if (computeFixAgeMs(fix) > MAX_FIX_AGE_MS) {
     return { state: fix.timestampMs < trackingStartMs ? 'waiting_for_fix' : 'stale_fix' };
   }
   return evaluateFix(fix, target);

@@ -4,7 +4,7 @@ import type { LocationErrorCode, LocationFix, LocationService } from '../service
 import type { Unsubscribe } from '../services/subscription';
 
 interface LocationState {
-  /** The latest fix, which stays after tracking stops. Check `timestampMs` when its age matters. */
+  /** The latest fix, which stays after tracking stops. Call `computeFixAgeMs` when its age matters. */
   fix: LocationFix | null;
   /** The latest error since that fix. */
   errorCode: LocationErrorCode | null;

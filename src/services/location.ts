@@ -3,8 +3,10 @@ import type { Unsubscribe } from './subscription';
 
 export interface LocationFix extends Position {
   accuracyM: number;
-  /** When the device measured the fix, in milliseconds since the Unix epoch. */
+  /** When the fix was measured, on the clock of `Date.now()`. */
   timestampMs: number;
+  /** When the fix was received, on the clock of `performance.now()`. */
+  monotonicTimeMs: number;
 }
 
 export type LocationErrorCode = 'permission_denied' | 'services_disabled' | 'unavailable';

@@ -41,7 +41,13 @@ test('starts at the world view without a history', () => {
 });
 
 test('an approximate fix shows its town rather than a street', () => {
-  const camera = createFixCamera({ lat: 45, lng: 5, accuracyM: 2000, timestampMs: 0 });
+  const camera = createFixCamera({
+    lat: 45,
+    lng: 5,
+    accuracyM: 2000,
+    timestampMs: 0,
+    monotonicTimeMs: 0,
+  });
 
   expect(camera).toEqual({ center: { lat: 45, lng: 5 }, zoom: TOWN_ZOOM });
 });

@@ -34,3 +34,14 @@ test('opens again on a fresh fix', async () => {
 
   expect(screen.getByText('in_range')).toBeOnTheScreen();
 });
+
+test('closes 30 s after the last fix when the clock is set back', async () => {
+  const { services } = await renderWithProviders(<GateState />);
+  await screen.findByText('in_range');
+  act(() => services.device.configure({ gpsStatus: 'no_signal' }));
+
+  jest.setSystemTime(Date.now() - 3_600_000);
+  act(() => jest.advanceTimersByTime(31_000));
+
+  expect(screen.getByText('stale_fix')).toBeOnTheScreen();
+});

@@ -2,22 +2,21 @@ import { useEffect, useReducer, useRef, useState } from 'react';
 
 import { useLocationError, useLocationFix, useLocationTracking } from '../../hooks/useLocation';
 import type { Permission } from '../../hooks/usePermission';
+import { computeFixAgeMs } from '../../lib/fixAge';
 import type { Position } from '../../lib/geo';
 import { evaluateMatchGate, type MatchGate, MAX_FIX_AGE_MS } from '../../lib/matchGate';
 import type { LocationFix } from '../../services/location';
 import { useServices } from '../../services/ServicesContext';
 
-/** The time of the render, which is repeated when `fix` becomes too old. */
-function useRenderTimeMs(fix: LocationFix | null): number {
+function useRerenderOnExpiry(fix: LocationFix | null): void {
   const [, rerender] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => {
     if (!fix) {
       return undefined;
     }
-    const timeoutId = setTimeout(rerender, fix.timestampMs + MAX_FIX_AGE_MS + 50 - Date.now());
+    const timeoutId = setTimeout(rerender, MAX_FIX_AGE_MS - computeFixAgeMs(fix) + 50);
     return () => clearTimeout(timeoutId);
   }, [fix]);
-  return Date.now();
 }
 
 function useArrivalHaptic(state: MatchGate['state']): void {
@@ -47,11 +46,8 @@ export function useMatchGate(target: Position): LiveMatchGate {
   const errorCode = useLocationError();
   const [trackingStartMs] = useState(Date.now);
   const input = { target, permission: permission.status, fix, errorCode, trackingStartMs };
-  const gate = evaluateMatchGate({ ...input, nowMs: useRenderTimeMs(fix) });
+  const gate = evaluateMatchGate(input);
+  useRerenderOnExpiry(fix);
   useArrivalHaptic(gate.state);
-  return {
-    gate,
-    permission,
-    evaluateNow: () => evaluateMatchGate({ ...input, nowMs: Date.now() }),
-  };
+  return { gate, permission, evaluateNow: () => evaluateMatchGate(input) };
 }

@@ -1,4 +1,5 @@
 import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 
 import type { PermissionService, PermissionStatus } from '../permissions';
 import { createLocation } from './location';
@@ -27,11 +28,11 @@ async function watchPosition(service = createService()) {
   return { ...listener, unsubscribe };
 }
 
-function emitPosition(accuracy = 12) {
+function emitPosition({ accuracy = 12, timestamp = 5_000 } = {}) {
   const unknownValues = { altitude: null, altitudeAccuracy: null, heading: null, speed: null };
   const position: GeolocationResponse = {
     coords: { latitude: 43.7, longitude: 7.4, accuracy, ...unknownValues },
-    timestamp: 5_000,
+    timestamp,
   };
   library.watchPosition.mock.lastCall![0](position);
 }
@@ -46,20 +47,55 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  Platform.OS = 'ios';
+});
 
 test('maps a position to a fix with its measurement time', async () => {
   const { onFix } = await watchPosition();
 
   emitPosition();
 
-  expect(onFix).toHaveBeenCalledWith({ lat: 43.7, lng: 7.4, accuracyM: 12, timestampMs: 5_000 });
+  expect(onFix).toHaveBeenCalledWith({
+    lat: 43.7,
+    lng: 7.4,
+    accuracyM: 12,
+    timestampMs: 5_000,
+    monotonicTimeMs: performance.now(),
+  });
+});
+
+test.each([-3_600_000, 3_600_000])(
+  'dates a fix by the device clock when satellite time differs by %i ms on Android',
+  async (offsetMs) => {
+    Platform.OS = 'android';
+    const { onFix } = await watchPosition();
+
+    emitPosition({ timestamp: Date.now() + offsetMs });
+
+    expect(onFix).toHaveBeenCalledWith(expect.objectContaining({ timestampMs: Date.now() }));
+  },
+);
+
+test('requests no cached position', async () => {
+  await watchPosition();
+
+  expect(library.watchPosition.mock.lastCall![2]).toMatchObject({ maximumAge: 0 });
+});
+
+test('drops a position that iOS cached before the clock was set back', async () => {
+  const { onFix } = await watchPosition();
+
+  emitPosition({ timestamp: Date.now() + 3_600_000 });
+
+  expect(onFix).not.toHaveBeenCalled();
 });
 
 test('drops a position with a negative accuracy', async () => {
   const { onFix } = await watchPosition();
 
-  emitPosition(-1);
+  emitPosition({ accuracy: -1 });
 
   expect(onFix).not.toHaveBeenCalled();
 });

@@ -3,6 +3,7 @@ import Geolocation, {
   type GeolocationOptions,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 
 import type {
   LocationErrorCode,
@@ -17,7 +18,8 @@ const WATCH_OPTIONS: GeolocationOptions = {
   // The default of 100 m suppresses every fix while the device is stationary.
   distanceFilter: 0,
   interval: 1_000,
-  maximumAge: 10_000,
+  // Android only: no cached position, which `getMeasurementTimeMs` relies on.
+  maximumAge: 0,
 };
 
 /**
@@ -28,6 +30,9 @@ const RESTART_DELAY_MS = 10_000;
 
 /** Play Services registers a watch asynchronously, and a stop before that leaves the GPS on. */
 const STOP_DELAY_MS = 1_000;
+
+/** A position further in the future was cached before the device's clock was set back. */
+const MAX_CLOCK_SKEW_MS = 5_000;
 
 /** Android reports disabled location services as POSITION_UNAVAILABLE with one of these messages. */
 const SERVICES_DISABLED_MESSAGES = [
@@ -40,6 +45,14 @@ function toErrorCode(error: GeolocationError): LocationErrorCode {
     return 'permission_denied';
   }
   return SERVICES_DISABLED_MESSAGES.includes(error.message) ? 'services_disabled' : 'unavailable';
+}
+
+/**
+ * Android's `timestamp` can be satellite time, which differs from a wrongly set device clock.
+ * Core Location's follows the device clock, and a watch can begin with an old cached position.
+ */
+function getMeasurementTimeMs({ timestamp }: GeolocationResponse): number {
+  return Platform.OS === 'android' ? Date.now() : timestamp;
 }
 
 /**
@@ -93,21 +106,24 @@ export function createLocation(permissions: PermissionService): LocationService 
     }, delayMs);
   }
 
-  function handlePosition({ coords, timestamp }: GeolocationResponse) {
+  function handlePosition(position: GeolocationResponse) {
     // Android pauses timers in the background, so the scheduled stop may not have run.
     if (listeners.size === 0) {
       stopWatch();
       return;
     }
+    const { coords } = position;
+    const timestampMs = getMeasurementTimeMs(position);
     // Core Location marks invalid coordinates with a negative accuracy.
-    if (coords.accuracy < 0) {
+    if (coords.accuracy < 0 || timestampMs > Date.now() + MAX_CLOCK_SKEW_MS) {
       return;
     }
     const fix = {
       lat: coords.latitude,
       lng: coords.longitude,
       accuracyM: coords.accuracy,
-      timestampMs: timestamp,
+      timestampMs,
+      monotonicTimeMs: performance.now(),
     };
     latestFix = fix;
     scheduleRestart(RESTART_DELAY_MS);

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { useWalkCandidates } from '../../../api/walkCandidates';
 import type { Category } from '../../../lib/categories';
+import { computeFixAgeMs } from '../../../lib/fixAge';
 import type { Position } from '../../../lib/geo';
 import { computeWalkRadiusM, planWalk } from '../../../lib/walkPlanning';
 import { useLocationStore } from '../../../location/locationStore';
@@ -21,7 +22,7 @@ export interface WalkOptions {
 export function useWalkOrigin(requestedOrigin: Position | undefined): Position | null {
   const [origin, setOrigin] = useState(requestedOrigin ?? null);
   const firstFix = useLocationStore(({ fix }) =>
-    !origin && fix && Date.now() - fix.timestampMs < MAX_ORIGIN_AGE_MS ? fix : null,
+    !origin && fix && computeFixAgeMs(fix) < MAX_ORIGIN_AGE_MS ? fix : null,
   );
   if (firstFix && !origin) {
     setOrigin({ lat: firstFix.lat, lng: firstFix.lng });

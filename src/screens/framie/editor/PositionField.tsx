@@ -14,6 +14,7 @@ import type { PinContent } from '../../../components/map/PhotoPin';
 import { Text } from '../../../components/Text';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useLocationError, useLocationFix, useLocationTracking } from '../../../hooks/useLocation';
+import { computeFixAgeMs } from '../../../lib/fixAge';
 import type { Position } from '../../../lib/geo';
 import { MAX_ACCURACY_M, MAX_FIX_AGE_MS } from '../../../lib/matchGate';
 import { sizes, spacing } from '../../../theme';
@@ -39,7 +40,7 @@ function GpsPosition({ onChange }: Pick<PositionFieldProps, 'onChange'>) {
   const reportPosition = useEffectEvent(onChange);
 
   useEffect(() => {
-    if (fix && fix.accuracyM <= MAX_ACCURACY_M && Date.now() - fix.timestampMs <= MAX_FIX_AGE_MS) {
+    if (fix && fix.accuracyM <= MAX_ACCURACY_M && computeFixAgeMs(fix) <= MAX_FIX_AGE_MS) {
       reportPosition(fix);
     }
   }, [fix]);
