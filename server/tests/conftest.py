@@ -20,6 +20,7 @@ from framewalk.resources import Resources
 from framewalk.settings import DatabaseSettings, Settings
 from framewalk.users.models import Role
 from tests.support.api_client import ApiClient
+from tests.support.servers import TIMEOUT_S
 from tests.support.travel import create_framies
 from tests.support.users import insert_signed_in_user
 
@@ -36,7 +37,9 @@ async def database_url():
 
 @pytest.fixture(scope="session")
 async def shared_engine(database_url):
-    engine = create_engine(DatabaseSettings(database_url=database_url))
+    engine = create_engine(
+        DatabaseSettings(database_url=database_url, database_timeout_s=TIMEOUT_S)
+    )
     yield engine
     await engine.dispose()
 
@@ -71,6 +74,7 @@ def push_gateway():
 def settings(database_url, tmp_path):
     return Settings(
         database_url=database_url,
+        database_timeout_s=TIMEOUT_S,
         jwt_secret="4kq9-Zx27-uV0b-Hn58-test-Wd31-mR6c",
         public_url="https://framewalk.test",
         media_directory=tmp_path / "media",

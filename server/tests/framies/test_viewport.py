@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import event
 
 from framewalk.framies.schemas import FramieSummary
 from framewalk.json_rows import TruncatedList
@@ -9,6 +8,7 @@ from tests.support.records import (
     insert_framies,
 )
 from tests.support.social import block_user
+from tests.support.statements import record_statements
 from tests.support.travel import (
     list_ids,
     read_error,
@@ -105,18 +105,15 @@ def list_plan_nodes(node):
     "params", [{"bbox": WORLD}, {"bbox": WORLD, "category": "art"}, {"bbox": "0,-90,-1,90"}]
 )
 async def test_plan_reads_only_the_listed_rows_from_the_ordered_index(client, engine, params):
+    # The dead rows of earlier tests would change the plan.
+    await execute_sql(engine, "TRUNCATE framie CASCADE")
     await insert_framies(engine, count=5000, cover_path=await client.upload_photo())
     await execute_sql(engine, "ANALYZE framie")
-    statements = []
 
-    def record_statement(connection, cursor, statement, parameters, context, is_executemany):
-        if "<->" in statement:
-            statements.append((statement, parameters))
+    with record_statements(engine) as statements:
+        await client.get_json("/framies", **params)
 
-    event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
-    await client.get_json("/framies", **params)
-    event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
-    [(statement, parameters)] = statements
+    statement, parameters = statements[-1]
     async with engine.connect() as connection:
         result = await connection.exec_driver_sql(
             f"EXPLAIN (ANALYZE, FORMAT JSON) {statement}", parameters

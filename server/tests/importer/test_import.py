@@ -1,11 +1,14 @@
 import asyncio
+from dataclasses import replace
 from datetime import timedelta
 
 import pytest
 from sqlalchemy import update
 from typer.testing import CliRunner
 
+from dev.fakes import FakeClock
 from framewalk.__main__ import cli
+from framewalk.clock import get_system_time
 from framewalk.framies.models import Framie, FramieStatus
 from framewalk.media.cleanup import delete_expired_media
 from framewalk.media.models import Media
@@ -66,12 +69,13 @@ async def test_imported_framie_has_a_label_and_a_credit_but_no_creator(run_impor
     assert (framie["coverCredit"], framie["creator"]) == ("Ana (CC BY 4.0)", None)
 
 
-async def test_imported_cover_outlives_the_media_cleanup(run_import, client, resources, clock):
+async def test_imported_cover_outlives_the_media_cleanup(run_import, client, resources):
     await run_import(TOWER)
     framie = await fetch_only_framie(client)
-    clock.advance_time(timedelta(days=30))
+    # The command reads the system clock.
+    cleanup_clock = FakeClock(get_system_time() + timedelta(days=30))
 
-    await delete_expired_media(resources)
+    await delete_expired_media(replace(resources, clock=cleanup_clock))
 
     assert (await client.get(f"/media/{framie['coverPath']}")).status_code == 200
 

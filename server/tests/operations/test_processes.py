@@ -86,6 +86,7 @@ async def processes(process_engine, tmp_path_factory):
     directory = tmp_path_factory.mktemp("processes")
     environment = {
         "DATABASE_URL": process_engine.url.render_as_string(hide_password=False),
+        "DATABASE_TIMEOUT_S": str(TIMEOUT_S),
         "JWT_SECRET": "4kq9-Zx27-uV0b-Hn58-test-Wd31-mR6c",
         "MAIL_FROM": "Framewalk <no-reply@example.com>",
         "MEDIA_DIRECTORY": str(directory / "media"),
@@ -124,8 +125,10 @@ async def test_sign_out_closes_a_socket_of_the_other_process(processes, clients)
 
 
 async def test_rate_limit_is_shared(clients):
+    email = f"{uuid4().hex}@example.com"
+
     responses = await asyncio.gather(
-        *(post_sign_in(client) for client in clients * PASSWORD_ATTEMPTS.max_attempts)
+        *(post_sign_in(client, email=email) for client in clients * PASSWORD_ATTEMPTS.max_attempts)
     )
 
     status_codes = [response.status_code for response in responses]

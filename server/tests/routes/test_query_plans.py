@@ -1,27 +1,50 @@
 """Search and rankings stay fast only while their statements match their partial indexes."""
 
+from io import BytesIO
+from uuid import NAMESPACE_OID, uuid5
+
+import asyncpg
 import pytest
 from sqlalchemy import text
 
 from tests.support.statements import record_statements
 
-INSERT_USERS = """
-    INSERT INTO app_user (
-        id, email, handle, search_text, role, points_total, points_week, week_start,
-        follower_count, following_count, created_at
-    )
-    SELECT gen_random_uuid(), n || '@example.com', 'walker_' || n, md5(n::text), 'traveller',
-        n, n, '2027-01-04', 0, 0, now()
-    FROM generate_series(1, 3000) AS n
-"""
+USER_COUNT = 3000
+
+
+def build_user_row(number):
+    return {
+        "id": uuid5(NAMESPACE_OID, str(number)),
+        "email": f"{number}@example.com",
+        "handle": f"walker_{number}",
+        "search_text": f"walker {number}",
+        "role": "traveller",
+        "points_total": number,
+        "points_week": number,
+        "week_start": "2027-01-04",
+        "follower_count": 0,
+        "following_count": 0,
+        "created_at": "2027-01-04",
+    }
 
 
 @pytest.fixture(autouse=True)
-async def many_users(engine):
-    async with engine.connect() as connection:
-        await connection.execution_options(isolation_level="AUTOCOMMIT")
-        await connection.execute(text(INSERT_USERS))
-        await connection.execute(text("VACUUM ANALYZE app_user"))
+async def many_users(engine, database_url):
+    """A plan depends on a table's dead rows and visibility map.
+
+    TRUNCATE and COPY FREEZE set both. What VACUUM achieves depends on concurrent transactions.
+    """
+    rows = [build_user_row(number) for number in range(1, USER_COUNT + 1)]
+    text_rows = "\n".join("\t".join(map(str, row.values())) for row in rows)
+    connection = await asyncpg.connect(database_url)
+    async with connection.transaction():
+        await connection.execute("TRUNCATE app_user CASCADE")
+        await connection.copy_to_table(
+            "app_user", source=BytesIO(text_rows.encode()), columns=list(rows[0]), freeze=True
+        )
+    await connection.execute("SELECT gin_clean_pending_list('ix_app_user_search_trigrams')")
+    await connection.execute("ANALYZE app_user")
+    await connection.close()
 
 
 async def explain_request(client, engine, url):
