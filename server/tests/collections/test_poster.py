@@ -3,8 +3,8 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from framewalk.collections.poster import service
-from framewalk.collections.poster.drawing import PosterContent, draw_poster
+from framewalk.collections.poster import service, typesetting
+from framewalk.collections.poster.drawing import FALLBACK_TITLE, PosterContent, draw_poster
 from framewalk.collections.poster.typesetting import (
     CAN_SHAPE_TEXT,
     HEADING_FONT_PATH,
@@ -13,6 +13,8 @@ from framewalk.collections.poster.typesetting import (
 )
 from tests.support.images import create_jpeg
 from tests.support.social import create_filled_collection, create_own_matches, patch_collection
+
+SHAPED_TITLES = ["برج خليفة", "ירושלים", "ताज महल", "วัดอรุณ", "தமிழ்நாடு"]
 
 
 def draw_titled_poster(title):
@@ -78,10 +80,25 @@ def test_unshaped_script_has_glyphs(title):
     assert remove_missing_glyphs(title) == title
 
 
-@pytest.mark.skipif(not CAN_SHAPE_TEXT, reason="the FriBiDi library is not installed")
-@pytest.mark.parametrize("title", ["برج خليفة", "ירושלים", "ताज महल", "วัดอรุณ", "தமிழ்நாடு"])
-def test_shaped_script_has_glyphs(title):
+@pytest.mark.parametrize("title", SHAPED_TITLES)
+def test_shaped_script_has_glyphs(title, monkeypatch):
+    monkeypatch.setattr(typesetting, "CAN_SHAPE_TEXT", True)
+
     assert remove_missing_glyphs(title) == title
+
+
+@pytest.mark.parametrize("title", SHAPED_TITLES)
+def test_shaped_script_is_not_drawn_without_the_shaper(title, monkeypatch):
+    monkeypatch.setattr(typesetting, "CAN_SHAPE_TEXT", False)
+
+    assert remove_missing_glyphs(title) == ""
+
+
+@pytest.mark.parametrize("title", SHAPED_TITLES)
+def test_shaped_title_is_drawn_where_fribidi_is_installed(title):
+    is_drawn = draw_titled_poster(title) != draw_titled_poster(FALLBACK_TITLE)
+
+    assert is_drawn is CAN_SHAPE_TEXT
 
 
 def test_emoji_is_omitted():
@@ -90,7 +107,7 @@ def test_emoji_is_omitted():
 
 @pytest.mark.parametrize("title", ["ᚠᚢᚦ runes", "🍜🍜🍜", "\u200b\u200b\u200b"])
 def test_title_that_no_font_can_draw_gets_the_fallback_title(title):
-    assert draw_titled_poster(title) == draw_titled_poster("A photo collection")
+    assert draw_titled_poster(title) == draw_titled_poster(FALLBACK_TITLE)
 
 
 @pytest.mark.parametrize("title", ["W" * 60, "東" * 60, "word " * 11 + "end"])

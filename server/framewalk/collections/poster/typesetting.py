@@ -14,7 +14,10 @@ from framewalk.pages.rendering import STATIC_DIRECTORY
 HEADING_FONT_PATH = STATIC_DIRECTORY / "fonts" / "BricolageGrotesque-Bold.ttf"
 CAPTION_FONT_PATH = STATIC_DIRECTORY / "fonts" / "JetBrainsMono-Regular.ttf"
 FALLBACK_DIRECTORY = Path(__file__).parent / "fonts"
-UNSHAPED_FONT_NAMES = ("NotoSans-Bold.ttf", "NotoSansCJK-Bold.otf")
+FALLBACK_PATHS = sorted(FALLBACK_DIRECTORY.glob("NotoSans*"))
+UNSHAPED_FALLBACK_PATHS = [
+    FALLBACK_DIRECTORY / name for name in ("NotoSans-Bold.ttf", "NotoSansCJK-Bold.otf")
+]
 ELLIPSIS = "…"
 # Pillow's text shaper needs the system's FriBiDi library.
 CAN_SHAPE_TEXT = bool(features.check_feature("raqm"))
@@ -33,15 +36,10 @@ def load_code_points(font_path: Path) -> frozenset[int]:
         return frozenset(font.getBestCmap())
 
 
-@cache
-def list_fallback_paths() -> list[Path]:
-    """Without the shaper, scripts such as Arabic would be drawn unjoined and reversed."""
-    paths = sorted(FALLBACK_DIRECTORY.glob("NotoSans*"))
-    return [path for path in paths if CAN_SHAPE_TEXT or path.name in UNSHAPED_FONT_NAMES]
-
-
 def find_font_path(char: str, preferred_path: Path) -> Path | None:
-    for path in (preferred_path, *list_fallback_paths()):
+    # Without the shaper, scripts such as Arabic would be drawn unjoined and reversed.
+    fallback_paths = FALLBACK_PATHS if CAN_SHAPE_TEXT else UNSHAPED_FALLBACK_PATHS
+    for path in (preferred_path, *fallback_paths):
         if ord(char) in load_code_points(path):
             return path
     return None
