@@ -1,18 +1,25 @@
+import unicodedata
+
 TRIGRAM_LENGTH = 3
 
 
 def split_terms(query: str) -> list[str]:
     """Return the substrings that a match contains in any order.
 
-    A word too short to have a trigram stays joined to its neighbour, where the index can use it.
+    A fragment stays joined to its neighbour, with which it forms trigrams for the index.
     """
     terms: list[str] = []
     for word in query.split():
-        if terms and min(len(word), len(terms[-1])) < TRIGRAM_LENGTH:
+        if terms and (_is_fragment(word) or _is_fragment(terms[-1])):
             terms[-1] += f" {word}"
         else:
             terms.append(word)
     return terms
+
+
+def _is_fragment(word: str) -> bool:
+    """One or two letters occur in too many rows. As many CJK characters are a whole word."""
+    return len(word) < TRIGRAM_LENGTH and unicodedata.east_asian_width(word[0]) != "W"
 
 
 def build_trigram_query(terms: list[str]) -> str:

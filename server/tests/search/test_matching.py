@@ -36,7 +36,10 @@ async def search_titles(client, query):
         ("Pont du Gard", "gard pont"),
         ("夜の東京タワー", "東京"),
         ("京都の金閣寺", "寺"),
+        ("京都の金閣寺", "京都 金閣寺"),
+        ("北京故宫博物院", "故宫 北京"),
         ("서울 경복궁", "경복"),
+        ("서울 경복궁", "경복궁 서울"),
         ("Красная площадь", "ПЛОЩАДЬ"),
         ("Ναός Ακρόπολης", "ακροπολης"),
         ("برج خليفة", "خليفة"),
@@ -64,6 +67,12 @@ async def test_every_word_must_match(client, create_framies):
     await create_framies("Harbour steps")
 
     assert await search_titles(client, "harbour lights") == []
+
+
+async def test_two_letter_word_must_be_adjacent_to_its_neighbour(client, create_framies):
+    await create_framies("Pont du Gard", "Old Gard du Nord")
+
+    assert await search_titles(client, "du gard") == ["Pont du Gard"]
 
 
 async def test_exact_match_precedes_prefix_and_substring_matches(client, create_framies):
