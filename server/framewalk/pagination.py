@@ -17,6 +17,7 @@ from framewalk.schemas import RequestModel, ResponseModel
 
 Item = TypeVar("Item")
 Key = TypeVar("Key")
+Model = TypeVar("Model", bound=ResponseModel)
 
 CursorTimestamp = Annotated[
     AwareDatetime, Field(gt=datetime(2, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))
@@ -74,3 +75,19 @@ async def fetch_page_rows(
     last_row = rows[page.limit - 1]
     next_cursor = encode_cursor(TIMESTAMP_KEY, (last_row.cursor_timestamp, last_row.cursor_id))
     return rows[: page.limit], next_cursor
+
+
+async def fetch_page(
+    session: AsyncSession,
+    statement: Select[*tuple[Any, ...]],
+    page: PageParameters,
+    *,
+    item_type: type[Model],
+    timestamp_column: InstrumentedAttribute[datetime],
+    id_column: InstrumentedAttribute[UUID],
+) -> Page[Model]:
+    """Like `fetch_page_rows`, for a `statement` whose rows validate as `item_type`."""
+    rows, next_cursor = await fetch_page_rows(
+        session, statement, page, timestamp_column=timestamp_column, id_column=id_column
+    )
+    return Page(items=[item_type.model_validate(row) for row in rows], next_cursor=next_cursor)

@@ -34,6 +34,7 @@ export type AdventureDetail = GetAdventureResponse;
 const DEPENDENT_OPERATION_IDS: OperationId[] = [
   'getUserProfile',
   'listAdventures',
+  'listPointEvents',
   'listUserAdventures',
   'searchAdventures',
 ];

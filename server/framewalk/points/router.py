@@ -1,9 +1,8 @@
 from fastapi import APIRouter
-from sqlalchemy import select
 
 from framewalk.auth.dependencies import SignedInCaller
-from framewalk.pagination import Page, PageQuery, fetch_page_rows
-from framewalk.points.models import PointEvent
+from framewalk.pagination import Page, PageQuery
+from framewalk.points.history import fetch_point_history
 from framewalk.points.schemas import PointEventItem
 from framewalk.transaction import RequestTransaction
 
@@ -14,11 +13,4 @@ router = APIRouter(tags=["points"])
 async def list_point_events(
     transaction: RequestTransaction, caller: SignedInCaller, page: PageQuery
 ) -> Page[PointEventItem]:
-    rows, next_cursor = await fetch_page_rows(
-        transaction.session,
-        select(*PointEvent.__table__.columns).where(PointEvent.user_id == caller.id),
-        page,
-        timestamp_column=PointEvent.created_at,
-        id_column=PointEvent.id,
-    )
-    return Page(items=[PointEventItem.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return await fetch_point_history(transaction.session, caller.id, page)
