@@ -9,7 +9,7 @@ from framewalk.collections.schemas import CollectionDetail, CollectionPhoto, Col
 from framewalk.errors import ErrorCode, NotFoundError
 from framewalk.framies.models import Framie, FramieStatus
 from framewalk.matches.models import Match
-from framewalk.pagination import Page, PageParameters, fetch_page_rows
+from framewalk.pagination import Page, PageParameters, fetch_page
 from framewalk.places.countries import COUNTRY_NAMES
 from framewalk.transaction import Transaction
 from framewalk.users.models import User
@@ -64,15 +64,14 @@ def build_collection_not_found_error() -> NotFoundError:
 async def fetch_collection_page(
     session: AsyncSession, page: PageParameters, *conditions: ColumnElement[bool]
 ) -> Page[CollectionSummary]:
-    rows, next_cursor = await fetch_page_rows(
+    return await fetch_page(
         session,
         SELECT_COLLECTION_SUMMARIES.where(*conditions),
         page,
+        item_type=CollectionSummary,
         timestamp_column=Collection.created_at,
         id_column=Collection.id,
     )
-    items = [CollectionSummary.model_validate(row) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
 
 
 async def fetch_collection_detail(

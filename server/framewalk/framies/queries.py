@@ -21,7 +21,7 @@ from framewalk.framies.models import Framie
 from framewalk.framies.schemas import FramieDetail, OwnFramie
 from framewalk.matches.models import Match
 from framewalk.matches.photos import build_match_photo_bundle
-from framewalk.pagination import Page, PageParameters, fetch_page_rows
+from framewalk.pagination import Page, PageParameters, fetch_page
 from framewalk.users.models import User
 from framewalk.users.queries import build_user_bundle
 from framewalk.users.visibility import build_not_blocked_filter
@@ -126,13 +126,13 @@ async def fetch_framie_detail(
 async def fetch_own_framies(
     session: AsyncSession, user_id: UUID, page: PageParameters
 ) -> Page[OwnFramie]:
-    rows, next_cursor = await fetch_page_rows(
+    return await fetch_page(
         session,
         _select_summary_columns(user_id)
         .add_columns(Framie.status, Framie.created_at)
         .where(Framie.creator_id == user_id),
         page,
+        item_type=OwnFramie,
         timestamp_column=Framie.created_at,
         id_column=Framie.id,
     )
-    return Page(items=[OwnFramie.model_validate(row) for row in rows], next_cursor=next_cursor)

@@ -18,7 +18,7 @@ from framewalk.matches.schemas import (
     LogbookSummary,
     MatchCollection,
 )
-from framewalk.pagination import Page, fetch_page_rows
+from framewalk.pagination import Page, fetch_page
 from framewalk.places.countries import COUNTRY_NAMES
 
 MAX_PIN_COUNT = 10_000
@@ -68,10 +68,14 @@ async def fetch_logbook_page(
     statement = _SELECT_ENTRIES.where(Match.user_id == user_id)
     if parameters.country_code is not None:
         statement = statement.where(Framie.country_code == parameters.country_code)
-    rows, next_cursor = await fetch_page_rows(
-        session, statement, parameters, timestamp_column=Match.taken_at, id_column=Match.id
+    return await fetch_page(
+        session,
+        statement,
+        parameters,
+        item_type=LogbookEntry,
+        timestamp_column=Match.taken_at,
+        id_column=Match.id,
     )
-    return Page(items=[LogbookEntry.model_validate(row) for row in rows], next_cursor=next_cursor)
 
 
 async def fetch_logbook_summary(session: AsyncSession, user_id: UUID) -> LogbookSummary:

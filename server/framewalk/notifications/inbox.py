@@ -10,7 +10,7 @@ from framewalk.adventures.models import Adventure
 from framewalk.framies.models import Framie
 from framewalk.notifications.models import Notification, NotificationKind
 from framewalk.notifications.schemas import PendingNotification
-from framewalk.pagination import Page, PageParameters, fetch_page_rows
+from framewalk.pagination import Page, PageParameters, fetch_page
 from framewalk.users.models import User
 from framewalk.users.visibility import build_not_blocked_filter
 
@@ -41,15 +41,14 @@ async def fetch_pending_notifications(
             build_not_blocked_filter(viewer_id=user_id, author_id=Notification.actor_id),
         )
     )
-    rows, next_cursor = await fetch_page_rows(
+    return await fetch_page(
         session,
         statement,
         page,
+        item_type=PendingNotification,
         timestamp_column=Notification.created_at,
         id_column=Notification.id,
     )
-    items = [PendingNotification.model_validate(row) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
 
 
 async def delete_notifications(session: AsyncSession, user_id: UUID, ids: Sequence[UUID]) -> None:

@@ -4,7 +4,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from framewalk.pagination import Page, PageParameters, fetch_page_rows
+from framewalk.pagination import Page, PageParameters, fetch_page
 from framewalk.transaction import Transaction
 from framewalk.users.follows import delete_follow
 from framewalk.users.models import Block, User
@@ -38,7 +38,11 @@ async def fetch_block_page(
         .join(Block, Block.blocked_id == User.id)
         .where(Block.blocker_id == blocker_id)
     )
-    rows, next_cursor = await fetch_page_rows(
-        session, statement, page, timestamp_column=Block.created_at, id_column=Block.blocked_id
+    return await fetch_page(
+        session,
+        statement,
+        page,
+        item_type=UserSummary,
+        timestamp_column=Block.created_at,
+        id_column=Block.blocked_id,
     )
-    return Page(items=[UserSummary.model_validate(row) for row in rows], next_cursor=next_cursor)

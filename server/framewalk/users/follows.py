@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select, tuple_, update
@@ -9,12 +10,26 @@ from framewalk.errors import ErrorCode, ForbiddenError
 from framewalk.live.events import LiveEventKind, publish_events
 from framewalk.notifications.models import NotificationKind
 from framewalk.notifications.service import notify_user
-from framewalk.pagination import Page, PageParameters, fetch_page_rows
+from framewalk.pagination import Page, PageParameters, fetch_page
 from framewalk.transaction import Transaction
 from framewalk.users.models import Block, Follow, User
 from framewalk.users.queries import require_user, select_user_list_items
 from framewalk.users.schemas import UserListItem
 from framewalk.users.visibility import build_not_blocked_filter
+
+
+@dataclass(frozen=True)
+class FollowRelation:
+    """The users in `peer_column` of the follows whose `user_column` is a given user."""
+
+    user_column: InstrumentedAttribute[UUID]
+    peer_column: InstrumentedAttribute[UUID]
+    # The counter of each peer that includes the given user.
+    peer_counter: InstrumentedAttribute[int]
+
+
+FOLLOWERS = FollowRelation(Follow.followee_id, Follow.follower_id, User.following_count)
+FOLLOWEES = FollowRelation(Follow.follower_id, Follow.followee_id, User.follower_count)
 
 
 async def create_follow(transaction: Transaction, *, follower: User, followee: User) -> None:
@@ -66,15 +81,17 @@ async def _record_follow_change(
 
 async def delete_user_follows(session: AsyncSession, user_id: UUID) -> None:
     """Delete every follow of a user and correct the counters. Lock both sides first."""
-    for user_column, peer_column, counter in (
-        (Follow.follower_id, Follow.followee_id, User.follower_count),
-        (Follow.followee_id, Follow.follower_id, User.following_count),
-    ):
-        deleted = delete(Follow).where(user_column == user_id).returning(peer_column).cte()
+    for relation in (FOLLOWEES, FOLLOWERS):
+        deleted = (
+            delete(Follow)
+            .where(relation.user_column == user_id)
+            .returning(relation.peer_column)
+            .cte()
+        )
         peer_ids = await session.scalars(
             update(User)
             .where(User.id.in_(select(deleted)))
-            .values({counter: counter - 1})
+            .values({relation.peer_counter: relation.peer_counter - 1})
             .returning(User.id)
             .execution_options(synchronize_session=False)
         )
@@ -85,24 +102,26 @@ async def delete_user_follows(session: AsyncSession, user_id: UUID) -> None:
 
 async def fetch_follow_page(
     session: AsyncSession,
+    relation: FollowRelation,
     page: PageParameters,
     *,
     viewer_id: UUID,
     user_id: UUID,
-    user_column: InstrumentedAttribute[UUID],
-    listed_column: InstrumentedAttribute[UUID],
 ) -> Page[UserListItem]:
-    """List the users in `listed_column` of the follows whose `user_column` is `user_id`."""
     await require_user(session, user_id)
     statement = (
         select_user_list_items(viewer_id)
-        .join_from(Follow, User, User.id == listed_column)
+        .join_from(Follow, User, User.id == relation.peer_column)
         .where(
-            user_column == user_id,
-            build_not_blocked_filter(viewer_id=viewer_id, author_id=listed_column),
+            relation.user_column == user_id,
+            build_not_blocked_filter(viewer_id=viewer_id, author_id=relation.peer_column),
         )
     )
-    rows, next_cursor = await fetch_page_rows(
-        session, statement, page, timestamp_column=Follow.created_at, id_column=listed_column
+    return await fetch_page(
+        session,
+        statement,
+        page,
+        item_type=UserListItem,
+        timestamp_column=Follow.created_at,
+        id_column=relation.peer_column,
     )
-    return Page(items=[UserListItem.model_validate(row) for row in rows], next_cursor=next_cursor)

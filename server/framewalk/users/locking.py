@@ -1,4 +1,5 @@
 from collections.abc import Iterable
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import select
@@ -8,6 +9,11 @@ from framewalk.database import build_id_filter
 from framewalk.errors import ErrorCode, InvalidInputError
 from framewalk.users.models import User
 from framewalk.users.queries import build_deleted_caller_error, build_user_not_found_error
+
+
+class UserPair(NamedTuple):
+    caller: User
+    target: User
 
 
 async def lock_users(session: AsyncSession, user_ids: Iterable[UUID]) -> dict[UUID, User]:
@@ -30,9 +36,7 @@ async def lock_caller(session: AsyncSession, user_id: UUID) -> User:
     return users[user_id]
 
 
-async def lock_user_pair(
-    session: AsyncSession, *, caller_id: UUID, target_id: UUID
-) -> tuple[User, User]:
+async def lock_user_pair(session: AsyncSession, *, caller_id: UUID, target_id: UUID) -> UserPair:
     """Serialise this transaction with every other follow or block between the two users."""
     if caller_id == target_id:
         raise InvalidInputError(ErrorCode.SELF_TARGET, f"user_id={target_id} is the caller")
@@ -41,4 +45,4 @@ async def lock_user_pair(
         raise build_deleted_caller_error(caller_id)
     if target_id not in users:
         raise build_user_not_found_error(target_id)
-    return users[caller_id], users[target_id]
+    return UserPair(users[caller_id], users[target_id])

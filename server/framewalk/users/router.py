@@ -1,18 +1,24 @@
 from http import HTTPStatus
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from framewalk.auth.dependencies import SignedInCaller
 from framewalk.pagination import Page, PageQuery
 from framewalk.transaction import RequestTransaction
 from framewalk.users import blocks, follows
-from framewalk.users.locking import lock_user_pair
-from framewalk.users.models import Follow
+from framewalk.users.locking import UserPair, lock_user_pair
 from framewalk.users.profiles import fetch_profile
 from framewalk.users.schemas import UserListItem, UserProfile, UserSummary
 
 router = APIRouter(tags=["users"])
+
+
+async def lock_caller_and_target(
+    user_id: UUID, caller: SignedInCaller, transaction: RequestTransaction
+) -> UserPair:
+    return await lock_user_pair(transaction.session, caller_id=caller.id, target_id=user_id)
 
 
 @router.get("/users/{user_id}")
@@ -24,22 +30,16 @@ async def get_user_profile(
 
 @router.put("/users/{user_id}/follow", status_code=HTTPStatus.NO_CONTENT)
 async def follow_user(
-    user_id: UUID, caller: SignedInCaller, transaction: RequestTransaction
+    users: Annotated[UserPair, Depends(lock_caller_and_target)], transaction: RequestTransaction
 ) -> None:
-    follower, followee = await lock_user_pair(
-        transaction.session, caller_id=caller.id, target_id=user_id
-    )
-    await follows.create_follow(transaction, follower=follower, followee=followee)
+    await follows.create_follow(transaction, follower=users.caller, followee=users.target)
 
 
 @router.delete("/users/{user_id}/follow", status_code=HTTPStatus.NO_CONTENT)
 async def unfollow_user(
-    user_id: UUID, caller: SignedInCaller, transaction: RequestTransaction
+    users: Annotated[UserPair, Depends(lock_caller_and_target)], transaction: RequestTransaction
 ) -> None:
-    follower, followee = await lock_user_pair(
-        transaction.session, caller_id=caller.id, target_id=user_id
-    )
-    await follows.delete_follow(transaction.session, follower=follower, followee=followee)
+    await follows.delete_follow(transaction.session, follower=users.caller, followee=users.target)
 
 
 @router.get("/users/{user_id}/followers")
@@ -47,12 +47,7 @@ async def list_followers(
     user_id: UUID, page: PageQuery, caller: SignedInCaller, transaction: RequestTransaction
 ) -> Page[UserListItem]:
     return await follows.fetch_follow_page(
-        transaction.session,
-        page,
-        viewer_id=caller.id,
-        user_id=user_id,
-        user_column=Follow.followee_id,
-        listed_column=Follow.follower_id,
+        transaction.session, follows.FOLLOWERS, page, viewer_id=caller.id, user_id=user_id
     )
 
 
@@ -61,23 +56,15 @@ async def list_following(
     user_id: UUID, page: PageQuery, caller: SignedInCaller, transaction: RequestTransaction
 ) -> Page[UserListItem]:
     return await follows.fetch_follow_page(
-        transaction.session,
-        page,
-        viewer_id=caller.id,
-        user_id=user_id,
-        user_column=Follow.follower_id,
-        listed_column=Follow.followee_id,
+        transaction.session, follows.FOLLOWEES, page, viewer_id=caller.id, user_id=user_id
     )
 
 
 @router.put("/users/{user_id}/block", status_code=HTTPStatus.NO_CONTENT)
 async def block_user(
-    user_id: UUID, caller: SignedInCaller, transaction: RequestTransaction
+    users: Annotated[UserPair, Depends(lock_caller_and_target)], transaction: RequestTransaction
 ) -> None:
-    blocker, blocked = await lock_user_pair(
-        transaction.session, caller_id=caller.id, target_id=user_id
-    )
-    await blocks.create_block(transaction, blocker=blocker, blocked=blocked)
+    await blocks.create_block(transaction, blocker=users.caller, blocked=users.target)
 
 
 @router.delete("/users/{user_id}/block", status_code=HTTPStatus.NO_CONTENT)
