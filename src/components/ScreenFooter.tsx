@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToastClearance } from '../hooks/useToastClearance';
 import { createStyles, spacing } from '../theme';
 
 interface ScreenFooterProps {
@@ -16,8 +17,14 @@ export function ScreenFooter({ children, isRow = false, style }: ScreenFooterPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, spacing.md);
+  const handleLayout = useToastClearance();
   return (
-    <View style={[styles.footer, isRow && styles.row, { paddingBottom }, style]}>{children}</View>
+    <View
+      onLayout={handleLayout}
+      style={[styles.footer, isRow && styles.row, { paddingBottom }, style]}
+    >
+      {children}
+    </View>
   );
 }
 

@@ -3,8 +3,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { Platform, useWindowDimensions } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -16,8 +17,6 @@ import { hideToast, type Toast, useToastStore } from './toast';
 
 const DISPLAY_DURATION_MS = 4000;
 const ACTION_DISPLAY_DURATION_MS = 8000;
-/** Clears the header row, so that Back stays visible and pressable. */
-const TOP_OFFSET = sizes.touchTarget + 2 * spacing.sm;
 const KIND_ICONS = { success: CircleCheck, error: CircleAlert, info: Info };
 
 function ToastView({ toast }: { toast: Toast }) {
@@ -25,6 +24,11 @@ function ToastView({ toast }: { toast: Toast }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const clearanceHeight = useToastStore(({ clearances }) =>
+    Math.max(insets.bottom, ...clearances.map(({ height }) => height)),
+  );
+  // With large text, Explore's card leaves no room above it.
+  const bottom = Math.min(clearanceHeight + spacing.sm, useWindowDimensions().height / 2);
   useAnnouncement(points ? `${message} ${t('points', { count: points })}` : message);
 
   useEffect(() => {
@@ -39,20 +43,18 @@ function ToastView({ toast }: { toast: Toast }) {
   }
 
   return (
-    <Animated.View
-      role="status"
-      entering={FadeInUp.duration(durationsMs.slow)}
-      style={[styles.container, !action && styles.passive, { top: insets.top + TOP_OFFSET }]}
-    >
-      <Banner
-        message={message}
-        tone={kind === 'error' ? 'danger' : 'inverse'}
-        icon={KIND_ICONS[kind]}
-        trailing={points ? <PointsBadge points={points} isSigned size="small" /> : null}
-        action={action && { label: action.label, onPress: runAction }}
-        style={styles.banner}
-      />
-    </Animated.View>
+    <KeyboardStickyView style={[styles.container, !action && styles.passive, { bottom }]}>
+      <Animated.View role="status" entering={FadeInDown.duration(durationsMs.slow)}>
+        <Banner
+          message={message}
+          tone={kind === 'error' ? 'danger' : 'inverse'}
+          icon={KIND_ICONS[kind]}
+          trailing={points ? <PointsBadge points={points} isSigned size="small" /> : null}
+          action={action && { label: action.label, onPress: runAction }}
+          style={styles.banner}
+        />
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
 

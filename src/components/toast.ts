@@ -10,7 +10,23 @@ export interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+interface ToastState {
+  toast: Toast | null;
+  /** The areas at the bottom of the window that a toast must not cover. */
+  clearances: { height: number }[];
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, clearances: [] }));
+
+/** Returns the function that removes the clearance. */
+export function addToastClearance(height: number): () => void {
+  const clearance = { height };
+  useToastStore.setState(({ clearances }) => ({ clearances: [...clearances, clearance] }));
+  return () =>
+    useToastStore.setState(({ clearances }) => ({
+      clearances: clearances.filter((item) => item !== clearance),
+    }));
+}
 
 /** Replaces the current toast. Works outside React. */
 export function showToast(toast: Toast): void {

@@ -12,6 +12,7 @@ import { PressableScale } from '../components/PressableScale';
 import { TabBarScrim } from '../components/TabBarScrim';
 import { Text } from '../components/Text';
 import { useTabBarOffset } from '../hooks/useBottomClearance';
+import { useToastClearance } from '../hooks/useToastClearance';
 import { createStyles, spacing, timings } from '../theme';
 import type { TabParamList } from './types';
 
@@ -67,6 +68,7 @@ function Tab({ name, isSelected, width, onPress }: TabProps) {
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const bottom = useTabBarOffset();
+  const handleLayout = useToastClearance(bottom);
   const barWidth = Math.min(useWindowDimensions().width - 2 * spacing.md, MAX_BAR_WIDTH);
   const iconTabWidth = (barWidth - 2 * BAR_PADDING - PILL_WIDTH) / (state.routes.length - 1);
   const pillOffset = state.index * iconTabWidth;
@@ -85,7 +87,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     <>
       {/* The map stays visible to the bottom edge. */}
       {state.routes[state.index]?.name !== 'Explore' && <TabBarScrim color="background" />}
-      <View role="tablist" style={[styles.bar, { bottom, width: barWidth }]}>
+      <View
+        role="tablist"
+        onLayout={handleLayout}
+        style={[styles.bar, { bottom, width: barWidth }]}
+      >
         <Animated.View style={[styles.pill, slideStyle]} />
         {state.routes.map((route, index) => (
           <Tab

@@ -8,6 +8,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useToastClearance } from '../../hooks/useToastClearance';
 import { createStyles } from '../../theme';
 import { EmptyAreaState, type EmptyAreaStateProps } from './EmptyAreaState';
 
@@ -32,6 +33,7 @@ export function MapControls({
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const bottom = useBottomClearance();
+  const handleLayout = useToastClearance(bottom);
   const { area, onCreate } = stateProps;
   const count = area.framies.length;
   const isLoading = count === 0 && area.status === 'loading';
@@ -59,7 +61,7 @@ export function MapControls({
   );
 
   return (
-    <View style={[styles.controls, { bottom }]}>
+    <View onLayout={handleLayout} style={[styles.controls, { bottom }]}>
       <IconButton icon={Locate} label={t('locate')} onPress={onLocate} style={styles.locate} />
       {/* The error card offers Retry instead, and creating needs no server. */}
       {count === 0 && area.status === 'failed' && createButton}

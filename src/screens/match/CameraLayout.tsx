@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useToastClearance } from '../../hooks/useToastClearance';
 import { createStyles, spacing } from '../../theme';
 
 const HEADER_MAX_FONT_SCALE = 1.3;
@@ -27,6 +28,7 @@ export function CameraLayout(props: CameraLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, spacing.md);
+  const handleFooterLayout = useToastClearance(paddingBottom);
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom }]}>
       <View style={styles.header}>
@@ -55,7 +57,9 @@ export function CameraLayout(props: CameraLayoutProps) {
         <View style={styles.headerAction}>{headerAction}</View>
       </View>
       <View style={styles.viewfinder}>{children}</View>
-      <View style={styles.footer}>{footer}</View>
+      <View onLayout={handleFooterLayout} style={styles.footer}>
+        {footer}
+      </View>
     </View>
   );
 }
