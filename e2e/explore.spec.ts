@@ -129,11 +129,11 @@ test('a listed distance follows the user', async ({ device, origin, page, user }
   await user.createFramie({ ...offsetPosition(origin, { northM: 200 }), title: 'Old mill' });
   await device.launchApp();
   await page.getByRole('button', { name: '1 framie here' }).click();
-  await page.getByRole('button', { name: /Old mill.*200 m/ }).waitFor();
+  await page.getByRole('button', { name: /Old mill.*200\sm/ }).waitFor();
 
   await device.configure({ position: offsetPosition(origin, { northM: 150 }) });
 
-  await expect(page.getByRole('button', { name: /Old mill.* 50 m/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Old mill.* 50\sm/ })).toBeVisible();
 });
 
 test('dragging the list down closes it', async ({ device, origin, page, user }) => {

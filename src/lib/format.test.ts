@@ -1,20 +1,20 @@
 import { formatDistance, formatDuration, formatSignedNumber, joinCaption } from './format';
 
 test.each([
-  [42.4, '42 m'],
-  [999.4, '999 m'],
-  [999.6, '1 km'],
-  [1240, '1.2 km'],
-  [31_400, '31 km'],
-  [1_234_000, '1,234 km'],
+  [42.4, '42\u00a0m'],
+  [999.4, '999\u00a0m'],
+  [999.6, '1\u00a0km'],
+  [1240, '1.2\u00a0km'],
+  [31_400, '31\u00a0km'],
+  [1_234_000, '1,234\u00a0km'],
 ])('formats %d metres as %s', (distanceM, expected) => {
   expect(formatDistance(distanceM, 'metric')).toBe(expected);
 });
 
 test.each([
-  [150, '492 ft'],
-  [500, '0.3 mi'],
-  [32_187, '20 mi'],
+  [150, '492\u00a0ft'],
+  [500, '0.3\u00a0mi'],
+  [32_187, '20\u00a0mi'],
 ])('formats %d metres in imperial units as %s', (distanceM, expected) => {
   expect(formatDistance(distanceM, 'imperial')).toBe(expected);
 });

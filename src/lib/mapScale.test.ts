@@ -2,14 +2,14 @@ import { formatDistance } from './format';
 import { computeScaleBar } from './mapScale';
 
 test.each([
-  [15, 'metric', '200 m'],
-  [10, 'metric', '5 km'],
-  [15, 'imperial', '500 ft'],
-  [10, 'imperial', '2 mi'],
+  [15, 'metric', '200\u00a0m'],
+  [10, 'metric', '5\u00a0km'],
+  [15, 'imperial', '500\u00a0ft'],
+  [10, 'imperial', '2\u00a0mi'],
 ] as const)('at zoom %d the %s scale reads %s', (zoom, units, expected) => {
   const { distanceM } = computeScaleBar({ center: { lat: 0, lng: 0 }, zoom }, units);
 
-  expect(formatDistance(distanceM, units).replace(/\s/, ' ')).toBe(expected);
+  expect(formatDistance(distanceM, units)).toBe(expected);
 });
 
 test('a point covers half the distance at latitude 60', () => {

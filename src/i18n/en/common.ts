@@ -50,11 +50,12 @@ export const common = {
   linkCopied: 'Link copied',
   loading: 'Loading',
   dates: { today: 'today', yesterday: 'yesterday' },
+  // A no-break space keeps a distance and its unit on one line.
   units: {
-    metres: '{{value}} m',
-    kilometres: '{{value}} km',
-    feet: '{{value}} ft',
-    miles: '{{value}} mi',
+    metres: '{{value}}\u00a0m',
+    kilometres: '{{value}}\u00a0km',
+    feet: '{{value}}\u00a0ft',
+    miles: '{{value}}\u00a0mi',
     minutes: '{{minutes}} min',
     hours: '{{hours}} h',
     hoursAndMinutes: '{{hours}} h {{minutes}} min',
