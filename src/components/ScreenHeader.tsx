@@ -12,6 +12,8 @@ import { Text } from './Text';
 
 interface ScreenHeaderProps {
   title?: string;
+  /** One line that repeats a heading which scrolls away. Screen readers skip it. */
+  compactTitle?: string;
   caption?: string;
   /** `none` on a tab, `close` on an editor. */
   backButton?: 'back' | 'close' | 'none';
@@ -24,6 +26,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({
   title,
+  compactTitle,
   caption,
   backButton = 'back',
   onBack,
@@ -44,6 +47,11 @@ export function ScreenHeader({
       )}
       <View style={styles.texts}>
         {title !== undefined && <Headline numberOfLines={2}>{title}</Headline>}
+        {compactTitle !== undefined && (
+          <Text aria-hidden variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            {compactTitle}
+          </Text>
+        )}
         {caption !== undefined && (
           <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {caption}

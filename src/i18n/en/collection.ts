@@ -4,7 +4,11 @@ export const collection = {
   private: 'Private',
   untitledPhoto: 'Photo',
   detail: {
-    kind: { public: 'public collection', private: 'private collection' },
+    kind: {
+      public: 'public collection',
+      private: 'private collection',
+      hidden: 'hidden collection',
+    },
     countryCount: '{{count}} countries',
     openProfile: '@{{handle}}, open profile',
     edit: 'Edit collection',
@@ -45,7 +49,7 @@ export const collection = {
     public: 'Public',
     visibility: {
       public: 'Anyone can find it in Search or open its link.',
-      private: 'Only you can see it.',
+      private: 'Off, so only you can see it.',
     },
     photos: 'Photos',
     selectedCount: '{{count}}/{{max}}',

@@ -25,6 +25,7 @@ export function CollectionHeading({ collection, isOwner }: CollectionHeadingProp
   const styles = useStyles();
   const navigation = useNavigation();
   const { title, owner, visibility, status, photoCount, countryNames, createdAt } = collection;
+  const kind = status === 'hidden' ? status : visibility;
   const countries =
     countryNames.length > MAX_NAMED_COUNTRY_COUNT
       ? t('detail.countryCount', { count: countryNames.length })
@@ -32,7 +33,7 @@ export function CollectionHeading({ collection, isOwner }: CollectionHeadingProp
   return (
     <View style={styles.heading}>
       <Text variant="caption" color="primaryText">
-        {joinCaption(t(`detail.kind.${visibility}`), t('photoCount', { count: photoCount }))}
+        {joinCaption(t(`detail.kind.${kind}`), t('photoCount', { count: photoCount }))}
       </Text>
       <Headline variant="display">{title}</Headline>
       <View style={styles.byline}>

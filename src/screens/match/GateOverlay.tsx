@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatDistance } from '../../hooks/useFormatDistance';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Permission } from '../../hooks/usePermission';
 import {
@@ -28,7 +29,7 @@ import {
 import { useServices } from '../../services/ServicesContext';
 import { createStyles, radii } from '../../theme';
 import type { MatchTarget } from './useMatchTarget';
-import { useIsCompactWindow, ViewfinderNotice } from './ViewfinderNotice';
+import { ViewfinderNotice } from './ViewfinderNotice';
 
 const PROBLEM_ICONS: Record<LocationProblem, IconComponent> = {
   permission_requestable: MapPin,

@@ -1,17 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../components/Button';
 import { Icon, type IconComponent } from '../../components/Icon';
 import { Text } from '../../components/Text';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { createStyles } from '../../theme';
-
-const COMPACT_WINDOW_HEIGHT = 700;
-
-export function useIsCompactWindow(): boolean {
-  return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-}
 
 interface ViewfinderNoticeProps {
   icon: IconComponent;

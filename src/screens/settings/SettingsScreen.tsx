@@ -14,6 +14,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Text } from '../../components/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { RootScreenProps } from '../../navigation/types';
 import { usePendingUploadCount } from '../../offline/uploads/uploadStore';
 import { useServices } from '../../services/ServicesContext';
@@ -28,6 +29,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { t } = useTranslation(['settings', 'auth']);
   const { appVersion } = useServices();
   const me = useMe();
+  const isLargeText = useIsLargeText();
   const pendingCount = usePendingUploadCount();
   return (
     <Screen>
@@ -36,9 +38,10 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
         <SettingsSection>
           <ListRow
             title={me.displayName ?? ''}
-            description={me.email}
+            // Large text would wrap the address in the middle of a word.
+            description={isLargeText ? me.email.replace('@', '\n@') : me.email}
             accessibilityHint={t('editProfileHint')}
-            leading={<Avatar user={me} />}
+            leading={!isLargeText && <Avatar user={me} />}
             hasChevron
             onPress={() => navigation.navigate('EditProfile')}
           />

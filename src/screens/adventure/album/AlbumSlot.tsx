@@ -13,6 +13,7 @@ import { PressableScale } from '../../../components/PressableScale';
 import { Tag } from '../../../components/Tag';
 import { Text } from '../../../components/Text';
 import { useFormatDistance } from '../../../hooks/useFormatDistance';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useDistanceTo } from '../../../hooks/useLocation';
 import { formatRecentDate, parseCaptureDate } from '../../../lib/dates';
 import { createStyles, radii } from '../../../theme';
@@ -33,6 +34,7 @@ export function AlbumSlot({ slot, index, isHighlighted, onPress }: AlbumSlotProp
   const { t } = useTranslation('adventure');
   const styles = useStyles();
   const { stop, state, upload } = slot;
+  const isLargeText = useIsLargeText();
   const hasPhoto = Boolean(upload ?? stop.match);
   const dropStyle = useDropAnimation(hasPhoto);
   return (
@@ -83,7 +85,7 @@ export function AlbumSlot({ slot, index, isHighlighted, onPress }: AlbumSlotProp
       <Text
         variant="label"
         color={state === 'unavailable' ? 'textSecondary' : 'text'}
-        numberOfLines={1}
+        numberOfLines={isLargeText ? undefined : 1}
         style={styles.title}
       >
         {stop.title}

@@ -15,6 +15,7 @@ import { ScreenFooter } from '../../../components/ScreenFooter';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
+import { useIsCompactWindow } from '../../../hooks/useIsCompactWindow';
 import { joinCaption } from '../../../lib/format';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useServices } from '../../../services/ServicesContext';
@@ -31,6 +32,7 @@ export function CompletionScreen({ navigation, route }: RootScreenProps<'Complet
   const { adventureId, rewards } = route.params;
   const { t } = useTranslation(['adventure', 'common']);
   const styles = useStyles();
+  const isCompact = useIsCompactWindow();
   const { haptics } = useServices();
   const { data: adventure } = useAdventure(adventureId);
   const photos = listPhotosNewestFirst(adventure?.view === 'owner' ? adventure.stops : []);
@@ -64,17 +66,19 @@ export function CompletionScreen({ navigation, route }: RootScreenProps<'Complet
           <NewMedalCard key={code} code={code} />
         ))}
       </ScreenScrollView>
-      <ScreenFooter style={styles.footer}>
+      <ScreenFooter isRow={isCompact} style={styles.footer}>
         <Button
           label={t('makeCollection')}
-          icon={Images}
+          icon={isCompact ? undefined : Images}
           onPress={() => navigation.replace('CollectionEditor', { adventureId })}
+          style={styles.action}
         />
         <Button
           label={t('common:actions.notNow')}
           variant="text"
           size="small"
           onPress={navigation.goBack}
+          style={styles.action}
         />
       </ScreenFooter>
     </Screen>
@@ -107,5 +111,6 @@ const useStyles = createStyles(({ spacing }) => ({
   hero: { alignItems: 'center', justifyContent: 'flex-end' },
   photo: { flex: 1 },
   heading: { gap: 6, paddingVertical: 6 },
+  action: { flexGrow: 1 },
   footer: { gap: spacing.xs },
 }));

@@ -14,12 +14,14 @@ const HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 interface CoverLayoutProps {
   /** Fills its parent. Without it, a skeleton block takes its place. */
   cover?: ReactNode;
+  /** Appears in the header once the photo has left. */
+  title?: string;
   headerActions?: ReactNode;
   children: ReactNode;
 }
 
 /** A full-bleed photo under scrolling content. The header turns opaque once the photo has left. */
-export function CoverLayout({ cover, headerActions, children }: CoverLayoutProps) {
+export function CoverLayout({ cover, title, headerActions, children }: CoverLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const coverHeight = Math.round(useWindowDimensions().height * COVER_HEIGHT_FRACTION);
@@ -32,7 +34,7 @@ export function CoverLayout({ cover, headerActions, children }: CoverLayoutProps
       <View
         style={[styles.header, !isCoverVisible && styles.opaqueHeader, { paddingTop: insets.top }]}
       >
-        <ScreenHeader trailing={headerActions} />
+        <ScreenHeader compactTitle={isCoverVisible ? undefined : title} trailing={headerActions} />
       </View>
       <ScrollView
         bounces={false}
@@ -43,7 +45,7 @@ export function CoverLayout({ cover, headerActions, children }: CoverLayoutProps
       >
         <View style={{ height: coverHeight }}>
           {cover ?? <Skeleton height="100%" radius={0} />}
-          {Boolean(cover) && <StatusBarScrim color="cameraBackground" opacity={0.35} />}
+          {Boolean(cover) && <StatusBarScrim color="cameraBackground" opacity={0.55} />}
         </View>
         <View style={styles.body}>{children}</View>
       </ScrollView>

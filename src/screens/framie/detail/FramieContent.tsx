@@ -108,6 +108,7 @@ export function FramieContent({ framie, query }: { framie: DisplayedFramie; quer
   return (
     <>
       <CoverLayout
+        title={title}
         headerActions={!framie.uploadStatus && <FramieActions framie={framie} />}
         cover={<FramieCover framie={framie} />}
       >
