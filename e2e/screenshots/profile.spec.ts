@@ -1,7 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { deleteFramie, searchUsers, updateCurrentUser } from '../../src/api/generated';
-import { API_URL, offsetPosition } from '../support';
+import {
+  copyAdventure,
+  createCollection,
+  deleteFramie,
+  searchUsers,
+  updateAdventure,
+  updateCurrentUser,
+} from '../../src/api/generated';
+import { API_URL, getButton, offsetPosition } from '../support';
+import { createCompletedAdventure } from '../support/collections';
 import { test } from '../support/screenshots';
 
 test('own profile', async ({ captureScreen, device, page, signInAs }) => {
@@ -52,6 +60,38 @@ test('new account', async ({ captureScreen, device, origin, page, user }) => {
   await page.getByRole('button', { name: /^Point history/ }).click();
   await page.getByText(/^framie deleted/).waitFor();
   await captureScreen('points-history');
+});
+
+test('all collections and adventures', async ({ captureScreen, device, origin, page, user }) => {
+  const { client } = user;
+  const position = offsetPosition(origin, { northM: 300_000 });
+  const { adventure, matches } = await createCompletedAdventure(user, position);
+  const matchIds = matches.map(({ id }) => id);
+  for (const title of ['Old stones', 'A slow Sunday', 'Arches and cliffs', 'Roman weekend']) {
+    const id = randomUUID();
+    await createCollection({ client, body: { id, title, matchIds, visibility: 'private' } });
+    matchIds.push(matchIds.shift());
+    const { data: copy } = await copyAdventure({
+      client,
+      path: { adventure_id: adventure.id },
+      body: { id: randomUUID() },
+    });
+    await updateAdventure({
+      client,
+      path: { adventure_id: copy.id },
+      body: { title, visibility: 'public' },
+    });
+  }
+  await device.launchApp();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'See all collections').click();
+  await getButton(page, /^Old stones/).waitFor();
+  await captureScreen('profile-all-collections');
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'See all public adventures').click();
+  await getButton(page, /^Old stones/).waitFor();
+  await captureScreen('profile-all-adventures');
 });
 
 test('long name', async ({ captureScreen, device, page, user }) => {
