@@ -65,6 +65,7 @@ export function createOwnAdventure(overrides: Partial<OwnAdventure> = {}): OwnAd
     status: 'draft',
     visibility: 'private',
     copiedFromId: null,
+    collectionId: null,
     stops,
     stopCount: availableStops.length,
     matchedCount: availableStops.filter(({ match }) => match).length,

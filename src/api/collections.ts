@@ -24,6 +24,7 @@ import { createPagedOptions } from './pagination';
 import { queryClient } from './queryClient';
 
 const DEPENDENT_OPERATION_IDS: OperationId[] = [
+  'getAdventure',
   'getMatch',
   'getUserProfile',
   'listCollections',

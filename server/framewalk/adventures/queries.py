@@ -15,6 +15,7 @@ from framewalk.adventures.schemas import (
     OwnAdventureSummary,
 )
 from framewalk.adventures.stops import StopRow, compute_route_length_m, fetch_own_stops
+from framewalk.collections.models import Collection
 from framewalk.errors import ErrorCode, NotFoundError
 from framewalk.pagination import fetch_page_rows
 
@@ -32,6 +33,13 @@ _SELECT_OWN_ADVENTURES = select(
     Adventure.completed_at,
     Adventure.created_at,
 )
+_SELECT_OWN_ADVENTURE_DETAILS = _SELECT_OWN_ADVENTURES.add_columns(
+    select(Collection.id)
+    .where(Collection.adventure_id == Adventure.id)
+    .order_by(Collection.created_at.desc(), Collection.id.desc())
+    .limit(1)
+    .label("collection_id")
+)
 
 
 def build_adventure_not_found_error(adventure_id: UUID) -> NotFoundError:
@@ -42,7 +50,7 @@ def build_adventure_not_found_error(adventure_id: UUID) -> NotFoundError:
 async def fetch_adventure_detail(
     session: AsyncSession, *, adventure_id: UUID, viewer_id: UUID
 ) -> AdventureDetail:
-    statement = _SELECT_OWN_ADVENTURES.where(Adventure.id == adventure_id)
+    statement = _SELECT_OWN_ADVENTURE_DETAILS.where(Adventure.id == adventure_id)
     row = (await session.execute(statement)).first()
     if row is not None and row.owner_id == viewer_id:
         return await _build_own_adventure(session, row)
@@ -54,7 +62,8 @@ async def fetch_adventure_detail(
 
 async def fetch_own_adventure(session: AsyncSession, adventure_id: UUID) -> OwnAdventure:
     """The caller has already checked the owner."""
-    result = await session.execute(_SELECT_OWN_ADVENTURES.where(Adventure.id == adventure_id))
+    statement = _SELECT_OWN_ADVENTURE_DETAILS.where(Adventure.id == adventure_id)
+    result = await session.execute(statement)
     return await _build_own_adventure(session, result.one())
 
 

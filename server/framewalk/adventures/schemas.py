@@ -93,7 +93,10 @@ class OwnAdventureFields(ResponseModel):
 
 
 class OwnAdventure(OwnAdventureFields):
+    """`collection_id` is the newest collection that was made from the adventure."""
+
     view: Literal["owner"] = "owner"
+    collection_id: UUID | None
     stops: list[OwnStop]
 
 

@@ -105,6 +105,24 @@ async def test_source_adventure_is_shown_to_the_owner_only(client, other_client)
     assert (await other_client.get_json(url))["adventureId"] is None
 
 
+async def test_adventure_names_the_collection_made_from_it(client):
+    adventure = await client.create_adventure([await client.create_framie()])
+
+    collection = await create_filled_collection(client, adventureId=adventure["id"])
+
+    detail = await client.get_json(f"/adventures/{adventure['id']}")
+    assert detail["collectionId"] == collection["id"]
+
+
+async def test_adventure_names_no_collection_made_from_other_photos(client):
+    adventure = await client.create_adventure([await client.create_framie()])
+
+    await create_filled_collection(client)
+
+    detail = await client.get_json(f"/adventures/{adventure['id']}")
+    assert detail["collectionId"] is None
+
+
 async def test_hidden_framies_title_is_omitted(client, other_client, moderator_client):
     framie = await other_client.create_framie()
     collection = await client.create_collection([await client.create_match(framie)])

@@ -7,6 +7,7 @@ export const adventure = {
   newAdventure: 'New adventure',
   planWalk: 'Plan a walk',
   makeCollection: 'Make a collection',
+  viewCollection: 'View collection',
   list: {
     new: 'New',
     counts: {

@@ -69,3 +69,14 @@ test('a completed album offers a collection', async () => {
 
   expect(await screen.findByRole('button', { name: 'Make a collection' })).toBeOnTheScreen();
 });
+
+test('a completed album opens the collection that was made from it', async () => {
+  await renderAlbum({ status: 'completed', stops: [MATCHED_PIER], collectionId: 'collection-1' });
+
+  await pressButton('View collection');
+
+  expect(getCurrentRoute()).toEqual({
+    name: 'CollectionDetail',
+    params: { collectionId: 'collection-1' },
+  });
+});

@@ -28,7 +28,7 @@ export function AlbumView({ adventure }: { adventure: OwnAdventure }) {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   const cellStyle = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? styles.wideCell : styles.cell;
-  const adventureId = adventure.id;
+  const { id: adventureId, collectionId } = adventure;
   const slots = createSlots(adventure.stops, usePendingMatches());
   const counts = { matchedCount: countMatchedSlots(slots), stopCount: adventure.stopCount };
   // The selector re-renders the album only when another stop becomes the nearest.
@@ -52,6 +52,10 @@ export function AlbumView({ adventure }: { adventure: OwnAdventure }) {
     if (nearestStop) {
       const label = t('album.match', { title: nearestStop.title });
       return { label, icon: Camera, onPress: () => openCamera(nearestStop) };
+    }
+    if (adventure.status === 'completed' && collectionId) {
+      const onPress = () => navigation.navigate('CollectionDetail', { collectionId });
+      return { label: t('viewCollection'), icon: Images, onPress };
     }
     if (adventure.status === 'completed') {
       const onPress = () => navigation.navigate('CollectionEditor', { adventureId });
