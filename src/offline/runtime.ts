@@ -56,9 +56,13 @@ class OfflineRuntime {
 
 let runtime: OfflineRuntime | null = null;
 
+export function isOfflineRuntimeRunning(services: Services): boolean {
+  return runtime?.services === services;
+}
+
 /** Does nothing when it is already running: the app and a background task share one queue. */
 export function startOfflineRuntime(services: Services): void {
-  if (runtime?.services !== services) {
+  if (!isOfflineRuntimeRunning(services)) {
     stopOfflineRuntime();
     runtime = new OfflineRuntime(services);
   }
