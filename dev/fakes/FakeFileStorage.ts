@@ -26,6 +26,10 @@ export class FakeFileStorage implements FileStorage {
     return this.blobsByFileName.has(fileName);
   }
 
+  hasFileAtUri(uri: string): boolean {
+    return !uri.startsWith(this.documentsUri) || this.hasFile(uri.slice(this.documentsUri.length));
+  }
+
   getFileUri(fileName: string): string {
     return this.documentsUri + fileName;
   }

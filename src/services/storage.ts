@@ -34,6 +34,8 @@ export interface FileStorage {
   /** Does nothing when the file is missing. */
   deleteFile(fileName: string): Promise<void>;
   hasFile(fileName: string): boolean;
+  /** For a `file:` URI in any directory. */
+  hasFileAtUri(uri: string): boolean;
   getFileUri(fileName: string): string;
   createJpegUploadPart(fileName: string): UploadPart;
 }

@@ -67,4 +67,5 @@ export const uploads = {
   acceptedNotification_other: '{{count}} photos are uploaded',
   failed: '{{title}} couldn’t be uploaded.',
   photoMissing: 'The photo is no longer on this phone.',
+  photoNotStored: 'This phone may be out of space. Free some up and retry, or save the photo.',
 } as const;

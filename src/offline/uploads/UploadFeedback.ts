@@ -15,9 +15,18 @@ import type { PendingUpload, UploadErrorCode } from './types';
 import { useUploadStore } from './uploadStore';
 
 export function getUploadErrorMessage(errorCode: UploadErrorCode): string {
-  return errorCode === 'photo_missing'
-    ? i18n.t('uploads:photoMissing')
-    : getErrorCodeMessage(errorCode);
+  switch (errorCode) {
+    case 'photo_missing':
+      return i18n.t('uploads:photoMissing');
+    case 'photo_not_stored':
+      return i18n.t('uploads:photoNotStored');
+    default:
+      return getErrorCodeMessage(errorCode);
+  }
+}
+
+function isOwnerSignedIn({ userId }: PendingUpload): boolean {
+  return userId === getSession()?.user.id;
 }
 
 function showRewardToast({ kind, title }: PendingUpload, rewards: Rewards): void {
@@ -53,7 +62,7 @@ export class UploadFeedback {
   }
 
   reportAccepted(upload: PendingUpload, rewards: Rewards): void {
-    if (upload.userId !== getSession()?.user.id) {
+    if (!isOwnerSignedIn(upload)) {
       return;
     }
     if (this.wasDeferred(upload)) {
@@ -66,7 +75,7 @@ export class UploadFeedback {
   }
 
   reportFailed(upload: PendingUpload, errorCode: UploadErrorCode): void {
-    if (upload.userId !== getSession()?.user.id) {
+    if (!isOwnerSignedIn(upload)) {
       return;
     }
     if (focusManager.isFocused()) {
@@ -84,7 +93,7 @@ export class UploadFeedback {
 
   /** One notification covers a whole batch, so thirty photos do not ring thirty times. */
   async reportIdle(): Promise<void> {
-    const uploads = this.acceptedDeferredUploads;
+    const uploads = this.acceptedDeferredUploads.filter(isOwnerSignedIn);
     this.acceptedDeferredUploads = [];
     // An upload that is still being stored is not listed, and stays new.
     useUploadStore.getState().uploads.forEach(({ id }) => this.newUploadIds.delete(id));

@@ -4,7 +4,13 @@ import type { Services } from '../../services';
 import { getSession, type Session } from '../../session/sessionStore';
 import { createSerialRunner } from '../createSerialRunner';
 import { attemptUpload } from './attemptUpload';
-import { createUpload, destroyUpload, recoverUpload } from './photoFiles';
+import {
+  createUpload,
+  destroyUpload,
+  getLocalUri,
+  recoverUpload,
+  restoreUpload,
+} from './photoFiles';
 import { findPrerequisite } from './retryPolicy';
 import type { NewUpload, PauseReason, PendingUpload, Upload, UploadErrorCode } from './types';
 import { useUploadStore } from './uploadStore';
@@ -46,12 +52,17 @@ export class UploadQueue {
     if (!session) {
       throw new Error(`Cannot enqueue the upload id=${upload.id} without a session`);
     }
-    if (this.listUploads().some(({ id }) => id === upload.id)) {
+    const queuedUpload = this.listUploads().find(({ id }) => id === upload.id);
+    if (queuedUpload && this.services.files.hasFile(queuedUpload.fileName)) {
       return;
     }
     this.storingIds.add(upload.id);
     try {
-      await createUpload(this.services, session.user.id, upload);
+      if (queuedUpload) {
+        await restoreUpload(this.services, { ...queuedUpload, sourceUri: upload.sourceUri });
+      } else {
+        await createUpload(this.services, session.user.id, upload);
+      }
     } finally {
       this.storingIds.delete(upload.id);
     }
@@ -67,10 +78,14 @@ export class UploadQueue {
 
   /** Gives each upload all of its attempts again. */
   retry(uploadIds: string[]): Promise<void> {
-    for (const upload of this.listUploads()) {
-      if (uploadIds.includes(upload.id) && ['pending', 'failed'].includes(upload.status)) {
-        resetUpload(this.services.database, upload.id);
-        this.clearBackoff(upload.id);
+    for (const { id, status, errorCode } of this.listUploads()) {
+      if (uploadIds.includes(id) && ['pending', 'failed'].includes(status)) {
+        resetUpload(
+          this.services.database,
+          id,
+          errorCode === 'photo_not_stored' ? 'storing' : 'pending',
+        );
+        this.clearBackoff(id);
       }
     }
     this.publishUploads();
@@ -100,9 +115,8 @@ export class UploadQueue {
 
   /** Copies the signed-in account's rows to `useUploadStore`. */
   publishUploads(): void {
-    const { files } = this.services;
     const uploads = this.listUploads()
-      .map((upload) => ({ ...upload, localUri: files.getFileUri(upload.fileName) }))
+      .map((upload) => ({ ...upload, localUri: getLocalUri(this.services, upload) }))
       .filter((upload): upload is Upload => upload.status !== 'storing');
     this.publishState({ uploads });
   }

@@ -8,7 +8,7 @@ import {
   listUploads,
   restartApp,
 } from '../../../dev/testing/uploadHelpers';
-import { discardUpload } from './enqueue';
+import { discardUpload, enqueueFramie, retryUploads } from './enqueue';
 import { selectUploads } from './uploadTable';
 
 beforeEach(() => jest.useFakeTimers());
@@ -83,6 +83,58 @@ describe('storing', () => {
     await advanceTime();
 
     expect(listUploads()).toMatchObject([{ status: 'failed', errorCode: 'photo_missing' }]);
+  });
+});
+
+describe('after a kill during the resize', () => {
+  const FIELDS = { title: 'Bridge', description: '', category: 'art', lat: 1, lng: 2 } as const;
+
+  function enqueueBridge(photoUri = 'file:///cache/original.jpg') {
+    return enqueueFramie({ id: 'bridge', photoUri, fields: FIELDS });
+  }
+
+  /** The copy that the next launch attempts fails. */
+  async function failRecovery({ hasOriginal = true } = {}) {
+    const context = await createQueueContext();
+    const { files, photos } = context.services;
+    jest.spyOn(photos, 'resizePhoto').mockImplementationOnce(neverRespond);
+    void enqueueBridge();
+    jest.spyOn(files, 'copyFile').mockRejectedValueOnce(new Error('The copy failed'));
+    jest.spyOn(files, 'hasFileAtUri').mockReturnValue(hasOriginal);
+    await restartApp(context.services);
+    await advanceTime();
+    return context;
+  }
+
+  test('offers the original when the disk is full', async () => {
+    await failRecovery();
+
+    expect(listUploads()).toMatchObject([
+      { status: 'failed', errorCode: 'photo_not_stored', localUri: 'file:///cache/original.jpg' },
+    ]);
+  });
+
+  test('copies the original again on Retry', async () => {
+    const { server } = await failRecovery();
+
+    await retryUploads(['bridge']);
+
+    expect(server.listPhotoContents()).toEqual(['file:///cache/original.jpg']);
+  });
+
+  test('reports an original that the system deleted', async () => {
+    await failRecovery({ hasOriginal: false });
+
+    expect(listUploads()).toMatchObject([{ status: 'failed', errorCode: 'photo_missing' }]);
+  });
+
+  test('stores the photo of a draft that is saved again', async () => {
+    const { server } = await failRecovery({ hasOriginal: false });
+
+    await enqueueBridge('file:///moved/draft.jpg');
+    await advanceTime();
+
+    expect(server.listPhotoContents()).toEqual(['file:///moved/draft.jpg']);
   });
 });
 

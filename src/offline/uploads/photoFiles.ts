@@ -39,18 +39,26 @@ export async function createUpload(
   resetUpload(database, upload.id);
 }
 
-/** Finishes a `createUpload` that an earlier process started. */
+/** Stores the photo of an existing row, and makes that row pending. */
+export async function restoreUpload(services: Services, upload: PendingUpload): Promise<void> {
+  await storePhoto(services, upload);
+  resetUpload(services.database, upload.id);
+}
+
+/** Finishes a `createUpload` that an earlier process started, or records why it cannot. */
 export async function recoverUpload(services: Services, upload: PendingUpload): Promise<void> {
+  const { database, files } = services;
   try {
-    await storePhoto(services, upload);
-    resetUpload(services.database, upload.id);
+    await restoreUpload(services, upload);
   } catch {
-    updateUploadStatus(services.database, upload.id, {
-      status: 'failed',
-      attempts: 0,
-      errorCode: 'photo_missing',
-    });
+    const errorCode = files.hasFileAtUri(upload.sourceUri) ? 'photo_not_stored' : 'photo_missing';
+    updateUploadStatus(database, upload.id, { status: 'failed', attempts: 0, errorCode });
   }
+}
+
+export function getLocalUri({ files }: Services, upload: PendingUpload): string {
+  const isStored = upload.errorCode !== 'photo_not_stored';
+  return isStored ? files.getFileUri(upload.fileName) : upload.sourceUri;
 }
 
 /** Deletes the file first: a row without a file is visible, a file without a row is a leak. */

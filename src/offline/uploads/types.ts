@@ -25,7 +25,8 @@ export type UploadContent =
 
 export type UploadKind = UploadContent['kind'];
 
-export type UploadErrorCode = ApiErrorCode | 'photo_missing';
+/** `photo_not_stored`: the copy failed, and the original is still at `sourceUri`. */
+export type UploadErrorCode = ApiErrorCode | 'photo_missing' | 'photo_not_stored';
 
 export type NewUpload = UploadContent & {
   /** The idempotency key of the request. For a new framie it equals `framieId`. */

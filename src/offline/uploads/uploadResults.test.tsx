@@ -7,7 +7,11 @@ import {
   createOwnAdventure,
   createStop,
 } from '../../../dev/testing/adventureFactories';
-import { createErrorResponse, createNetworkFailure } from '../../../dev/testing/FakeApi';
+import {
+  createErrorResponse,
+  createNetworkFailure,
+  neverRespond,
+} from '../../../dev/testing/FakeApi';
 import { FakeUploadServer } from '../../../dev/testing/FakeUploadServer';
 import { createFramieDetail } from '../../../dev/testing/framieFactories';
 import {
@@ -27,6 +31,7 @@ import { getAdventureOptions } from '../../api/generated/@tanstack/react-query.g
 import { queryClient } from '../../api/queryClient';
 import { MediaImage } from '../../components/MediaImage';
 import { navigationRef } from '../../navigation/navigationRef';
+import { endSession } from '../../session/sessionLifecycle';
 import { findCachedFramie } from '../framieCache';
 import { getOfflineRuntime } from '../runtime';
 import { insertCompletion } from './completionTable';
@@ -119,6 +124,26 @@ describe('notifications', () => {
     await synchronize();
 
     expect(listNotifications(services)).toMatchObject([{ title: '2 photos are uploaded' }]);
+  });
+
+  test('shows none after the owner signs out during a batch', async () => {
+    const server = new FakeUploadServer();
+    const uploadMedia = jest
+      .fn()
+      .mockImplementationOnce(server.uploadMedia)
+      .mockImplementation(neverRespond);
+    const api = { ...server.stubs, 'POST /media': uploadMedia };
+    const { services } = await createTestContext({ api, device: { connectivity: 'offline' } });
+    await sendMatch();
+    await sendMatch();
+    services.device.configure({ connectivity: 'wifi' });
+    await waitFor(() => expect(uploadMedia).toHaveBeenCalledTimes(2));
+    const displayNotification = jest.spyOn(services.notifications, 'displayNotification');
+
+    await endSession(services);
+    await synchronize();
+
+    expect(displayNotification).not.toHaveBeenCalled();
   });
 
   test('names the reason when a photo that waited fails', async () => {

@@ -48,9 +48,13 @@ export function updateUploadStatus(
   );
 }
 
-/** Makes the upload pending, with all of its attempts. */
-export function resetUpload(database: SqlExecutor, id: string): void {
-  updateUploadStatus(database, id, { status: 'pending', attempts: 0, errorCode: null });
+/** Gives the upload all of its attempts. */
+export function resetUpload(
+  database: SqlExecutor,
+  id: string,
+  status: 'storing' | 'pending' = 'pending',
+): void {
+  updateUploadStatus(database, id, { status, attempts: 0, errorCode: null });
 }
 
 export function updateMediaPath(database: SqlExecutor, id: string, mediaPath: string | null): void {

@@ -60,6 +60,14 @@ test('deletes a file', async () => {
   expect(files.hasFile('deleted.json')).toBe(false);
 });
 
+test('finds a file outside the documents directory by its URI', () => {
+  const original = new File(Paths.cache, 'original.jpg');
+  original.write('pixels');
+
+  expect(files.hasFileAtUri(original.uri)).toBe(true);
+  expect(files.hasFileAtUri(`${original.uri}.missing`)).toBe(false);
+});
+
 test('ignores the deletion of a missing file', async () => {
   await expect(files.deleteFile('missing.jpg')).resolves.toBeUndefined();
 });

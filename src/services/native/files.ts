@@ -35,6 +35,7 @@ export const files: FileStorage = {
   writeTextFile: (fileName, text) => replaceFile(fileName, async (file) => file.write(text)),
   deleteFile: async (fileName) => deleteIfExists(getDocumentFile(fileName)),
   hasFile: (fileName) => getDocumentFile(fileName).exists,
+  hasFileAtUri: (uri) => new File(uri).exists,
   getFileUri: (fileName) => getDocumentFile(fileName).uri,
   createJpegUploadPart(fileName) {
     const { uri, name } = getDocumentFile(fileName);
