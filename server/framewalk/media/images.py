@@ -7,6 +7,7 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from io import BytesIO
 from math import ceil
+from tempfile import TemporaryFile
 from typing import BinaryIO
 
 from PIL import Image, ImageCms, ImageOps
@@ -98,7 +99,10 @@ def _convert_to_srgb(image: Image.Image) -> Image.Image:
 def _reduce_short_edge(image: Image.Image, short_edge_px: int) -> Image.Image:
     if min(image.size) <= short_edge_px:
         return image
-    return ImageOps.cover(image, (short_edge_px, short_edge_px))
+    scale = short_edge_px / min(image.size)
+    size = (round(image.width * scale), round(image.height * scale))
+    # Averaging blocks of pixels first halves the cost, and changes less than the JPEG encoder does.
+    return image.resize(size, reducing_gap=1)
 
 
 def _reduce_to_square(image: Image.Image, edge_px: int) -> Image.Image:
@@ -110,6 +114,8 @@ def _reduce_to_square(image: Image.Image, edge_px: int) -> Image.Image:
 def _encode_jpeg(
     image: Image.Image, *, quality: int = JPEG_QUALITY, optimize: bool = False
 ) -> bytes:
-    output = BytesIO()
-    image.save(output, "JPEG", quality=quality, optimize=optimize)
-    return output.getvalue()
+    # Pillow releases the GIL only when it encodes to a file. A BytesIO would stop the event loop.
+    with TemporaryFile() as output:
+        image.save(output, "JPEG", quality=quality, optimize=optimize)
+        output.seek(0)
+        return output.read()
