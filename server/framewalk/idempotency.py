@@ -3,7 +3,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ForeignKey, update
+from sqlalchemy import ForeignKey, bindparam, update
 from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -23,6 +23,15 @@ class IdempotencyRecord(Base):
     response: Mapped[dict[str, Any] | None] = mapped_column(JSONB)
 
 
+_INSERT_RECORD = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.id)
+_STORE_RESPONSE = (
+    update(IdempotencyRecord)
+    .where(IdempotencyRecord.id == bindparam("key"))
+    .values(response=bindparam("response"))
+    .execution_options(synchronize_session=False)
+)
+
+
 async def create_once(
     transaction: Transaction,
     *,
@@ -36,10 +45,7 @@ async def create_once(
     session = transaction.session
     # A concurrent insert of the same key waits here until the first transaction ends.
     inserted_key = await session.scalar(
-        insert(IdempotencyRecord)
-        .values(id=key, user_id=user_id, operation=operation)
-        .on_conflict_do_nothing()
-        .returning(IdempotencyRecord.id)
+        _INSERT_RECORD, {"id": key, "user_id": user_id, "operation": operation}
     )
     if inserted_key is None:
         record = await session.get_one(IdempotencyRecord, key)
@@ -49,8 +55,6 @@ async def create_once(
 
     response = await create()
     await session.execute(
-        update(IdempotencyRecord)
-        .where(IdempotencyRecord.id == key)
-        .values(response=response.model_dump(mode="json"))
+        _STORE_RESPONSE, {"key": key, "response": response.model_dump(mode="json")}
     )
     return response

@@ -8,28 +8,31 @@ guards that user's scores, adventures, stops, matches and collections. Take both
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Select, select
+from sqlalchemy import CompoundSelect, Select, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from framewalk.database import build_id_filter
 from framewalk.framies.models import Framie
 from framewalk.users.locking import lock_users
 from framewalk.users.models import User
 
 IdQuery = Select[UUID] | CompoundSelect[UUID]
 
+_SELECT_FRAMIES = (
+    select(Framie)
+    .where(Framie.id == any_(bindparam("framie_ids")))
+    .order_by(Framie.id)
+    .execution_options(populate_existing=True)
+)
+_LOCK_FRAMIES = _SELECT_FRAMIES.with_for_update(key_share=True)
+_LOCK_FRAMIES_SHARED = _SELECT_FRAMIES.with_for_update(read=True)
+
 
 async def lock_framies(
     session: AsyncSession, framie_ids: Iterable[UUID], *, is_shared: bool = False
 ) -> dict[UUID, Framie]:
     """Lock the existing rows. A shared lock is enough to add a stop."""
-    framies = await session.scalars(
-        select(Framie)
-        .where(build_id_filter(Framie.id, framie_ids))
-        .order_by(Framie.id)
-        .with_for_update(read=is_shared, key_share=not is_shared)
-        .execution_options(populate_existing=True)
-    )
+    statement = _LOCK_FRAMIES_SHARED if is_shared else _LOCK_FRAMIES
+    framies = await session.scalars(statement, {"framie_ids": list(framie_ids)})
     return {framie.id: framie for framie in framies}
 
 

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import any_, bindparam, delete, func, select, update
 
 from framewalk.adventures.models import Adventure, AdventureStatus, AdventureStop
 from framewalk.database import build_id_filter
@@ -17,6 +17,7 @@ from framewalk.transaction import Transaction
 _IS_COUNTED_STOP = (AdventureStop.adventure_id == Adventure.id) & AdventureStop.is_available
 _UPDATE_COUNTS = (
     update(Adventure)
+    .where(Adventure.id == any_(bindparam("adventure_ids")))
     .values(
         stop_count=select(func.count()).where(_IS_COUNTED_STOP).scalar_subquery(),
         matched_count=select(func.count(AdventureStop.match_id))
@@ -56,7 +57,7 @@ async def update_progress(transaction: Transaction, adventure_ids: Collection[UU
     if not adventure_ids:
         return rewards
     adventures = await transaction.session.scalars(
-        _UPDATE_COUNTS.where(build_id_filter(Adventure.id, adventure_ids))
+        _UPDATE_COUNTS, {"adventure_ids": list(adventure_ids)}
     )
     for adventure in sorted(adventures, key=lambda row: (row.stop_count, row.created_at, row.id)):
         if adventure.status is not AdventureStatus.ACTIVE:

@@ -4,11 +4,10 @@ from itertools import pairwise
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, case, select
+from sqlalchemy import Row, Select, any_, bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from framewalk.adventures.models import AdventureStop
-from framewalk.database import build_id_filter
 from framewalk.framies.models import Framie
 from framewalk.framies.queries import IS_VISIBLE, build_listed_filter
 from framewalk.geo import Position, compute_distance_m
@@ -31,6 +30,7 @@ _SELECT_STOPS = (
         case((IS_VISIBLE, Framie.cover_path)).label("cover_path"),
     )
     .join_from(AdventureStop, Framie)
+    .where(AdventureStop.adventure_id == any_(bindparam("adventure_ids")))
     .order_by(AdventureStop.position)
 )
 _SELECT_OWN_STOPS = _SELECT_STOPS.add_columns(
@@ -59,9 +59,7 @@ async def _fetch_stops(
     statement: Select[*tuple[Any, ...]],
     adventure_ids: Collection[UUID],
 ) -> defaultdict[UUID, list[StopRow]]:
-    rows = await session.execute(
-        statement.where(build_id_filter(AdventureStop.adventure_id, adventure_ids))
-    )
+    rows = await session.execute(statement, {"adventure_ids": list(adventure_ids)})
     stops_by_adventure_id = defaultdict(list)
     for row in rows:
         stops_by_adventure_id[row.adventure_id].append(row)

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import bindparam, select, update
 
 from framewalk.adventures.models import Adventure, AdventureStop
 from framewalk.adventures.progress import update_progress
@@ -28,6 +28,21 @@ from framewalk.users.models import User
 MATCH_RADIUS_M = 150
 MAX_ACCURACY_M = 100
 MATCH_POINTS = 20
+
+_SELECT_MATCH = select(Match).where(
+    Match.user_id == bindparam("user_id"), Match.framie_id == bindparam("framie_id")
+)
+_FILL_STOPS = (
+    update(AdventureStop)
+    .where(
+        AdventureStop.framie_id == bindparam("matched_framie_id"),
+        AdventureStop.adventure_id == Adventure.id,
+        Adventure.owner_id == bindparam("user_id"),
+    )
+    .values(match_id=bindparam("match_id"))
+    .returning(AdventureStop.adventure_id)
+    .execution_options(synchronize_session=False)
+)
 
 
 async def create_match(
@@ -66,9 +81,7 @@ async def _store_capture(
         "taken_at": taken_at,
         "taken_utc_offset_minutes": int(utc_offset / timedelta(minutes=1)),
     }
-    match = await session.scalar(
-        select(Match).where(Match.user_id == user.id, Match.framie_id == framie.id)
-    )
+    match = await session.scalar(_SELECT_MATCH, {"user_id": user.id, "framie_id": framie.id})
     rewards = Rewards()
     if match is None:
         match = Match(id=capture.id, user_id=user.id, framie_id=framie.id, **photo_values)
@@ -114,14 +127,7 @@ async def _insert_first_match(
     new_medals = await award_medals(transaction, user.id, *MATCH_MEDALS)
 
     adventure_ids = await transaction.session.scalars(
-        update(AdventureStop)
-        .where(
-            AdventureStop.framie_id == framie.id,
-            AdventureStop.adventure_id == Adventure.id,
-            Adventure.owner_id == user.id,
-        )
-        .values(match_id=match.id)
-        .returning(AdventureStop.adventure_id)
+        _FILL_STOPS, {"matched_framie_id": framie.id, "user_id": user.id, "match_id": match.id}
     )
     completions = await update_progress(transaction, adventure_ids.all())
 

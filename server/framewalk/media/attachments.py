@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, exists, literal, select, update
+from sqlalchemy import ARRAY, ColumnElement, Text, any_, bindparam, exists, literal, select, update
 
 from framewalk.errors import ErrorCode, NotFoundError
 from framewalk.framies.models import Framie
@@ -14,16 +14,20 @@ from framewalk.media.models import Media
 from framewalk.transaction import Transaction
 from framewalk.users.models import User
 
+_ATTACH_MEDIA = (
+    update(Media)
+    .where(Media.path == bindparam("media_path"))
+    .where(Media.owner_id.is_not_distinct_from(bindparam("user_id")))
+    .values(unattached_since=None)
+    .returning(Media.path)
+    .execution_options(synchronize_session=False)
+)
+
 
 async def attach_media(transaction: Transaction, *, owner_id: UUID | None, path: str) -> None:
     """Call before storing a reference to `path`, which `owner_id` (None: an import) stored."""
-    attached_path = await transaction.session.scalar(
-        update(Media)
-        .where(Media.path == path, Media.owner_id == owner_id)
-        .values(unattached_since=None)
-        .returning(Media.path)
-    )
-    if attached_path is None:
+    parameters = {"media_path": path, "user_id": owner_id}
+    if await transaction.session.scalar(_ATTACH_MEDIA, parameters) is None:
         raise NotFoundError(ErrorCode.MEDIA_NOT_FOUND, f"path={path} is not the caller's upload")
 
 

@@ -2,7 +2,7 @@ import asyncio
 from typing import BinaryIO
 from uuid import UUID, uuid4
 
-from sqlalchemy import insert, update
+from sqlalchemy import bindparam, insert, update
 
 from framewalk.media.images import create_variants
 from framewalk.media.models import Media
@@ -11,15 +11,21 @@ from framewalk.resources import Resources
 from framewalk.transaction import Transaction, open_transaction
 from framewalk.users.locking import lock_caller
 
+_INSERT_MEDIA = insert(Media)
+_SET_OWNER = (
+    update(Media)
+    .where(Media.path == bindparam("media_path"))
+    .values(owner_id=bindparam("user_id"))
+    .execution_options(synchronize_session=False)
+)
+
 
 async def store_photo(resources: Resources, *, owner_id: UUID, file: BinaryIO) -> str:
     """Store a user's JPEG and return its media path. Call it outside a transaction."""
     path = await store_ownerless_photo(resources, file)
     async with open_transaction(resources) as transaction:
         await lock_caller(transaction.session, owner_id)
-        await transaction.session.execute(
-            update(Media).where(Media.path == path).values(owner_id=owner_id)
-        )
+        await transaction.session.execute(_SET_OWNER, {"media_path": path, "user_id": owner_id})
     return path
 
 
@@ -45,6 +51,6 @@ async def insert_media(transaction: Transaction) -> str:
     path = f"{uuid4().hex}.jpg"
     now = transaction.now
     await transaction.session.execute(
-        insert(Media).values(path=path, unattached_since=now, created_at=now)
+        _INSERT_MEDIA, {"path": path, "unattached_since": now, "created_at": now}
     )
     return path

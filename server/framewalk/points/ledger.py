@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, exists, func, insert, select
+from sqlalchemy import ColumnElement, bindparam, exists, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -18,6 +18,16 @@ from framewalk.users.models import User
 _Reversal = aliased(PointEvent)
 IS_UNREVERSED_AWARD = (PointEvent.points > 0) & ~exists().where(
     _Reversal.reversed_event_id == PointEvent.id
+)
+_SELECT_FIRST_AWARD_TIMES = (
+    select(func.min(PointEvent.created_at))
+    .join(AwardFramie)
+    .where(
+        AwardFramie.user_id == bindparam("user_id"),
+        AwardFramie.framie_id.in_(bindparam("framie_ids")),
+        PointEvent.kind == bindparam("kind"),
+    )
+    .group_by(AwardFramie.framie_id)
 )
 
 
@@ -98,14 +108,8 @@ async def find_first_earned_at(
     session: AsyncSession, *, user_id: UUID, kind: PointEventKind, framie_ids: Collection[UUID]
 ) -> datetime | None:
     """Return when all `framie_ids` had first counted towards `kind`, or None if one never has."""
-    result = await session.scalars(
-        select(func.min(PointEvent.created_at))
-        .join(AwardFramie)
-        .where(AwardFramie.user_id == user_id, AwardFramie.framie_id.in_(framie_ids))
-        .where(PointEvent.kind == kind)
-        .group_by(AwardFramie.framie_id)
-    )
-    award_times = result.all()
+    parameters = {"user_id": user_id, "framie_ids": list(framie_ids), "kind": kind}
+    award_times = (await session.scalars(_SELECT_FIRST_AWARD_TIMES, parameters)).all()
     return max(award_times) if len(award_times) == len(framie_ids) else None
 
 

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from math import ceil
 
-from sqlalchemy import case, delete
+from sqlalchemy import bindparam, case, delete
 from sqlalchemy.dialects.postgresql import insert
 
 from framewalk.errors import RateLimitedError
@@ -30,6 +30,21 @@ UPLOADS_PER_USER = RateLimit("uploads_per_user", 1000, timedelta(hours=1))
 REPORTS_PER_USER = RateLimit("reports_per_user", 60, timedelta(hours=1))
 EXPORTS_PER_USER = RateLimit("exports_per_user", 10, timedelta(hours=1))
 
+_IS_EXPIRED = RateLimitWindow.expires_at <= bindparam("now")
+_NEW_EXPIRY = bindparam("new_expiry", type_=RateLimitWindow.expires_at.type)
+_COUNT_ATTEMPT = (
+    insert(RateLimitWindow)
+    .values(key=bindparam("key"), attempt_count=1, expires_at=_NEW_EXPIRY)
+    .on_conflict_do_update(
+        index_elements=[RateLimitWindow.key],
+        set_={
+            "attempt_count": case((_IS_EXPIRED, 1), else_=RateLimitWindow.attempt_count + 1),
+            "expires_at": case((_IS_EXPIRED, _NEW_EXPIRY), else_=RateLimitWindow.expires_at),
+        },
+    )
+    .returning(RateLimitWindow.attempt_count, RateLimitWindow.expires_at)
+)
+
 
 async def enforce_rate_limit(transaction: Transaction, limit: RateLimit, subject: str) -> None:
     """Count an attempt by `subject`, and raise RateLimitedError past `limit.max_attempts`.
@@ -38,19 +53,9 @@ async def enforce_rate_limit(transaction: Transaction, limit: RateLimit, subject
     locked for the rest of the request. Call this before the request's first write.
     """
     now = transaction.now
-    new_expiry = now + limit.window
-    is_expired = RateLimitWindow.expires_at <= now
+    key = _build_key(transaction, limit, subject)
     result = await transaction.session.execute(
-        insert(RateLimitWindow)
-        .values(key=_build_key(transaction, limit, subject), attempt_count=1, expires_at=new_expiry)
-        .on_conflict_do_update(
-            index_elements=[RateLimitWindow.key],
-            set_={
-                "attempt_count": case((is_expired, 1), else_=RateLimitWindow.attempt_count + 1),
-                "expires_at": case((is_expired, new_expiry), else_=RateLimitWindow.expires_at),
-            },
-        )
-        .returning(RateLimitWindow.attempt_count, RateLimitWindow.expires_at)
+        _COUNT_ATTEMPT, {"key": key, "now": now, "new_expiry": now + limit.window}
     )
     attempt_count, expires_at = result.one()
     await release_connection(transaction)

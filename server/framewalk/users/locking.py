@@ -2,13 +2,20 @@ from collections.abc import Iterable
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from framewalk.database import build_id_filter
 from framewalk.errors import ErrorCode, InvalidInputError
 from framewalk.users.models import User
 from framewalk.users.queries import build_deleted_caller_error, build_user_not_found_error
+
+_LOCK_USERS = (
+    select(User)
+    .where(User.id == any_(bindparam("user_ids")))
+    .order_by(User.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 class UserPair(NamedTuple):
@@ -18,13 +25,7 @@ class UserPair(NamedTuple):
 
 async def lock_users(session: AsyncSession, user_ids: Iterable[UUID]) -> dict[UUID, User]:
     """Lock the existing rows of `user_ids` in id order, so that two callers cannot deadlock."""
-    users = await session.scalars(
-        select(User)
-        .where(build_id_filter(User.id, user_ids))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    users = await session.scalars(_LOCK_USERS, {"user_ids": list(user_ids)})
     return {user.id: user for user in users}
 
 
