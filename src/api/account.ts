@@ -1,15 +1,13 @@
 import { onlineManager, useIsMutating, useMutation } from '@tanstack/react-query';
 
 import { i18n } from '../i18n';
-import { discardAccountUploads } from '../offline/uploads/enqueue';
-import { deleteAccountDrafts } from '../screens/framie/editor/draftStorage';
 import type { Services } from '../services';
 import { useServices } from '../services/ServicesContext';
-import { endSession } from '../session/sessionLifecycle';
+import { deleteAccount } from '../session/accountDeletion';
 import { getSession } from '../session/sessionStore';
 import { ApiError } from './ApiError';
 import { EXPORT_FILE_NAME } from './exportFile';
-import { deleteCurrentUser, type ExportAccountData } from './generated';
+import type { ExportAccountData } from './generated';
 import { getAuthorizationHeaders } from './mediaUrl';
 
 const EXPORT_PATH: ExportAccountData['url'] = '/me/export';
@@ -46,18 +44,7 @@ export function useExportAccount(onError: (error: unknown) => void) {
   return { isExporting, startExport: () => mutate() };
 }
 
-/** `onSuccess` runs even though the end of the session unmounts the calling screen. */
-export function useDeleteAccount(userId: string, onSuccess: () => void) {
+export function useDeleteAccount(userId: string) {
   const services = useServices();
-  return useMutation({
-    mutationFn: async () => {
-      await deleteCurrentUser();
-      await Promise.all([
-        endSession(services),
-        discardAccountUploads(userId),
-        deleteAccountDrafts(services, userId),
-      ]);
-    },
-    onSuccess,
-  });
+  return useMutation({ mutationFn: () => deleteAccount(services, userId) });
 }

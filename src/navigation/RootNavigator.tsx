@@ -14,6 +14,7 @@ import { moderationRoutes } from '../screens/moderation/routes';
 import { profileRoutes } from '../screens/profile/routes';
 import { settingsRoutes } from '../screens/settings/routes';
 import { uploadsRoutes } from '../screens/uploads/routes';
+import { useResumeAccountDeletions } from '../session/accountDeletion';
 import type { SessionStatus } from '../session/sessionStore';
 import { SignedInEffects } from '../session/SignedInEffects';
 import { useTheme } from '../theme';
@@ -37,6 +38,7 @@ export function RootNavigator({ status }: { status: SessionStatus }) {
   const canNavigate = isReady && status === 'signedIn';
   useOpenPendingLink(canNavigate);
   useDeclineMagicLink();
+  useResumeAccountDeletions();
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -27,8 +27,12 @@ def build_deleted_caller_error(user_id: UUID) -> UnauthorizedError:
     return UnauthorizedError(ErrorCode.UNAUTHENTICATED, f"user_id={user_id} was deleted")
 
 
+async def has_user(session: AsyncSession, user_id: UUID) -> bool:
+    return bool(await session.scalar(select(exists().where(User.id == user_id))))
+
+
 async def require_user(session: AsyncSession, user_id: UUID) -> None:
-    if not await session.scalar(select(exists().where(User.id == user_id))):
+    if not await has_user(session, user_id):
         raise build_user_not_found_error(user_id)
 
 

@@ -10,7 +10,8 @@ from framewalk.transaction import RequestTransaction
 from framewalk.users import blocks, follows
 from framewalk.users.locking import UserPair, lock_user_pair
 from framewalk.users.profiles import fetch_profile
-from framewalk.users.schemas import UserListItem, UserProfile, UserSummary
+from framewalk.users.queries import has_user
+from framewalk.users.schemas import UserExistence, UserListItem, UserProfile, UserSummary
 
 router = APIRouter(tags=["users"])
 
@@ -26,6 +27,12 @@ async def get_user_profile(
     user_id: UUID, caller: SignedInCaller, transaction: RequestTransaction
 ) -> UserProfile:
     return await fetch_profile(transaction, viewer_id=caller.id, user_id=user_id)
+
+
+@router.get("/users/{user_id}/existence")
+async def get_user_existence(user_id: UUID, transaction: RequestTransaction) -> UserExistence:
+    """Needs no session, so a device that lost the response to `DELETE /me` can learn the result."""
+    return UserExistence(exists=await has_user(transaction.session, user_id))
 
 
 @router.put("/users/{user_id}/follow", status_code=HTTPStatus.NO_CONTENT)

@@ -45,3 +45,7 @@ class UserProfile(UserListItem):
     is_blocked: bool
     created_at: datetime
     medals: list[ProfileMedal]
+
+
+class UserExistence(ResponseModel):
+    exists: bool

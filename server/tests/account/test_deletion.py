@@ -139,6 +139,22 @@ async def test_public_items_leave_search(client, other_client, segment, query):
     assert (await other_client.get_json(f"/search/{segment}", q=query))["items"] == []
 
 
+async def test_signed_out_account_exists(client, anonymous_client):
+    await client.post("/auth/logout")
+
+    response = await anonymous_client.get(f"/users/{client.user_id}/existence")
+
+    assert response.json() == {"exists": True}
+
+
+async def test_deleted_account_does_not_exist(client, anonymous_client):
+    await delete_account(client)
+
+    response = await anonymous_client.get(f"/users/{client.user_id}/existence")
+
+    assert response.json() == {"exists": False}
+
+
 async def test_sign_in_fails_after_deletion(anonymous_client):
     token = await sign_up(anonymous_client)
 

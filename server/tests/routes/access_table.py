@@ -98,6 +98,7 @@ READ_CASES = [
         "/users/{owner}": allow_signed_in(),
         "/users/{owner}/adventures": allow_signed_in(),
         "/users/{owner}/collections": allow_signed_in(),
+        "/users/{owner}/existence": allow_anyone(),
         "/users/{owner}/followers": allow_signed_in(),
         "/users/{owner}/following": allow_signed_in(),
         "/search/adventures?q=adventure": allow_signed_in(),

@@ -20,7 +20,6 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/toast';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatHandle } from '../../lib/format';
 import type { RootScreenProps } from '../../navigation/types';
@@ -43,7 +42,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   const pendingCount = usePendingUploadCount();
   const confirmation = useDisclosure();
   const { isExporting, startExport } = useExport();
-  const deleteAccount = useDeleteAccount(me.id, () => showToast({ message: t('deletion.done') }));
+  const deleteAccount = useDeleteAccount(me.id);
 
   function openConfirmation() {
     deleteAccount.reset();

@@ -11,10 +11,10 @@ import { MediaImage } from '../../../components/MediaImage';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toast';
 import { useDisclosure } from '../../../hooks/useDisclosure';
+import { storeDraftPhoto } from '../../../offline/drafts/draftStorage';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles } from '../../../theme';
 import { CoverCamera } from '../../match/CoverCamera';
-import { storeDraftPhoto } from './draftStorage';
 
 export const COVER_HEIGHT = 176;
 

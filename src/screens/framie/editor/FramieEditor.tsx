@@ -19,6 +19,7 @@ import { showToast } from '../../../components/toast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import type { Position } from '../../../lib/geo';
 import type { RootStackParamList } from '../../../navigation/types';
+import { getCoverFileName, getCoverPath } from '../../../offline/drafts/framieDraft';
 import { useServices } from '../../../services/ServicesContext';
 import { CoverField } from './CoverField';
 import { DuplicateWarning } from './DuplicateWarning';
@@ -26,8 +27,6 @@ import {
   DESCRIPTION_MAX_LENGTH,
   framieFormSchema,
   type FramieValues,
-  getCoverFileName,
-  getCoverPath,
   TITLE_LIMITS,
 } from './framieForm';
 import { LeaveEditorSheet } from './LeaveEditorSheet';

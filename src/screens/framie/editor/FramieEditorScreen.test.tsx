@@ -7,10 +7,11 @@ import { pressButton } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen, type TestOptions } from '../../../../dev/testing/render';
 import { createMe } from '../../../../dev/testing/sessionFactories';
 import type { FramieDetail } from '../../../api/generated';
+import { readDraft, writeDraft } from '../../../offline/drafts/draftStorage';
+import { getCoverFileName } from '../../../offline/drafts/framieDraft';
 import { useUploadStore } from '../../../offline/uploads/uploadStore';
 import type { Services } from '../../../services';
-import { readDraft, writeDraft } from './draftStorage';
-import { createInitialDraft, framieFormSchema, getCoverFileName } from './framieForm';
+import { createInitialDraft, framieFormSchema } from './framieForm';
 import { saveFramie } from './saveFramie';
 
 const DRAFT_KEY = { userId: createMe().id };

@@ -12,12 +12,12 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import type { Position } from '../../../lib/geo';
 import type { RootScreenProps } from '../../../navigation/types';
+import { readDraft } from '../../../offline/drafts/draftStorage';
+import type { FramieDraft } from '../../../offline/drafts/framieDraft';
 import { useServices } from '../../../services/ServicesContext';
 import { radii, sizes, spacing } from '../../../theme';
 import { COVER_HEIGHT } from './CoverField';
-import { readDraft } from './draftStorage';
 import { FramieEditor } from './FramieEditor';
-import type { FramieDraft } from './framieForm';
 
 function EditorSkeleton() {
   return (

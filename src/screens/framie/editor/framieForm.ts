@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { FramieDetail } from '../../../api/generated';
-import { zCategory, zFramieCreate } from '../../../api/generated/zod.gen';
+import { zFramieCreate } from '../../../api/generated/zod.gen';
 import { i18n } from '../../../i18n';
 import {
   createTitleSchema,
@@ -9,6 +9,11 @@ import {
   isAcceptedBy,
   typedTextSchema,
 } from '../../../lib/validation';
+import {
+  type FramieDraft,
+  framieDraftSchema,
+  getCoverFileName,
+} from '../../../offline/drafts/framieDraft';
 
 const t = i18n.getFixedT(null, 'framie');
 
@@ -17,18 +22,6 @@ const apiDescription = zFramieCreate.shape.description.unwrap().unwrap();
 
 export const TITLE_LIMITS = getLengthLimits(apiTitle);
 export const DESCRIPTION_MAX_LENGTH = getLengthLimits(apiDescription).max;
-
-/** What the form holds and a stored draft restores. Any field can still be incomplete. */
-export const framieDraftSchema = z.object({
-  title: z.string(),
-  description: z.string(),
-  category: zCategory,
-  position: z.object({ lat: z.number(), lng: z.number() }).nullable(),
-  /** A new photo in the documents directory, or the edited framie's media path. */
-  cover: z.union([z.object({ photoId: z.string() }), z.object({ path: z.string() })]).nullable(),
-});
-
-export type FramieDraft = z.infer<typeof framieDraftSchema>;
 
 const { position, cover } = framieDraftSchema.shape;
 
@@ -50,23 +43,6 @@ export function createInitialDraft(framie: FramieDetail | null): FramieDraft {
   }
   const { title, description, category, lat, lng, coverPath } = framie;
   return { title, description, category, position: { lat, lng }, cover: { path: coverPath } };
-}
-
-export function getDraftPhotoFileName(photoId: string): string {
-  return `drafts/${photoId}.jpg`;
-}
-
-export function getCoverPhotoId(draft: Pick<FramieDraft, 'cover'>): string | null {
-  return draft.cover && 'photoId' in draft.cover ? draft.cover.photoId : null;
-}
-
-export function getCoverFileName(draft: Pick<FramieDraft, 'cover'>): string | null {
-  const photoId = getCoverPhotoId(draft);
-  return photoId && getDraftPhotoFileName(photoId);
-}
-
-export function getCoverPath(draft: Pick<FramieDraft, 'cover'>): string | null {
-  return draft.cover && 'path' in draft.cover ? draft.cover.path : null;
 }
 
 /** A new framie's position alone is not a change: the GPS fills it in. */

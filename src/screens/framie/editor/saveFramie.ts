@@ -1,8 +1,9 @@
 import { saveFramieChanges } from '../../../api/framies';
 import type { FramieDetail, FramieUpdate } from '../../../api/generated';
+import { getCoverPhotoId, getDraftPhotoFileName } from '../../../offline/drafts/framieDraft';
 import { enqueueFramie, enqueueFramieCover } from '../../../offline/uploads/enqueue';
 import type { FileStorage } from '../../../services/storage';
-import { type FramieValues, getCoverPhotoId, getDraftPhotoFileName } from './framieForm';
+import { type FramieValues } from './framieForm';
 
 /** The fields that differ from `framie`. A locked position is never sent. */
 function listChanges(framie: FramieDetail, values: FramieValues): FramieUpdate {

@@ -3,9 +3,10 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { FramieDetail } from '../../../api/generated';
+import { type DraftKey, writeDraft } from '../../../offline/drafts/draftStorage';
+import { type FramieDraft } from '../../../offline/drafts/framieDraft';
 import { useServices } from '../../../services/ServicesContext';
-import { type DraftKey, writeDraft } from './draftStorage';
-import { createInitialDraft, type FramieDraft, framieFormSchema, hasChanges } from './framieForm';
+import { createInitialDraft, framieFormSchema, hasChanges } from './framieForm';
 
 export interface FramieFormOptions {
   /** Null for a new framie. */

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { readStoredJson } from '../../../lib/storedJson';
-import type { Services } from '../../../services';
+import { readStoredJson } from '../../lib/storedJson';
+import type { Services } from '../../services';
 import {
   type FramieDraft,
   framieDraftSchema,
   getCoverFileName,
   getDraftPhotoFileName,
-} from './framieForm';
+} from './framieDraft';
 
 /** A user has at most one draft of a new framie, and one for each framie that they edit. */
 export interface DraftKey {
