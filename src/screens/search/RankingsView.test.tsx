@@ -1,9 +1,10 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 
-import { createErrorResponse } from '../../../dev/testing/FakeApi';
+import { createErrorResponse, createNetworkFailure } from '../../../dev/testing/FakeApi';
 import { renderWithProviders } from '../../../dev/testing/render';
 import { createRankingEntry } from '../../../dev/testing/userFactories';
 import type { RankingEntry } from '../../api/generated';
+import { queryClient } from '../../api/queryClient';
 import { RankingsView } from './RankingsView';
 
 const LEADER = createRankingEntry('atlas', 1, 80);
@@ -91,4 +92,45 @@ test('loads the board on Retry', async () => {
   await userEvent.press(retryButton);
 
   expect(await findPinnedRow()).toBeVisible();
+});
+
+describe('a cached board', () => {
+  const emptyRankings = createRankings([], { ...VIEWER, points: 0 });
+
+  function refetchRankings() {
+    return act(async () => {
+      void queryClient.invalidateQueries();
+    });
+  }
+
+  test('without points is replaced by the offline state', async () => {
+    const { services } = await renderRankings(emptyRankings);
+    await screen.findByText('A fresh week');
+    act(() => services.device.configure({ connectivity: 'offline' }));
+
+    await refetchRankings();
+
+    expect(await screen.findByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  });
+
+  test('without points is replaced by the error when the server is unreachable', async () => {
+    const { api } = await renderRankings(emptyRankings);
+    await screen.findByText('A fresh week');
+    api.stub({ 'GET /rankings': createNetworkFailure() });
+
+    await refetchRankings();
+
+    expect(await screen.findByRole('heading', { name: 'That didn’t load' })).toBeVisible();
+  });
+
+  test('with points stays under a notice when the server is unreachable', async () => {
+    const { api } = await renderRankings();
+    await findPinnedRow();
+    api.stub({ 'GET /rankings': createNetworkFailure() });
+
+    await refetchRankings();
+
+    expect(await screen.findByText(/Can’t reach Framewalk/)).toBeVisible();
+    expect(screen.getByLabelText('Rank 2, You, 30 points')).toBeVisible();
+  });
 });

@@ -13,6 +13,7 @@ import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryState } from '../../components/QueryState';
+import { RequestErrorBanner } from '../../components/RequestErrorBanner';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
@@ -22,7 +23,7 @@ import { createStyles, radii, spacing } from '../../theme';
 import { SyncBanner } from '../uploads/SyncBanner';
 import { Podium, RankingsSkeleton } from './Podium';
 import { PinnedViewerRow, RankingRow } from './RankingRow';
-import { splitPodium } from './rankingRules';
+import { isRanked, splitPodium } from './rankingRules';
 import { ResetCountdown } from './ResetCountdown';
 
 const PERIODS: RankingPeriod[] = ['week', 'all'];
@@ -32,6 +33,12 @@ const PERIOD_CONTROL_MIN_WIDTH = 170;
 
 /** The list ends behind the pinned row, just below its rounded corners. */
 const PINNED_ROW_OVERLAP = radii.card;
+
+/** Leaves out a cached board without points when it cannot be refreshed: it is probably outdated. */
+function selectDisplayedRankings({ data, isError, isPaused }: ReturnType<typeof useRankings>) {
+  const isOutdated = (isError || isPaused) && !data?.items.some(isRanked);
+  return isOutdated ? undefined : data;
+}
 
 function EmptyRankings({ period }: { period: RankingPeriod }) {
   const { t } = useTranslation('search');
@@ -61,7 +68,7 @@ export function RankingsView({ onFindPeople }: { onFindPeople(): void }) {
   const query = useRankings(period, isFollowingOnly ? 'following' : 'global');
   const refreshControl = useRefreshControl(() => query.refetch({ throwOnError: true }));
 
-  const rankings = query.data;
+  const rankings = selectDisplayedRankings(query);
   const { podiumEntries, rowEntries } = useMemo(
     () => splitPodium(rankings?.items ?? []),
     [rankings],
@@ -101,7 +108,10 @@ export function RankingsView({ onFindPeople }: { onFindPeople(): void }) {
           action={{ label: t('rankings.aloneAction'), onPress: onFindPeople }}
         />
       )}
-      <QueryState query={query} skeleton={<RankingsSkeleton />}>
+      {rankings && !query.isFetching && (
+        <RequestErrorBanner error={query.error} onRetry={() => query.refetch()} />
+      )}
+      <QueryState query={{ ...query, data: rankings }} skeleton={<RankingsSkeleton />}>
         {({ viewer }) =>
           hasPodium ? (
             <Podium entries={podiumEntries} viewerId={viewer.user.id} />
