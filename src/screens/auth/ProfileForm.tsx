@@ -42,7 +42,10 @@ export function ProfileForm({ submitLabel, introduction, onSaved }: ProfileFormP
   });
   const guard = useDiscardGuard(formState.isDirty);
 
-  const saveProfile = handleSubmit((changes) =>
+  const saveProfile = handleSubmit((changes) => {
+    if (update.isPending) {
+      return;
+    }
     update.mutate(changes, {
       onSuccess: () => {
         guard.allowLeaving();
@@ -53,8 +56,8 @@ export function ProfileForm({ submitLabel, introduction, onSaved }: ProfileFormP
           setError('handle', { message: getErrorMessage(error) }, { shouldFocus: true });
         }
       },
-    }),
-  );
+    });
+  });
 
   function removeAvatar() {
     setValue('avatarUri', null, { shouldDirty: true });

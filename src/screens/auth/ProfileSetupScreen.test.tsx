@@ -1,6 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { type ApiStubs, createErrorResponse } from '../../../dev/testing/FakeApi';
+import { type ApiStubs, createErrorResponse, neverRespond } from '../../../dev/testing/FakeApi';
 import { renderApp } from '../../../dev/testing/render';
 import { createMe, TEST_TOKEN } from '../../../dev/testing/sessionFactories';
 
@@ -44,6 +44,16 @@ test('shows a taken handle inline', async () => {
   await submitProfile();
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/handle is taken/);
+});
+
+test('the keyboard’s Done key sends no second request during a save', async () => {
+  const { api } = await renderProfileSetup({ 'PATCH /me': neverRespond });
+  await submitProfile();
+  await screen.findByRole('button', { name: 'Start exploring', busy: true });
+
+  await act(async () => fireEvent(screen.getByLabelText('Display name'), 'submitEditing'));
+
+  expect(api.getRequests('PATCH /me')).toHaveLength(1);
 });
 
 test('uploads and attaches a picked avatar', async () => {

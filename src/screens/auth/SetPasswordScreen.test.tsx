@@ -1,6 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-import { createErrorResponse } from '../../../dev/testing/FakeApi';
+import { createErrorResponse, neverRespond } from '../../../dev/testing/FakeApi';
 import { pressButton } from '../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../dev/testing/render';
 import { createMe } from '../../../dev/testing/sessionFactories';
@@ -18,6 +18,19 @@ test('leaves without a question after saving', async () => {
 
   await screen.findByText('Password saved.');
   expect(getCurrentRoute().name).toBe('Explore');
+});
+
+test('the keyboard’s Done key sends no second request during a save', async () => {
+  const { api } = await renderScreen('SetPassword', undefined, {
+    api: { 'PUT /me/password': neverRespond },
+  });
+  await fillPasswords();
+  await pressButton('Save password');
+  await screen.findByRole('button', { name: 'Save password', busy: true });
+
+  await act(async () => fireEvent(screen.getByLabelText('New password'), 'submitEditing'));
+
+  expect(api.getRequests('PUT /me/password')).toHaveLength(1);
 });
 
 test('shows a wrong current password inline', async () => {

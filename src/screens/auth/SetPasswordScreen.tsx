@@ -29,7 +29,10 @@ export function SetPasswordScreen({ navigation, route }: RootScreenProps<'SetPas
   const guard = useDiscardGuard(formState.isDirty);
   const isRecovery = route.params?.isRecovery ?? false;
 
-  const savePassword = handleSubmit(({ currentPassword, newPassword }) =>
+  const savePassword = handleSubmit(({ currentPassword, newPassword }) => {
+    if (update.isPending) {
+      return;
+    }
     update.mutate(
       { currentPassword: currentPassword || undefined, newPassword },
       {
@@ -46,8 +49,8 @@ export function SetPasswordScreen({ navigation, route }: RootScreenProps<'SetPas
           }
         },
       },
-    ),
-  );
+    );
+  });
 
   return (
     <Screen>
