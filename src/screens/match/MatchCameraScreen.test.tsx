@@ -3,7 +3,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 
 import { MONACO_POSITION } from '../../../dev/fakes/deviceState';
-import { ADVENTURE_ID, createOwnAdventure } from '../../../dev/testing/adventureFactories';
+import {
+  ADVENTURE_ID,
+  createOwnAdventure,
+  createStop,
+} from '../../../dev/testing/adventureFactories';
 import { createErrorResponse } from '../../../dev/testing/FakeApi';
 import { createFramieDetail, createFramieSummary } from '../../../dev/testing/framieFactories';
 import { pressButton } from '../../../dev/testing/interactions';
@@ -210,6 +214,19 @@ describe('confirming', () => {
     const message = /replaces your earlier photo.*public collection “Old stones”\.$/;
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
+});
+
+test('the caption leaves an unavailable stop out of the count', async () => {
+  const stops = [
+    createStop('Closed gate', 0, { isAvailable: false }),
+    createStop('Pier', 100),
+    createStop('Tower', 400),
+  ];
+  const api = { 'GET /adventures/*': createOwnAdventure({ stops }) };
+
+  await renderScreen('MatchCamera', { framieId: 'Pier', adventureId: ADVENTURE_ID }, { api });
+
+  expect(await screen.findByText('stop 1 of 2')).toBeOnTheScreen();
 });
 
 describe('offline', () => {
