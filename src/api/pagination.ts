@@ -1,4 +1,11 @@
-import type { QueryFunction, QueryKey, SkipToken } from '@tanstack/react-query';
+import type {
+  QueryFunction,
+  QueryKey,
+  SkipToken,
+  UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<{ pages: { items: Item[] }[] }, unknown>;
 
 interface GeneratedOptions<Page, Key extends QueryKey, PageParam> {
   queryKey: Key;
@@ -38,4 +45,16 @@ export function createPagedOptions<
 /** The items of every loaded page of an infinite query. */
 export function flattenPages<Item>(data: { pages: { items: Item[] }[] } | undefined): Item[] {
   return data?.pages.flatMap(({ items }) => items) ?? [];
+}
+
+/** For a list's `onEndReached`. A refetch in progress finishes first, so that neither is lost. */
+export async function loadNextPage(query: PagedQuery<unknown>): Promise<void> {
+  if (!query.hasNextPage) {
+    return;
+  }
+  if (query.isRefetching) {
+    // Without `cancelRefetch`, the call only joins the request in progress.
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+  await query.fetchNextPage({ cancelRefetch: false });
 }

@@ -2,34 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { getErrorCodeMessage } from '../api/errorMessages';
+import { loadNextPage, type PagedQuery } from '../api/pagination';
 import { createStyles, useTheme } from '../theme';
 import { RequestErrorBanner } from './RequestErrorBanner';
 import { Text } from './Text';
 
-/** The result of `useInfiniteQuery`. */
-interface PagedQuery {
-  error: unknown;
-  hasNextPage: boolean;
-  isFetching: boolean;
-  isPaused: boolean;
-  isRefetching: boolean;
-  fetchNextPage(options: { cancelRefetch: boolean }): Promise<unknown>;
-}
-
-/** For a list's `onEndReached`. A refetch in progress finishes first, so that neither is lost. */
-export async function loadNextPage(query: PagedQuery): Promise<void> {
-  if (!query.hasNextPage) {
-    return;
-  }
-  if (query.isRefetching) {
-    // Without `cancelRefetch`, the call only joins the request in progress.
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
-  await query.fetchNextPage({ cancelRefetch: false });
-}
-
 /** The end of a list that has more pages: a spinner, or why the next page is missing. */
-export function NextPageFooter({ query }: { query: PagedQuery }) {
+export function NextPageFooter({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();

@@ -1,19 +1,16 @@
 import { type FlashListProps } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useMemo } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { isNotFoundError } from '../api/ApiError';
-import { flattenPages } from '../api/pagination';
+import { flattenPages, loadNextPage, type PagedQuery } from '../api/pagination';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { spacing } from '../theme';
-import { loadNextPage, NextPageFooter } from './NextPageFooter';
+import { NextPageFooter } from './NextPageFooter';
 import { QueryState } from './QueryState';
 import { ScreenScrollView } from './ScreenScrollView';
 import { VirtualList } from './VirtualList';
-
-export type PagedQuery<Item> = UseInfiniteQueryResult<{ pages: { items: Item[] }[] }, unknown>;
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'ListHeaderComponent'> {
   query: PagedQuery<Item>;

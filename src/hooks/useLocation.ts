@@ -7,6 +7,10 @@ import { useServices } from '../services/ServicesContext';
 import { useIsScreenActive } from './useIsScreenActive';
 import { type Permission, usePermission } from './usePermission';
 
+export function hasLocationAccess(status: Permission['status']): boolean {
+  return status === 'granted' || status === 'approximate';
+}
+
 /**
  * Runs the GPS while the calling screen is active and has permission, and returns that permission.
  * Call it once per screen: a new fix does not re-render the caller.
@@ -18,7 +22,7 @@ export function useLocationTracking(): Permission {
   const { status } = permission;
 
   useEffect(() => {
-    if (status === 'granted' || status === 'approximate') {
+    if (hasLocationAccess(status)) {
       return isScreenActive ? startLocationTracking(location) : undefined;
     }
     if (status !== undefined) {

@@ -4,6 +4,9 @@ import type { Preferences } from '../preferences/preferencesStore';
 export const METRES_PER_FOOT = 0.3048;
 export const METRES_PER_MILE = 1609.344;
 
+/** From here on, an imperial distance is given in miles. */
+export const MAX_FEET = 1000;
+
 const integerFormat = new Intl.NumberFormat(i18n.language, { maximumFractionDigits: 0 });
 const decimalFormat = new Intl.NumberFormat(i18n.language, { maximumFractionDigits: 1 });
 
@@ -26,7 +29,7 @@ function formatLargeUnit(value: number): string {
 export function formatDistance(distanceM: number, units: Preferences['distanceUnits']): string {
   if (units === 'imperial') {
     const feet = Math.round(distanceM / METRES_PER_FOOT);
-    return feet < 1000
+    return feet < MAX_FEET
       ? i18n.t('units.feet', { value: formatNumber(feet) })
       : i18n.t('units.miles', { value: formatLargeUnit(distanceM / METRES_PER_MILE) });
   }

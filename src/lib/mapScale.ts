@@ -1,12 +1,10 @@
 import type { Preferences } from '../preferences/preferencesStore';
 import type { MapRegion } from '../services/map';
-import { METRES_PER_FOOT, METRES_PER_MILE } from './format';
+import { MAX_FEET, METRES_PER_FOOT, METRES_PER_MILE } from './format';
 
 const EQUATOR_LENGTH_M = 40_075_016.686;
 export const TILE_SIZE = 512;
 const MAX_BAR_WIDTH = 88;
-/** formatDistance switches from feet to miles here. */
-const MAX_FEET = 1000;
 
 /** The largest 1, 2 or 5 times a power of ten that does not exceed `value`. */
 function roundDownToScaleStep(value: number): number {

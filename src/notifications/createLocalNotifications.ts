@@ -1,5 +1,6 @@
 import type { NotificationKind, PendingNotification } from '../api/generated';
 import { i18n } from '../i18n';
+import { formatHandle } from '../lib/format';
 import { APP_LINK_PREFIX, linkPaths } from '../navigation/links';
 import type { LocalNotification } from '../services/notifications';
 
@@ -17,7 +18,7 @@ const t = i18n.getFixedT(null, 'notifications');
 /** `count` is the number of messages that the notification stands for. */
 function createLocalNotification(message: PendingNotification, count: number): LocalNotification {
   const { id, kind, subjectId, actorHandle, subjectTitle } = message;
-  const actor = actorHandle ? `@${actorHandle}` : t('unnamedActor');
+  const actor = actorHandle ? formatHandle({ handle: actorHandle }) : t('unnamedActor');
   return {
     id,
     title: t(`${kind}.title`, { count }),

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LogbookEntry } from '../../api/generated';
 import { useLogbookSummary, useMatches } from '../../api/matches';
-import { flattenPages } from '../../api/pagination';
+import { flattenPages, loadNextPage } from '../../api/pagination';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { MediaImage } from '../../components/MediaImage';
-import { loadNextPage, NextPageFooter } from '../../components/NextPageFooter';
+import { NextPageFooter } from '../../components/NextPageFooter';
 import { Overlay } from '../../components/Overlay';
 import { PressableScale } from '../../components/PressableScale';
 import { QueryState } from '../../components/QueryState';

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { FramieSummary, Place } from '../../api/generated';
 import { Banner } from '../../components/Banner';
 import { CategoryFilter } from '../../components/CategoryChips';
+import { hasLocationAccess } from '../../hooks/useLocation';
 import type { Permission } from '../../hooks/usePermission';
 import type { Category } from '../../lib/categories';
 import type { Position } from '../../lib/geo';
@@ -27,7 +28,7 @@ import { SearchBar } from './SearchBar';
 import { SearchResults } from './SearchResults';
 import { useArea } from './useArea';
 import { useExploreCamera } from './useExploreCamera';
-import { hasLocationAccess, useLocateAction } from './useLocateAction';
+import { useLocateAction } from './useLocateAction';
 
 /** Further out, the map's centre does not stand for a chosen place. */
 const MIN_LOCAL_ZOOM = 8;

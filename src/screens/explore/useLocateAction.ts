@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../components/toast';
+import { hasLocationAccess } from '../../hooks/useLocation';
 import type { Permission } from '../../hooks/usePermission';
 import { useLocationStore } from '../../location/locationStore';
 
@@ -25,8 +26,4 @@ export function useLocateAction(permission: Permission, centerOnUser: () => void
       showToast({ kind: 'info', message: t('location.unavailable'), action });
     }
   };
-}
-
-export function hasLocationAccess(status: Permission['status']): boolean {
-  return status === 'granted' || status === 'approximate';
 }

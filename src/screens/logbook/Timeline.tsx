@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useLogbookSummary, useMatches } from '../../api/matches';
-import { flattenPages } from '../../api/pagination';
-import { loadNextPage, NextPageFooter } from '../../components/NextPageFooter';
+import { flattenPages, loadNextPage } from '../../api/pagination';
+import { NextPageFooter } from '../../components/NextPageFooter';
 import { QueryState } from '../../components/QueryState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { VirtualList } from '../../components/VirtualList';

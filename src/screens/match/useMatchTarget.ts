@@ -6,6 +6,7 @@ import type { Position } from '../../lib/geo';
 import { findCachedFramie } from '../../offline/framieCache';
 import { usePendingMatch, useQueuedFramie } from '../../offline/uploads/uploadStore';
 import { useServices } from '../../services/ServicesContext';
+import { selectAvailableStops } from '../adventure/adventureRules';
 
 /** The framie to match. */
 export interface MatchTarget extends Position {
@@ -24,7 +25,7 @@ export interface MatchTarget extends Position {
 
 function useStop(framieId: string, adventureId: string | undefined) {
   const { data } = useAdventure(adventureId);
-  const stops = data?.view === 'owner' ? data.stops.filter(({ isAvailable }) => isAvailable) : [];
+  const stops = data?.view === 'owner' ? selectAvailableStops(data.stops) : [];
   const index = stops.findIndex((stop) => stop.framieId === framieId);
   const stop = stops[index];
   return stop ? { ...stop, number: index + 1, stopCount: stops.length } : null;

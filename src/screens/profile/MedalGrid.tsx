@@ -10,7 +10,8 @@ import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useItemDisclosure } from '../../hooks/useItemDisclosure';
 import { createStyles, radii } from '../../theme';
-import { describeMedalStatus, MedalSheet } from './MedalSheet';
+import { describeMedalStatus } from './describeMedalStatus';
+import { MedalSheet } from './MedalSheet';
 
 /** Three medal names need this width at the default text size. */
 const MIN_THREE_COLUMN_WIDTH = 300;

@@ -10,23 +10,8 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Sheet, type SheetProps } from '../../components/Sheet';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
-import { i18n } from '../../i18n';
-import { formatDate } from '../../lib/dates';
 import { createStyles } from '../../theme';
-
-/** Only the owner receives `awardedAt` and `progress`. */
-export function describeMedalStatus(medal: ProfileMedal): string {
-  const { isAwarded, awardedAt, progress, target } = medal;
-  if (awardedAt !== null) {
-    return i18n.t('profile:medals.awardedOn', { date: formatDate(awardedAt, 'full') });
-  }
-  if (isAwarded) {
-    return i18n.t('profile:medals.awarded');
-  }
-  return progress === null
-    ? i18n.t('profile:medals.locked')
-    : i18n.t('profile:medals.progress', { progress, target });
-}
+import { describeMedalStatus } from './describeMedalStatus';
 
 function MedalStatus({ medal }: { medal: ProfileMedal }) {
   const { t } = useTranslation('profile');

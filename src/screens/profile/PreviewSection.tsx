@@ -3,11 +3,10 @@ import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { flattenPages } from '../../api/pagination';
+import { flattenPages, type PagedQuery } from '../../api/pagination';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Icon, type IconComponent } from '../../components/Icon';
-import type { PagedQuery } from '../../components/PagedList';
 import { RequestErrorBanner } from '../../components/RequestErrorBanner';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';

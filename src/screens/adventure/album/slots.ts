@@ -1,6 +1,7 @@
 import type { OwnStop } from '../../../api/generated';
 import { computeDistanceM, type Position } from '../../../lib/geo';
 import type { Upload } from '../../../offline/uploads/types';
+import { selectAvailableStops } from '../adventureRules';
 
 export type SlotState = 'empty' | 'pending' | 'failed' | 'matched' | 'unavailable';
 
@@ -27,7 +28,7 @@ export function createSlots(
   stops: readonly OwnStop[],
   uploadsByFramieId: ReadonlyMap<string, Upload<'match'>>,
 ): Slot[] {
-  const availableStops = stops.filter(({ isAvailable }) => isAvailable);
+  const availableStops = selectAvailableStops(stops);
   return stops.map((stop) => {
     const upload = uploadsByFramieId.get(stop.framieId);
     const number = stop.isAvailable ? availableStops.indexOf(stop) + 1 : null;

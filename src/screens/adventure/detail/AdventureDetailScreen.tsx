@@ -1,6 +1,5 @@
 import { type AdventureDetail, useAdventure } from '../../../api/adventures';
-import { hasErrorCode } from '../../../api/ApiError';
-import { QueryState } from '../../../components/QueryState';
+import { hasQueryData, QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
@@ -16,14 +15,11 @@ import { PublicView } from './PublicView';
 export function AdventureDetailScreen({ route }: RootScreenProps<'AdventureDetail'>) {
   const { adventureId } = route.params;
   const query = useAdventure(adventureId);
-  const isGone = hasErrorCode(query.error, 'adventure_not_found');
   useLocationTracking();
   // A link can change `adventureId` while the screen is open; the key then resets its state.
   return (
     <Screen key={adventureId}>
-      <ScreenHeader
-        trailing={query.data && !isGone && <AdventureActions adventure={query.data} />}
-      />
+      <ScreenHeader trailing={hasQueryData(query) && <AdventureActions adventure={query.data} />} />
       <QueryState query={query} skeleton={<DetailSkeleton />}>
         {(adventure) => <AdventureView adventure={adventure} />}
       </QueryState>

@@ -20,8 +20,8 @@ import { useItemDisclosure } from '../../../hooks/useItemDisclosure';
 import { computeLegsM } from '../../../lib/routing';
 import { useServices } from '../../../services/ServicesContext';
 import { createStyles, durationsMs, spacing } from '../../../theme';
+import { selectAvailableStops } from '../adventureRules';
 import { StopCard } from '../route/StopCard';
-import { selectAvailableStops } from './stopOrder';
 import type { DraftStops } from './useDraftStops';
 
 interface DraftStopListProps {

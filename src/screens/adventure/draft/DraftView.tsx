@@ -16,13 +16,12 @@ import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { showErrorToast } from '../../../components/toast';
 import { computeRouteLengthM } from '../../../lib/routing';
 import { createStyles } from '../../../theme';
-import { MAX_STOP_COUNT, MIN_STOP_COUNT } from '../adventureRules';
+import { MAX_STOP_COUNT, MIN_STOP_COUNT, selectAvailableStops } from '../adventureRules';
 import { AdventureHeading } from '../detail/AdventureHeading';
 import { Footnote } from '../route/Footnote';
 import { RouteMapCard } from '../route/RouteMapCard';
 import { RouteSummary } from '../route/RouteSummary';
 import { DraftStopList } from './DraftStopList';
-import { selectAvailableStops } from './stopOrder';
 import { type DraftStops, useDraftStops } from './useDraftStops';
 
 export function DraftView({ adventure }: { adventure: OwnAdventure }) {

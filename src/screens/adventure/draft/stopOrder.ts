@@ -1,9 +1,6 @@
 import type { OwnStop } from '../../../api/generated';
 import { computeRouteLengthM, findShortestRoute } from '../../../lib/routing';
-
-export function selectAvailableStops(stops: readonly OwnStop[]): OwnStop[] {
-  return stops.filter(({ isAvailable }) => isAvailable);
-}
+import { selectAvailableStops } from '../adventureRules';
 
 /** Moves `stop` to `index`, or inserts it there when `stops` lacks it. */
 export function moveStop(stops: readonly OwnStop[], stop: OwnStop, index: number): OwnStop[] {

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { PressableScale } from '../../../components/PressableScale';
 import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toast';
+import { formatHandle } from '../../../lib/format';
 import { useServices } from '../../../services/ServicesContext';
 import { sizes, spacing } from '../../../theme';
 import type { DisplayedFramie } from './useDisplayedFramie';
@@ -37,7 +38,7 @@ export function CreatorRow({ framie }: { framie: DisplayedFramie }) {
           <View style={styles.flexible}>
             <Text variant="caption">{t('detail.addedBy')}</Text>
             <Text variant="bodyStrong" numberOfLines={1}>
-              @{creator.handle}
+              {formatHandle(creator)}
             </Text>
           </View>
         </PressableScale>
