@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createPage } from '../../../dev/testing/FakeApi';
+import { createErrorResponse, createPage } from '../../../dev/testing/FakeApi';
 import { createFramieSummary } from '../../../dev/testing/framieFactories';
 import { renderScreen } from '../../../dev/testing/render';
+import { enqueueTestFramie } from '../../../dev/testing/uploadHelpers';
 import { enqueueFramie } from '../../offline/uploads/enqueue';
 
 function renderMyFramies(items: object[]) {
@@ -37,4 +38,15 @@ test('lists a queued framie offline', async () => {
   expect(await screen.findByRole('button', { name: /Gallery staircase/ })).toHaveTextContent(
     /Pending/,
   );
+});
+
+test('offers Retry under a queued framie when the saved ones fail to load', async () => {
+  await renderScreen('MyFramies', undefined, {
+    api: { 'GET /me/framies': createErrorResponse(503, 'service_unavailable') },
+  });
+
+  await act(() => enqueueTestFramie('New bridge'));
+
+  await screen.findByRole('button', { name: /New bridge/ });
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });

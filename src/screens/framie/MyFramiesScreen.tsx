@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useOwnFramies } from '../../api/framies';
-import { flattenPages } from '../../api/pagination';
+import { flattenPages, loadNextPage } from '../../api/pagination';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { loadNextPage, NextPageFooter } from '../../components/NextPageFooter';
+import { NextPageFooter } from '../../components/NextPageFooter';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -33,7 +33,6 @@ export function MyFramiesScreen({ navigation }: RootScreenProps<'MyFramies'>) {
     () => mergeFramies(queuedFramies, flattenPages(query.data)),
     [query.data, queuedFramies],
   );
-  const hasContent = query.data !== undefined || framies.length > 0;
 
   function openEditor() {
     navigation.navigate('FramieEditor');
@@ -47,6 +46,13 @@ export function MyFramiesScreen({ navigation }: RootScreenProps<'MyFramies'>) {
     />
   );
 
+  // Queued framies are listed even when the server's are unavailable, so the states follow them.
+  const footer = (
+    <QueryState query={query} skeleton={<SkeletonRows />}>
+      {() => (framies.length > 0 ? <NextPageFooter query={query} /> : emptyState)}
+    </QueryState>
+  );
+
   return (
     <Screen>
       <ScreenHeader
@@ -56,35 +62,26 @@ export function MyFramiesScreen({ navigation }: RootScreenProps<'MyFramies'>) {
           <IconButton variant="primary" icon={Plus} label={t('mine.create')} onPress={openEditor} />
         }
       />
-      <QueryState
-        query={{ ...query, data: hasContent ? framies : undefined }}
-        skeleton={<SkeletonRows style={styles.list} />}
-      >
-        {(items) =>
-          items.length === 0 ? (
-            emptyState
-          ) : (
-            <VirtualList
-              data={items}
-              keyExtractor={({ id }) => id}
-              renderItem={({ item }) => (
-                <ListedFramieRow
-                  framie={item}
-                  onPress={() => navigation.navigate('FramieDetail', { framieId: item.id })}
-                />
-              )}
-              onEndReached={() => loadNextPage(query)}
-              refreshControl={refreshControl}
-              ListFooterComponent={<NextPageFooter query={query} />}
-              contentContainerStyle={[styles.list, { paddingBottom }]}
-            />
-          )
-        }
-      </QueryState>
+      <VirtualList
+        data={framies}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <ListedFramieRow
+            framie={item}
+            onPress={() => navigation.navigate('FramieDetail', { framieId: item.id })}
+          />
+        )}
+        onEndReached={() => loadNextPage(query)}
+        refreshControl={refreshControl}
+        ListFooterComponent={footer}
+        ListFooterComponentStyle={styles.footer}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  footer: { flexGrow: 1 },
+  list: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });
