@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useMemo, useState } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import { Pressable, View } from 'react-native';
 
 import { unwrapBounds } from '../../src/lib/mapBounds';
@@ -43,7 +50,8 @@ export function createFakeMap(device: FakeDevice): MapService {
 
     useImperativeHandle(ref, () => handle, [handle]);
     useEffect(() => reportRegion(computeRegion(camera)), [camera]);
-    useEffect(
+    // A layout effect, so that a test can move the map as soon as it finds a marker.
+    useLayoutEffect(
       () => (isInteractive ? addSetMember(device.interactiveMaps, handle) : undefined),
       [handle, isInteractive],
     );
