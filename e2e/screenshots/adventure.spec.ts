@@ -103,7 +103,10 @@ test('active album', async ({ captureScreen, device, page, signInAs }) => {
 
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'Open the map' }).click();
-  await captureScreen('adventure-map');
+  await captureScreen('adventure-map', async () => {
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByRole('button', { name: 'Open the map' }).click();
+  });
 });
 
 test('completed album', async ({ captureScreen, device, page, signInAs }) => {
@@ -150,7 +153,7 @@ test('detail states', async ({ captureScreen, device, page, user }) => {
 
   await page.unrouteAll();
   await device.launchApp(createLink(user));
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await page.getByRole('button', { name: 'Go back' }).waitFor();
   await captureScreen('adventure-not-found');
 });
 

@@ -14,7 +14,10 @@ test('timeline, map and match', async ({ captureScreen, device, page, signInAs }
     .getByRole('button', { name: / and \d+ more/ })
     .first()
     .waitFor();
-  await captureScreen('logbook-map');
+  await captureScreen('logbook-map', async () => {
+    await page.getByRole('tab', { name: 'Timeline' }).click();
+    await page.getByRole('tab', { name: 'Map' }).click();
+  });
 
   await page.getByRole('tab', { name: 'Timeline' }).click();
   await page.getByRole('checkbox', { name: /^France/ }).click();

@@ -10,8 +10,11 @@ import { test as baseTest } from './fixtures';
 import { TestUser } from './TestUser';
 
 interface ScreenshotFixtures {
-  /** Saves the current screen as screenshots/<name>-<light|dark>-<390|320>.png. */
-  captureScreen(name: string): Promise<void>;
+  /**
+   * Saves the current screen as screenshots/<name>-<light|dark>-<390|320>.png. `reopenScreen` runs
+   * after each resize, for an interactive map, which fits its content only when it opens.
+   */
+  captureScreen(name: string, reopenScreen?: () => Promise<void>): Promise<void>;
   /** Signs a seeded account in on `device`, before its first launch. Defaults to the first one. */
   signInAs(handle?: string): Promise<TestUser>;
 }
@@ -37,9 +40,10 @@ export const test = baseTest.extend<ScreenshotFixtures>({
   origin: MONACO_POSITION,
 
   async captureScreen({ device: { page } }, provide) {
-    await provide(async (name) => {
+    await provide(async (name, reopenScreen) => {
       for (const viewport of [LARGE_PHONE, SMALL_PHONE]) {
         await page.setViewportSize(viewport);
+        await reopenScreen?.();
         for (const colorScheme of ['light', 'dark'] as const) {
           await page.emulateMedia({ colorScheme });
           await waitForContent(page);
