@@ -60,7 +60,7 @@ export const moderation = {
     restore: { action: 'Restore', label: 'Restore {{title}}', done: '{{title}} is restored.' },
   },
   hideConfirmation: {
-    title: 'Hide {{title}}?',
+    title: 'Hide “{{title}}”?',
     framie:
       'It leaves the map and search, and stops counting in unfinished adventures. Its creator sees that a moderator hid it. You can restore it later.',
     collection:

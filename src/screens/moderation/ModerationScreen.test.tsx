@@ -56,7 +56,7 @@ test('asks before hiding', async () => {
 
   await pressButton('Hide Dune mural');
 
-  await screen.findByRole('heading', { name: 'Hide Dune mural?' });
+  await screen.findByRole('heading', { name: 'Hide “Dune mural”?' });
   expect(api.getRequests('POST /moderation/framie/framie-1/hide')).toEqual([]);
 });
 
