@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, useWindowDimensions } from 'react-native';
+import { Platform, Pressable, useWindowDimensions } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,14 +45,16 @@ function ToastView({ toast }: { toast: Toast }) {
   return (
     <KeyboardStickyView style={[styles.container, !action && styles.passive, { bottom }]}>
       <Animated.View role="status" entering={FadeInDown.duration(durationsMs.slow)}>
-        <Banner
-          message={message}
-          tone={kind === 'error' ? 'danger' : 'inverse'}
-          icon={KIND_ICONS[kind]}
-          trailing={points ? <PointsBadge points={points} isSigned size="small" /> : null}
-          action={action && { label: action.label, onPress: runAction }}
-          style={styles.banner}
-        />
+        <Pressable accessible={false} onPress={hideToast}>
+          <Banner
+            message={message}
+            tone={kind === 'error' ? 'danger' : 'inverse'}
+            icon={KIND_ICONS[kind]}
+            trailing={points ? <PointsBadge points={points} isSigned size="small" /> : null}
+            action={action && { label: action.label, onPress: runAction }}
+            style={styles.banner}
+          />
+        </Pressable>
       </Animated.View>
     </KeyboardStickyView>
   );
@@ -76,7 +78,7 @@ export function ToastHost() {
 
 const useStyles = createStyles(({ shadows }) => ({
   container: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
-  // The controls under a toast without an action stay pressable.
+  // The controls under a toast without an action stay pressable. A press closes any other toast.
   passive: { pointerEvents: 'none' },
   banner: { minHeight: sizes.control, boxShadow: shadows.floating },
 }));
