@@ -23,7 +23,7 @@ function ScaleBar({ region }: { region: MapRegion }) {
         variant="caption"
         color="text"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.scaleText}
+        style={styles.legendText}
       >
         {distance}
       </Text>
@@ -47,7 +47,12 @@ export function MapLegend({ scaleRegion, isDetailMissing, style }: MapLegendProp
       {scaleRegion && <ScaleBar region={scaleRegion} />}
       {isDetailMissing && (
         <View style={styles.notice}>
-          <Text variant="tag" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text
+            variant="tag"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.legendText}
+          >
             {t('noStreetDetail')}
           </Text>
         </View>
@@ -74,16 +79,17 @@ const useStyles = createStyles(({ colors, radii, shadows, spacing }) => ({
   legend: {
     position: 'absolute',
     left: spacing.md,
-    bottom: spacing.sm,
+    bottom: spacing.xs,
     alignItems: 'flex-start',
     gap: spacing.sm,
     pointerEvents: 'none',
   },
-  scaleText: { fontSize: 11, lineHeight: 14 },
+  legendText: { fontSize: 11, lineHeight: 14 },
   scaleLine: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.textSecondary },
+  // Low enough to stay under the stops of a fitted route.
   notice: {
     paddingHorizontal: spacing.sm,
-    paddingVertical: 3,
+    paddingVertical: 1,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
