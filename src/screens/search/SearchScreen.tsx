@@ -80,7 +80,7 @@ const useStyles = createStyles(({ spacing }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
     paddingBottom: spacing.sm,
   },
   field: { flex: 1 },

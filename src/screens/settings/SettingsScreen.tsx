@@ -38,8 +38,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
         <SettingsSection>
           <ListRow
             title={me.displayName ?? ''}
-            // Large text would wrap the address in the middle of a word.
-            description={isLargeText ? me.email.replace('@', '\n@') : me.email}
+            // The zero-width space wraps a long address before its domain, not in mid-word.
+            description={me.email.replace('@', '\u200b@')}
             accessibilityHint={t('editProfileHint')}
             leading={!isLargeText && <Avatar user={me} />}
             hasChevron
