@@ -4,7 +4,7 @@ import asyncio
 import enum
 import struct
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import suppress
+from contextlib import nullcontext, suppress
 from io import BytesIO
 from math import ceil
 from tempfile import TemporaryFile
@@ -13,6 +13,7 @@ from typing import BinaryIO
 from PIL import Image, ImageCms, ImageOps
 
 from framewalk.errors import ErrorCode, InvalidInputError
+from framewalk.memory import LARGE_ALLOCATION_LOCK
 
 
 class ImageSize(enum.StrEnum):
@@ -67,8 +68,9 @@ def _decode_jpeg(file: BinaryIO) -> Image.Image:
         # draft() lets the decoder skip pixels, which saves most of a camera original's memory.
         scale = min(1, FULL_LONG_EDGE_PX / max(image.size))
         image.draft(None, (ceil(image.width * scale), ceil(image.height * scale)))
-        image.thumbnail((FULL_LONG_EDGE_PX, FULL_LONG_EDGE_PX), reducing_gap=None)
-        image.load()
+        with LARGE_ALLOCATION_LOCK if scale < 1 else nullcontext():
+            image.thumbnail((FULL_LONG_EDGE_PX, FULL_LONG_EDGE_PX), reducing_gap=None)
+            image.load()
         ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
         raise InvalidInputError(

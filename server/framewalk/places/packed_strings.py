@@ -11,8 +11,8 @@ class PackedStrings:
 
     def __init__(self, buffer: NDArray[np.uint8]) -> None:
         self._buffer = buffer.tobytes()
-        self._ends = np.flatnonzero(buffer == ord(TERMINATOR))
-        self.lengths = np.diff(self._ends, prepend=-1) - len(TERMINATOR)
+        self._ends = np.flatnonzero(buffer == ord(TERMINATOR)).astype(np.int32)
+        self.lengths = (np.diff(self._ends, prepend=-1) - len(TERMINATOR)).astype(np.int16)
 
     def __getitem__(self, index: int) -> str:
         end = self._ends[index]
