@@ -10,12 +10,10 @@ import email_validator
 import structlog
 import typer
 import uvicorn
-from asyncpg import PostgresError
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from pydantic import SecretStr
 from sqlalchemy import make_url
-from sqlalchemy.exc import DBAPIError
 
 from dev.databases import drop_database, get_database_url, prepare_database
 from dev.fakes import FakeMailer
@@ -25,7 +23,7 @@ from dev.seed.seeder import seed_database
 from dev.seed.state import is_database_empty, is_seed_incomplete
 from framewalk.app import create_app
 from framewalk.clock import get_system_time
-from framewalk.database import create_engine
+from framewalk.database import DATABASE_ERRORS, create_engine, describe_database_error
 from framewalk.media.disk_storage import DiskMediaStorage
 from framewalk.notifications.stored_gateway import StoredPushGateway
 from framewalk.resources import Resources
@@ -102,8 +100,8 @@ async def prepare_dev_database(resources: Resources, *, reset: bool) -> None:
             await prepare_database(settings.database_url)
         if reset or await is_seed_incomplete(resources.engine):
             await reset_dev_database(resources)
-    except (OSError, PostgresError, DBAPIError) as error:
-        reason = str(getattr(error, "orig", error)).partition("\n")[0]
+    except DATABASE_ERRORS as error:
+        reason = describe_database_error(error)
         raise SystemExit(
             f"Cannot use PostgreSQL at {make_url(settings.database_url)} ({reason}). "
             "Start it, or set DATABASE_URL."

@@ -2,8 +2,10 @@ import enum
 from collections.abc import Iterable
 from datetime import datetime
 from typing import Any, ClassVar
+from urllib.parse import urlencode
 from uuid import UUID
 
+from asyncpg import PostgresError
 from sqlalchemy import (
     ARRAY,
     URL,
@@ -29,6 +31,8 @@ from framewalk.settings import DatabaseSettings
 
 # Connection failure, rolled-back transaction, lack of resources and operator intervention.
 TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
+# SQLAlchemy does not wrap every error of a connection attempt.
+DATABASE_ERRORS = (DBAPIError, OSError, PostgresError)
 
 
 class Base(DeclarativeBase):
@@ -56,8 +60,8 @@ def build_id_filter(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> C
 
 def build_asyncpg_url(database_url: str) -> URL:
     url = make_url(database_url)
-    # SQLAlchemy passes the query as keyword arguments, and asyncpg names this one differently.
-    query = {"ssl" if name == "sslmode" else name: value for name, value in url.query.items()}
+    # SQLAlchemy passes the query as keyword arguments, and asyncpg reads libpq's only from a DSN.
+    query = {"dsn": f"postgresql://?{urlencode(url.query, doseq=True)}"} if url.query else {}
     return url.set(drivername="postgresql+asyncpg", query=query)
 
 
@@ -83,3 +87,8 @@ def is_transient_error(error: Exception) -> bool:
         sqlstate = getattr(error.orig, "sqlstate", None) or ""
         return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
     return isinstance(error, OSError | PoolTimeoutError)
+
+
+def describe_database_error(error: Exception) -> str:
+    """Return the driver's reason in one line, without the statement."""
+    return str(getattr(error, "orig", error)).partition("\n")[0]

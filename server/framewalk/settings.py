@@ -1,6 +1,6 @@
 import sys
 from pathlib import Path
-from typing import Annotated, Literal, TypeVar
+from typing import Annotated, Literal, NoReturn, TypeVar
 
 from pydantic import (
     AfterValidator,
@@ -13,7 +13,10 @@ from pydantic import (
     field_validator,
 )
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
+HTTP_URL_PATTERN = r"^https?://\S+$"
 MIN_SECRET_DISTINCT_CHARACTERS = 10
 # Uvicorn restarts, without end, a worker that exits with any other code.
 STARTUP_FAILURE_EXIT_CODE = 3
@@ -23,10 +26,26 @@ def split_list(value: object) -> object:
     return value.replace(",", " ").split() if isinstance(value, str) else value
 
 
+def validate_database_url(url: str) -> str:
+    try:
+        make_url(url)
+    except (ArgumentError, ValueError):
+        # The exception's text can quote the password.
+        raise ValueError("must have the form postgresql://user:password@host/name") from None
+    return url
+
+
 class EnvironmentSettings(BaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
 
-    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+    # Set this only here: a class with several bases takes the last one's configuration.
+    model_config = SettingsConfigDict(
+        env_ignore_empty=True,
+        hide_input_in_errors=True,
+        # S3_ACCESS_KEY_ID sets s3.access_key_id.
+        env_nested_delimiter="_",
+        env_nested_max_split=1,
+    )
 
 
 class SmtpSettings(EnvironmentSettings):
@@ -43,24 +62,27 @@ class S3Settings(BaseModel):
     secret_access_key: SecretStr
     region: str = "us-east-1"
     # None selects Amazon S3.
-    endpoint_url: str | None = None
+    endpoint_url: str | None = Field(default=None, pattern=HTTP_URL_PATTERN)
 
 
 class DatabaseSettings(EnvironmentSettings):
-    database_url: str
+    database_url: Annotated[str, AfterValidator(validate_database_url)]
     # Each of the four scheduled jobs keeps a connection for its lock, and needs one more.
     database_pool_size: int = Field(default=10, ge=5)
     database_timeout_s: float = Field(default=10, gt=0)
     database_query_timeout_s: float = Field(default=60, gt=0)
 
 
-class Settings(DatabaseSettings):
-    # S3_ACCESS_KEY_ID sets s3.access_key_id.
-    model_config = SettingsConfigDict(env_nested_delimiter="_", env_nested_max_split=1)
+class MediaSettings(EnvironmentSettings):
+    media_directory: Path = Path("var/media")
+    # Replaces media_directory when set.
+    s3: S3Settings | None = None
 
+
+class Settings(DatabaseSettings, MediaSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     public_url: Annotated[
-        str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
+        str, Field(pattern=HTTP_URL_PATTERN), AfterValidator(lambda url: url.rstrip("/"))
     ]
     mail_from: str = "Framewalk <no-reply@localhost>"
     live_broadcast_interval_s: float = Field(default=15, gt=0)
@@ -69,9 +91,6 @@ class Settings(DatabaseSettings):
     android_certificate_fingerprints: Annotated[
         list[str], NoDecode, BeforeValidator(split_list)
     ] = []
-    media_directory: Path = Path("var/media")
-    # Replaces media_directory when set.
-    s3: S3Settings | None = None
     tiles_path: FilePath | None = None
 
 
@@ -99,5 +118,9 @@ def load_settings(settings_type: type[SettingsType]) -> SettingsType:
             f"{'_'.join(map(str, issue['loc'])).upper()}: {issue['msg']}"
             for issue in error.errors()
         ]
-        print("Invalid settings", *lines, sep="\n", file=sys.stderr)
-        sys.exit(STARTUP_FAILURE_EXIT_CODE)
+        reject_settings(*lines)
+
+
+def reject_settings(*reasons: str) -> NoReturn:
+    print("Invalid settings", *reasons, sep="\n", file=sys.stderr)
+    sys.exit(STARTUP_FAILURE_EXIT_CODE)

@@ -20,11 +20,21 @@ from framewalk.resources import Resources
 from framewalk.settings import DatabaseSettings, Settings
 from framewalk.users.models import Role
 from tests.support.api_client import ApiClient
+from tests.support.environment import JWT_SECRET, PUBLIC_URL
 from tests.support.servers import TIMEOUT_S
 from tests.support.travel import create_framies
 from tests.support.users import insert_signed_in_user
 
 WEDNESDAY_NOON = datetime(2027, 1, 6, 12, tzinfo=UTC)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def remove_s3_variables():
+    """Keeps tests out of a bucket that the developer's shell names."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        for name in [name for name in os.environ if name.startswith("S3_")]:
+            monkeypatch.delenv(name)
+        yield
 
 
 @pytest.fixture(scope="session")
@@ -75,8 +85,8 @@ def settings(database_url, tmp_path):
     return Settings(
         database_url=database_url,
         database_timeout_s=TIMEOUT_S,
-        jwt_secret="4kq9-Zx27-uV0b-Hn58-test-Wd31-mR6c",
-        public_url="https://framewalk.test",
+        jwt_secret=JWT_SECRET,
+        public_url=PUBLIC_URL,
         media_directory=tmp_path / "media",
     )
 
@@ -98,7 +108,7 @@ def app(resources):
 
 @pytest.fixture
 def anonymous_client(app):
-    return ApiClient(transport=ASGITransport(app), base_url="https://framewalk.test")
+    return ApiClient(transport=ASGITransport(app), base_url=PUBLIC_URL)
 
 
 @pytest.fixture
@@ -110,7 +120,7 @@ def create_client(app, resources):
         user_id, token = await insert_signed_in_user(
             resources, handle=handle or f"user_{next(user_numbers)}", role=role
         )
-        client = ApiClient(transport=ASGITransport(app), base_url="https://framewalk.test")
+        client = ApiClient(transport=ASGITransport(app), base_url=PUBLIC_URL)
         client.sign_in(user_id=str(user_id), token=token)
         return client
 

@@ -5,8 +5,8 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from sqlalchemy.exc import DBAPIError
 
+from framewalk.database import DATABASE_ERRORS, describe_database_error
 from framewalk.errors import ServiceUnavailableError
 from framewalk.importer.covers import CoverDirectory
 from framewalk.importer.readers import ImportFileError, SourceRow, read_rows
@@ -31,8 +31,8 @@ def import_framies(
 
     try:
         results = asyncio.run(_run_import(rows, CoverDirectory(photo_directory), dry_run=dry_run))
-    except (DBAPIError, OSError, ServiceUnavailableError) as error:
-        reason = getattr(error, "orig", error)
+    except (*DATABASE_ERRORS, ServiceUnavailableError) as error:
+        reason = describe_database_error(error)
         raise SystemExit(f"The import stopped: {reason}. Run it again to resume.") from None
 
     _print_report(results, dry_run=dry_run)

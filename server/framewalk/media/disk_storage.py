@@ -1,6 +1,6 @@
 import asyncio
 import os
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from pathlib import Path
 from typing import TypeVar
 
@@ -21,6 +21,9 @@ class DiskMediaStorage:
 
     async def delete_files(self, keys: Sequence[str]) -> None:
         await _run_in_thread(lambda: self._delete_files(keys))
+
+    def iterate_keys(self) -> Iterator[str]:
+        return (path.name for path in self.root_directory.glob("??/*.jpg"))
 
     def _build_path(self, key: str) -> Path:
         return self.root_directory / key[:2] / key

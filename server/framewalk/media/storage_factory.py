@@ -1,9 +1,9 @@
 from framewalk.media.disk_storage import DiskMediaStorage
 from framewalk.media.storage import MediaStorage
-from framewalk.settings import Settings
+from framewalk.settings import MediaSettings
 
 
-def create_media_storage(settings: Settings) -> MediaStorage:
+def create_media_storage(settings: MediaSettings) -> MediaStorage:
     if settings.s3 is None:
         return DiskMediaStorage(settings.media_directory)
     # Importing boto3 costs start-up time and memory that a disk deployment does not need.

@@ -14,6 +14,7 @@ from framewalk.media.cleanup import delete_expired_media
 from framewalk.media.models import Media
 from framewalk.points.models import PointEvent
 from tests.support.api_client import MONACO
+from tests.support.environment import build_production_environment
 from tests.support.images import create_jpeg
 from tests.support.records import count_rows
 
@@ -33,15 +34,7 @@ def photo_directory(tmp_path):
 
 @pytest.fixture
 def run_import(engine, settings, photo_directory, tmp_path):
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "JWT_SECRET": settings.jwt_secret.get_secret_value(),
-        "PUBLIC_URL": settings.public_url,
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-        "MAIL_FROM": "framewalk@example.com",
-        "SMTP_HOST": "127.0.0.1",
-        "S3_BUCKET": None,
-    }
+    environment = build_production_environment(settings.database_url, settings.media_directory)
 
     async def run(*lines, options=()):
         file = tmp_path / "city.csv"

@@ -21,6 +21,7 @@ from framewalk.scheduler import JOB_TRIGGERS
 from framewalk.settings import DatabaseSettings
 from tests.support.accounts import PASSWORD, post_sign_in, post_sign_up
 from tests.support.api_client import ApiClient, read_json
+from tests.support.environment import build_production_environment
 from tests.support.servers import (
     TIMEOUT_S,
     receive_kinds_until,
@@ -67,32 +68,29 @@ async def start_process(environment, log_path):
 
 
 @pytest.fixture(scope="module")
-async def process_engine(database_url):
+async def process_database_url(database_url):
     """A database of its own, which the processes' jobs cannot share with other tests."""
     url = build_sibling_url(database_url, "processes")
     await prepare_database(url)
-    engine = create_engine(DatabaseSettings(database_url=url))
+    yield url
+    await drop_database(url)
+
+
+@pytest.fixture(scope="module")
+async def process_engine(process_database_url):
+    engine = create_engine(DatabaseSettings(database_url=process_database_url))
     async with engine.begin() as connection:
         await connection.execute(
             insert(MagicLink).values(token_hash="expired", email="", expires_at=func.now())
         )
     yield engine
     await engine.dispose()
-    await drop_database(url)
 
 
 @pytest.fixture(scope="module")
-async def processes(process_engine, tmp_path_factory):
+async def processes(process_engine, process_database_url, tmp_path_factory):
     directory = tmp_path_factory.mktemp("processes")
-    environment = {
-        "DATABASE_URL": process_engine.url.render_as_string(hide_password=False),
-        "DATABASE_TIMEOUT_S": str(TIMEOUT_S),
-        "JWT_SECRET": "4kq9-Zx27-uV0b-Hn58-test-Wd31-mR6c",
-        "MAIL_FROM": "Framewalk <no-reply@example.com>",
-        "MEDIA_DIRECTORY": str(directory / "media"),
-        "PUBLIC_URL": "https://framewalk.test",
-        "SMTP_HOST": "smtp.invalid",
-    }
+    environment = build_production_environment(process_database_url, directory / "media")
     async with (
         start_process(environment, directory / "first.log") as first_process,
         start_process(environment, directory / "second.log") as second_process,
