@@ -1,4 +1,6 @@
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { photos } from './photos';
@@ -11,13 +13,22 @@ jest.mock('expo-image-manipulator', () => ({
 
 const RESIZE_OPTIONS = { maxEdgePx: 1600, quality: 0.8 };
 
-function createImage(width: number, height: number, uri: string) {
-  return { width, height, release: jest.fn(), saveAsync: jest.fn().mockResolvedValue({ uri }) };
+const ORIGINAL_FILE = new File(Paths.cache, 'original.jpg');
+const RESIZED_FILE = new File(Paths.cache, 'resized.jpg');
+
+function createImage(width: number, height: number, file: File) {
+  file.write(Uint8Array.of(0xff, 0xd8, 0xff, 0xd9));
+  return {
+    width,
+    height,
+    release: jest.fn(),
+    saveAsync: jest.fn().mockResolvedValue({ uri: file.uri }),
+  };
 }
 
 function mockSourceImage(width: number, height: number) {
-  const image = createImage(width, height, 'file:///original.jpg');
-  const resizedImage = createImage(1600, 1600, 'file:///resized.jpg');
+  const image = createImage(width, height, ORIGINAL_FILE);
+  const resizedImage = createImage(1600, 1600, RESIZED_FILE);
   const context = {
     renderAsync: jest.fn().mockResolvedValueOnce(image).mockResolvedValueOnce(resizedImage),
     resize: jest.fn(),
@@ -26,6 +37,10 @@ function mockSourceImage(width: number, height: number) {
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
   return { context, image, resizedImage };
 }
+
+beforeEach(() => {
+  Platform.OS = 'android';
+});
 
 test('resolves with the picked photo', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [{ uri: 'file:///picked.jpg' }] });
@@ -62,7 +77,7 @@ test('saves the resized image as a JPEG of the given quality', async () => {
   const uri = await photos.resizePhoto('file:///photo.heic', RESIZE_OPTIONS);
 
   expect(resizedImage.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
-  expect(uri).toBe('file:///resized.jpg');
+  expect(uri).toBe(RESIZED_FILE.uri);
 });
 
 test('does not enlarge a small photo', async () => {
@@ -71,6 +86,13 @@ test('does not enlarge a small photo', async () => {
   await photos.resizePhoto('file:///photo.png', RESIZE_OPTIONS);
 
   expect(context.resize).not.toHaveBeenCalled();
+});
+
+test.each([[[]], [[0xff, 0xd8, 0xff]]])('rejects the truncated JPEG %j', async (bytes) => {
+  mockSourceImage(4000, 3000);
+  RESIZED_FILE.write(Uint8Array.from(bytes));
+
+  await expect(photos.resizePhoto('file:///a.jpg', RESIZE_OPTIONS)).rejects.toThrow('truncated');
 });
 
 test('releases every native image when saving fails', async () => {
