@@ -2,10 +2,16 @@ import { QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import type { FakeServices } from '../../../dev/fakes';
-import { createOwnAdventure, createStop } from '../../../dev/testing/adventureFactories';
+import {
+  createMatchPhoto,
+  createOwnAdventure,
+  createStop,
+} from '../../../dev/testing/adventureFactories';
+import { createNetworkFailure } from '../../../dev/testing/FakeApi';
+import { FakeUploadServer } from '../../../dev/testing/FakeUploadServer';
 import { createFramieDetail } from '../../../dev/testing/framieFactories';
 import { createTestContext, type TestOptions } from '../../../dev/testing/render';
-import { restartApp } from '../../../dev/testing/uploadHelpers';
+import { enqueueTestMatch, restartApp } from '../../../dev/testing/uploadHelpers';
 import {
   getAdventureQueryKey,
   getFramieOptions,
@@ -13,6 +19,7 @@ import {
 import { queryClient } from '../../api/queryClient';
 import { endSession } from '../../session/sessionLifecycle';
 import { MAX_QUERY_COUNT } from '../queryCache';
+import { getOfflineRuntime } from '../runtime';
 import { AdventureDownloader } from './AdventureDownloader';
 import { useDownloadStore } from './useAdventureDownload';
 
@@ -143,4 +150,36 @@ test('deletes covers and packs at sign-out', async () => {
 
   expect(services.files.blobsByFileName.size).toBe(0);
   expect(listMapPacks(services)).toEqual([]);
+});
+
+test('deletes a photo whose download ends after a sign-out', async () => {
+  const { services } = await startDownloader({
+    prepare: (preparedServices) => {
+      const { files } = preparedServices;
+      jest.spyOn(files, 'downloadFile').mockImplementation(async (_url, fileName) => {
+        await endSession(preparedServices);
+        await files.writeTextFile(fileName, 'pixels');
+      });
+    },
+  });
+
+  expect(services.files.blobsByFileName.size).toBe(0);
+});
+
+test('does not download a match photo that the queue still holds', async () => {
+  const { api, downloader, services } = await startDownloader({
+    api: { ...new FakeUploadServer().stubs, 'GET /adventures': { items: [] } },
+  });
+  api.stub({ 'GET /framies/unsettled': createNetworkFailure() });
+  await enqueueTestMatch('unsettled');
+  await getOfflineRuntime().synchronize();
+  const match = createMatchPhoto({ photoPath: 'photo-1.jpg' });
+  const adventure = { ...ADVENTURE, stops: [createStop('mill', 0, { coverPath: null, match })] };
+  api.stub({ 'GET /adventures': { items: [adventure] }, 'GET /adventures/walk': adventure });
+  const downloadFile = jest.spyOn(services.files, 'downloadFile');
+
+  await downloader.synchronize();
+
+  expect(getStatus()).toBe('available');
+  expect(downloadFile).not.toHaveBeenCalled();
 });

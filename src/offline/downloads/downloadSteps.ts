@@ -9,8 +9,10 @@ import { computeBounds, containsPosition } from '../../lib/mapBounds';
 import { WORLD_DETAIL_MAX_ZOOM } from '../../lib/mapCoverage';
 import { listCircleExtremes } from '../../lib/mapGeometry';
 import type { Services } from '../../services';
+import { getSession } from '../../session/sessionStore';
 import { FAIL_FAST } from '../queryCache';
 import { hasStoredMedia, registerStoredMedia } from '../storedMedia';
+import { useUploadStore } from '../uploads/uploadStore';
 import { addResource, hasResource } from './downloadTable';
 
 export const MAP_PACK_PREFIX = 'adventure/';
@@ -45,11 +47,18 @@ async function downloadFramie({ services, adventureId }: DownloadContext, { fram
 async function downloadImage({ services, token, adventureId }: DownloadContext, path: string) {
   const { apiUrl, database, files } = services;
   addResource(database, adventureId, path);
-  if (!hasStoredMedia(path)) {
-    const fileName = `media/${services.createUuid()}.jpg`;
-    const url = getMediaUrl(apiUrl, path, 'full');
-    await files.downloadFile(url, fileName, getAuthorizationHeaders(token));
+  // An upload's file becomes the stored copy of its path, and would orphan a downloaded one.
+  const isQueued = useUploadStore.getState().uploads.some(({ mediaPath }) => mediaPath === path);
+  if (isQueued || hasStoredMedia(path)) {
+    return;
+  }
+  const fileName = `media/${services.createUuid()}.jpg`;
+  const url = getMediaUrl(apiUrl, path, 'full');
+  await files.downloadFile(url, fileName, getAuthorizationHeaders(token));
+  if (getSession()?.token === token) {
     registerStoredMedia(database, path, fileName, 'download');
+  } else {
+    await files.deleteFile(fileName);
   }
 }
 
