@@ -40,6 +40,16 @@ export function enqueueTestFramie(title = 'New bridge'): Promise<EnqueuedUpload>
   });
 }
 
+export function synchronizeUploads(): Promise<void> {
+  return getOfflineRuntime().synchronize();
+}
+
+/** Resolves when the queue has nothing more to send. */
+export async function sendTestMatch(): Promise<void> {
+  await enqueueTestMatch();
+  await synchronizeUploads();
+}
+
 /** Discards what a process holds in memory, then launches on the same storage. */
 export async function restartApp(services: Services): Promise<void> {
   stopOfflineRuntime();

@@ -78,13 +78,22 @@ test('cancels a scheduled reconnect on disconnect', async () => {
   expect(sockets).toHaveLength(1);
 });
 
-test('ends the first gap at the start of the handshake, and a later one at its message', async () => {
+test('ends the first gap at the start of the handshake', async () => {
   const { getSocket, listener } = await connect();
   const startTimeMs = Date.now();
   jest.advanceTimersByTime(500);
 
   getSocket().receiveKind('subscribed');
+
+  expect(listener.onSubscribed).toHaveBeenLastCalledWith(startTimeMs);
+});
+
+test('ends a later gap at its message', async () => {
+  const { getSocket, listener } = await connect();
+  getSocket().receiveKind('subscribed');
+  jest.advanceTimersByTime(500);
+
   getSocket().receiveKind('subscribed');
 
-  expect(listener.onSubscribed.mock.calls).toEqual([[startTimeMs], [startTimeMs + 500]]);
+  expect(listener.onSubscribed).toHaveBeenLastCalledWith(Date.now());
 });
