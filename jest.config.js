@@ -22,6 +22,7 @@ module.exports = {
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/dev/testing/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/cleanupAfterEach.ts'],
   // The first test of a file also compiles the modules that React Native loads lazily.
   testTimeout: 60_000,
   transform: { '\\.mjs$': expoPreset.transform['\\.[jt]sx?$'] },

@@ -1,6 +1,5 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { notifyManager } from '@tanstack/react-query';
 import { act, configure, render, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
@@ -25,8 +24,7 @@ import { type ApiStubs, FakeApi } from './FakeApi';
 import { createMe, TEST_TOKEN } from './sessionFactories';
 
 configure({ asyncUtilTimeout: 15_000 });
-notifyManager.setNotifyFunction(act);
-afterEach(() => act(stopOfflineRuntime));
+afterEach(stopOfflineRuntime);
 
 const { queries, mutations } = queryClient.getDefaultOptions();
 // A finite gcTime leaves timers that keep Jest from exiting.
@@ -58,22 +56,11 @@ function resetGlobalState(): void {
   useToastStore.setState(useToastStore.getInitialState(), true);
 }
 
-/** The fake GPS reports from timers, which run outside a test's own `act`. */
-function wrapLocationInAct({ location }: FakeServices): void {
-  const { watchPosition } = location;
-  location.watchPosition = ({ onFix, onError }) =>
-    watchPosition({
-      onFix: (fix) => act(() => onFix(fix)),
-      onError: (errorCode) => act(() => onError(errorCode)),
-    });
-}
-
 /** Fake services, a stubbed API and a session, without rendering. */
 export async function createTestContext(options: TestOptions = {}): Promise<TestContext> {
   const { user = createMe() } = options;
   resetGlobalState();
   const services = await createFakeServices(options.device);
-  wrapLocationInAct(services);
   const api = new FakeApi();
   api.stub({ ...(user && { 'GET /me': user }), ...options.api });
   client.setConfig({ adapter: api.adapter });
