@@ -28,7 +28,7 @@ export type UploadPart = Blob | { uri: string; name: string; type: string };
  */
 export interface FileStorage {
   copyFile(sourceUri: string, fileName: string): Promise<void>;
-  /** Replaces an existing file. Rejects on a status outside 2xx and leaves no partial file. */
+  /** Replaces an existing file, and leaves no partial one. Can reject with `DownloadStatusError`. */
   downloadFile(url: string, fileName: string, headers: Record<string, string>): Promise<void>;
   writeTextFile(fileName: string, text: string): Promise<void>;
   /** Does nothing when the file is missing. */

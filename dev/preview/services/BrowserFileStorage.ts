@@ -1,3 +1,4 @@
+import { DownloadStatusError } from '../../../src/services/DownloadStatusError';
 import { FakeFileStorage } from '../../fakes/FakeFileStorage';
 
 const CACHE_NAME = 'documents';
@@ -31,7 +32,7 @@ export class BrowserFileStorage extends FakeFileStorage {
   protected override async readExternalUri(uri: string, headers: Record<string, string>) {
     const response = await fetch(uri, { headers });
     if (!response.ok) {
-      throw new Error(`GET ${uri} answered status=${response.status}`);
+      throw new DownloadStatusError(response.status);
     }
     return response.blob();
   }

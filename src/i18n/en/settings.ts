@@ -52,6 +52,7 @@ export const settings = {
     confirm: 'Export',
     preparing: 'Preparing your export…',
     shareTitle: 'Framewalk export',
+    rateLimited: 'You’ve exported your data several times already. Try again in an hour.',
     failed: 'The export didn’t finish. Check your connection and free space, then try again later.',
   },
   signOut: {

@@ -7,6 +7,7 @@ import { createMe } from '../../../dev/testing/sessionFactories';
 import { enqueueTestMatch } from '../../../dev/testing/uploadHelpers';
 import { EXPORT_FILE_NAME } from '../../api/exportFile';
 import { usePreferencesStore } from '../../preferences/preferencesStore';
+import { DownloadStatusError } from '../../services/DownloadStatusError';
 import { endSession } from '../../session/sessionLifecycle';
 
 const preferences = { newFollower: true, framieMatched: true, adventureCopied: true };
@@ -112,11 +113,20 @@ describe('export', () => {
 
   test('reports a failed download', async () => {
     const { services } = await renderSettings();
-    jest.spyOn(services.files, 'downloadFile').mockRejectedValue(new Error('status=503'));
+    jest.spyOn(services.files, 'downloadFile').mockRejectedValue(new DownloadStatusError(503));
 
     await exportData();
 
     expect(await screen.findByText(/The export didn’t finish/)).toBeOnTheScreen();
+  });
+
+  test('says when to try again after too many exports', async () => {
+    const { services } = await renderSettings();
+    jest.spyOn(services.files, 'downloadFile').mockRejectedValue(new DownloadStatusError(429));
+
+    await exportData();
+
+    expect(await screen.findByText(/Try again in an hour/)).toBeOnTheScreen();
   });
 
   test('says so when the device is offline', async () => {

@@ -52,6 +52,17 @@ test('keeps the existing file when a download is interrupted', async () => {
   expect(await readDocument('kept.jpg')).toBe('complete');
 });
 
+test.each([
+  ['Android', 'Unable to download a file: response has status: 429'],
+  ['iOS', 'Unable to download a file: response has status 429'],
+])('reports the status of a refused download on %s', async (_platform, message) => {
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error(message));
+
+  const download = files.downloadFile('https://example.com/a.zip', 'refused.zip', {});
+
+  await expect(download).rejects.toMatchObject({ name: 'DownloadStatusError', status: 429 });
+});
+
 test('deletes a file', async () => {
   await files.writeTextFile('deleted.json', '{}');
 

@@ -1,7 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 
+import { DownloadStatusError } from '../DownloadStatusError';
 import type { FileStorage } from '../storage';
+
+/** The library reports a status only in its message. Android adds the colon. */
+const DOWNLOAD_STATUS_PATTERN = /response has status:? (\d{3})/;
+
+function throwDownloadError(error: Error): never {
+  const status = DOWNLOAD_STATUS_PATTERN.exec(error.message)?.[1];
+  throw status ? new DownloadStatusError(Number(status)) : error;
+}
 
 function getDocumentFile(fileName: string): File {
   return new File(Paths.document, fileName);
@@ -31,7 +40,9 @@ export const files: FileStorage = {
   copyFile: (sourceUri, fileName) =>
     replaceFile(fileName, (file) => new File(sourceUri).copy(file)),
   downloadFile: (url, fileName, headers) =>
-    replaceFile(fileName, (file) => File.downloadFileAsync(url, file, { headers })),
+    replaceFile(fileName, (file) => File.downloadFileAsync(url, file, { headers })).catch(
+      throwDownloadError,
+    ),
   writeTextFile: (fileName, text) => replaceFile(fileName, async (file) => file.write(text)),
   deleteFile: async (fileName) => deleteIfExists(getDocumentFile(fileName)),
   hasFile: (fileName) => getDocumentFile(fileName).exists,
