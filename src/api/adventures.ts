@@ -32,6 +32,8 @@ import { queryClient } from './queryClient';
 export type AdventureDetail = GetAdventureResponse;
 
 const DEPENDENT_OPERATION_IDS: OperationId[] = [
+  // A match names the completed adventures that its deletion would reopen.
+  'getMatch',
   'getUserProfile',
   'listAdventures',
   'listPointEvents',

@@ -1,9 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ADVENTURE_ID, createOwnAdventure } from '../../../../dev/testing/adventureFactories';
+import { createMatchDetail } from '../../../../dev/testing/collectionFactories';
 import { type ApiStubs, createErrorResponse } from '../../../../dev/testing/FakeApi';
 import { pressButton } from '../../../../dev/testing/interactions';
 import { getCurrentRoute, renderScreen } from '../../../../dev/testing/render';
+import { getMatchQueryKey } from '../../../api/generated/@tanstack/react-query.gen';
+import { queryClient } from '../../../api/queryClient';
 
 async function renderOpenMenu(stubs?: ApiStubs) {
   const api = {
@@ -62,4 +65,15 @@ test('a confirmed deletion leaves the screen', async () => {
   await pressButton('Delete');
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Explore'));
+});
+
+test('a deletion invalidates cached matches, which name the adventure', async () => {
+  await renderOpenMenu({ 'DELETE /adventures/*': null });
+  const matchKey = getMatchQueryKey({ path: { match_id: 'match-1' } });
+  queryClient.setQueryData(matchKey, createMatchDetail());
+  await pressButton('Delete adventure');
+
+  await pressButton('Delete');
+
+  await waitFor(() => expect(queryClient.getQueryState(matchKey)?.isInvalidated).toBe(true));
 });
