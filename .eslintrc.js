@@ -139,6 +139,20 @@ module.exports = {
       rules: { '@typescript-eslint/no-restricted-imports': ['error', appImportRestrictions] },
     },
     {
+      files: ['src/**'],
+      excludedFiles: ['src/navigation/**', 'src/screens/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {
+            patterns: [
+              { group: ['**/screens/**'], message: 'Shared code must not need a screen.' },
+            ],
+          },
+        ],
+      },
+    },
+    {
       files: ['e2e/**/*.spec.ts'],
       extends: 'plugin:playwright/recommended',
       rules: {
