@@ -16,7 +16,6 @@ export const framie = {
     addedByLabel: 'Added by @{{handle}}',
     coverCredit: 'photo: {{credit}}',
     directions: 'Directions',
-    directionsFailed: 'No maps app could open this spot.',
     showOnMap: 'Show on the map',
     shareFailed: 'The link couldn’t be shared. Try again.',
     match: 'Match',

@@ -2,6 +2,7 @@ export const map = {
   attribution: '© OpenStreetMap',
   noStreetDetail: 'No street detail here',
   loadFailed: 'The map didn’t load.',
+  openMapsFailed: 'No maps app could open this spot.',
   retry: 'Retry',
   scale: 'Map scale: {{distance}}',
   userPosition: 'Your position',

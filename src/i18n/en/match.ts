@@ -79,7 +79,6 @@ export const match = {
   },
   northInitial: 'N',
   openInMaps: 'Open in maps',
-  openInMapsFailed: 'No maps app could be opened.',
   arrived: 'You’re here. Take the photo.',
   inRange: 'You’re here · {{distance}}',
   accuracy: 'GPS accurate to {{distance}}',

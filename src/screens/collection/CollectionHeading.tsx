@@ -10,7 +10,7 @@ import { PressableScale } from '../../components/PressableScale';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../lib/dates';
-import { joinCaption } from '../../lib/format';
+import { formatHandle, joinCaption } from '../../lib/format';
 import { createStyles } from '../../theme';
 
 const MAX_NAMED_COUNTRY_COUNT = 2;
@@ -44,7 +44,7 @@ export function CollectionHeading({ collection, isOwner }: CollectionHeadingProp
         >
           <Avatar user={owner} size={28} />
           <Text variant="bodyStrong" numberOfLines={1} style={styles.handle}>
-            @{owner.handle}
+            {formatHandle(owner)}
           </Text>
         </PressableScale>
         <Text variant="caption" style={styles.facts}>

@@ -13,11 +13,11 @@ import { PinMap } from '../../components/map';
 import { MediaImage } from '../../components/MediaImage';
 import { PhotoFrame } from '../../components/PhotoFrame';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/toast';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatDistance } from '../../hooks/useFormatDistance';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useOpenMaps } from '../../hooks/useOpenMaps';
 import type { Permission } from '../../hooks/usePermission';
 import {
   getCompassDirection,
@@ -26,7 +26,6 @@ import {
   type MatchGate,
   MAX_ACCURACY_M,
 } from '../../lib/matchGate';
-import { useServices } from '../../services/ServicesContext';
 import { createStyles, radii } from '../../theme';
 import type { MatchTarget } from './useMatchTarget';
 import { ViewfinderNotice } from './ViewfinderNotice';
@@ -84,19 +83,13 @@ interface TooFarNoticeProps {
 function TooFarNotice({ target, gate }: TooFarNoticeProps) {
   const { t } = useTranslation('match');
   const styles = useStyles();
-  const { linking } = useServices();
+  const openMaps = useOpenMaps(target);
   const formatDistance = useFormatDistance();
   const isLargeText = useIsLargeText();
   const mapHeight = useIsCompactWindow() ? 104 : 140;
   const { lat, lng, title, coverPath, coverUri } = target;
   // Rounding must never show a distance that looks in range.
   const displayedDistanceM = Math.max(gate.distanceM, MATCH_RADIUS_M + 1);
-
-  function openMaps() {
-    linking
-      .openMaps({ lat, lng }, title)
-      .catch(() => showToast({ message: t('openInMapsFailed'), kind: 'error' }));
-  }
 
   return (
     <ViewfinderNotice

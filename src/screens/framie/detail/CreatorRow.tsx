@@ -7,9 +7,8 @@ import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { PressableScale } from '../../../components/PressableScale';
 import { Text } from '../../../components/Text';
-import { showToast } from '../../../components/toast';
+import { useOpenMaps } from '../../../hooks/useOpenMaps';
 import { formatHandle } from '../../../lib/format';
-import { useServices } from '../../../services/ServicesContext';
 import { sizes, spacing } from '../../../theme';
 import type { DisplayedFramie } from './useDisplayedFramie';
 
@@ -17,14 +16,8 @@ import type { DisplayedFramie } from './useDisplayedFramie';
 export function CreatorRow({ framie }: { framie: DisplayedFramie }) {
   const { t } = useTranslation('framie');
   const navigation = useNavigation();
-  const { linking } = useServices();
-  const { creator, lat, lng, title } = framie;
-
-  function openDirections() {
-    linking
-      .openMaps({ lat, lng }, title)
-      .catch(() => showToast({ kind: 'error', message: t('detail.directionsFailed') }));
-  }
+  const openMaps = useOpenMaps(framie);
+  const { creator } = framie;
 
   return (
     <View style={styles.row}>
@@ -48,7 +41,7 @@ export function CreatorRow({ framie }: { framie: DisplayedFramie }) {
         size="small"
         icon={Navigation}
         label={t('detail.directions')}
-        onPress={openDirections}
+        onPress={openMaps}
         style={!creator && styles.flexible}
       />
     </View>
