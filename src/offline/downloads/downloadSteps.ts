@@ -9,7 +9,6 @@ import { computeBounds, containsPosition } from '../../lib/mapBounds';
 import { WORLD_DETAIL_MAX_ZOOM } from '../../lib/mapCoverage';
 import { listCircleExtremes } from '../../lib/mapGeometry';
 import type { Services } from '../../services';
-import { getSession } from '../../session/sessionStore';
 import { FAIL_FAST } from '../queryCache';
 import { hasStoredMedia, registerStoredMedia } from '../storedMedia';
 import { useUploadStore } from '../uploads/uploadStore';
@@ -55,11 +54,7 @@ async function downloadImage({ services, token, adventureId }: DownloadContext, 
   const fileName = `media/${services.createUuid()}.jpg`;
   const url = getMediaUrl(apiUrl, path, 'full');
   await files.downloadFile(url, fileName, getAuthorizationHeaders(token));
-  if (getSession()?.token === token) {
-    registerStoredMedia(database, path, fileName, 'download');
-  } else {
-    await files.deleteFile(fileName);
-  }
+  registerStoredMedia(database, path, fileName, 'download');
 }
 
 async function downloadMapPack(
