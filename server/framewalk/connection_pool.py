@@ -1,8 +1,14 @@
 import asyncio
 from functools import cached_property
+from time import monotonic
 
-from sqlalchemy import AsyncAdaptedQueuePool, PoolProxiedConnection
+from sqlalchemy import AsyncAdaptedQueuePool, Pool, PoolProxiedConnection, event
+from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.pool import ConnectionPoolEntry
 from sqlalchemy.util import await_
+
+# A firewall or a NAT gateway can drop a connection without notice after a few idle minutes.
+MAX_IDLE_DURATION_S = 180
 
 
 class FairConnectionPool(AsyncAdaptedQueuePool):
@@ -26,3 +32,17 @@ class FairConnectionPool(AsyncAdaptedQueuePool):
     async def _acquire_checkout_lock(self) -> None:
         async with asyncio.timeout(self.timeout()):
             await self._checkout_lock.acquire()
+
+
+def replace_idle_connections(pool: Pool) -> None:
+    """Make `pool` connect again instead of handing out a connection that was idle for too long."""
+
+    @event.listens_for(pool, "checkin", named=True)
+    def record_checkin_time(connection_record: ConnectionPoolEntry, **_: object) -> None:
+        connection_record.info["checkin_time"] = monotonic()
+
+    @event.listens_for(pool, "checkout", named=True)
+    def validate_idle_duration(connection_record: ConnectionPoolEntry, **_: object) -> None:
+        now = monotonic()
+        if now - connection_record.info.get("checkin_time", now) > MAX_IDLE_DURATION_S:
+            raise DisconnectionError(f"connection was idle for more than {MAX_IDLE_DURATION_S=}")

@@ -26,7 +26,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
-from framewalk.connection_pool import FairConnectionPool
+from framewalk.connection_pool import FairConnectionPool, replace_idle_connections
 from framewalk.settings import DatabaseSettings
 
 # Connection failure, rolled-back transaction, lack of resources and operator intervention.
@@ -66,11 +66,13 @@ def build_asyncpg_url(database_url: str) -> URL:
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_asyncpg_url(settings.database_url),
         poolclass=FairConnectionPool,
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        # The latest connection has its statements prepared and PostgreSQL's buffers mapped.
+        pool_use_lifo=True,
         pool_timeout=settings.database_timeout_s,
         connect_args={
             "timeout": settings.database_timeout_s,
@@ -79,6 +81,8 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         # Parameters hold emails and coordinates, which must stay out of logged exceptions.
         hide_parameters=True,
     )
+    replace_idle_connections(engine.pool)
+    return engine
 
 
 def is_transient_error(error: Exception) -> bool:
