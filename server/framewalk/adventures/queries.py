@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from framewalk.adventures.models import Adventure
@@ -33,13 +33,13 @@ _SELECT_OWN_ADVENTURES = select(
     Adventure.completed_at,
     Adventure.created_at,
 )
-_SELECT_OWN_ADVENTURE_DETAILS = _SELECT_OWN_ADVENTURES.add_columns(
+_SELECT_OWN_ADVENTURE = _SELECT_OWN_ADVENTURES.add_columns(
     select(Collection.id)
     .where(Collection.adventure_id == Adventure.id)
     .order_by(Collection.created_at.desc(), Collection.id.desc())
     .limit(1)
     .label("collection_id")
-)
+).where(Adventure.id == bindparam("adventure_id"))
 
 
 def build_adventure_not_found_error(adventure_id: UUID) -> NotFoundError:
@@ -50,8 +50,7 @@ def build_adventure_not_found_error(adventure_id: UUID) -> NotFoundError:
 async def fetch_adventure_detail(
     session: AsyncSession, *, adventure_id: UUID, viewer_id: UUID
 ) -> AdventureDetail:
-    statement = _SELECT_OWN_ADVENTURE_DETAILS.where(Adventure.id == adventure_id)
-    row = (await session.execute(statement)).first()
+    row = (await session.execute(_SELECT_OWN_ADVENTURE, {"adventure_id": adventure_id})).first()
     if row is not None and row.owner_id == viewer_id:
         return await _build_own_adventure(session, row)
     adventure = await find_public_adventure(session, adventure_id=adventure_id, viewer_id=viewer_id)
@@ -62,8 +61,7 @@ async def fetch_adventure_detail(
 
 async def fetch_own_adventure(session: AsyncSession, adventure_id: UUID) -> OwnAdventure:
     """The caller has already checked the owner."""
-    statement = _SELECT_OWN_ADVENTURE_DETAILS.where(Adventure.id == adventure_id)
-    result = await session.execute(statement)
+    result = await session.execute(_SELECT_OWN_ADVENTURE, {"adventure_id": adventure_id})
     return await _build_own_adventure(session, result.one())
 
 

@@ -42,6 +42,9 @@ _SELECT_ENTRIES = select(
     Framie.lat,
     Framie.lng,
 ).join_from(Match, Framie)
+_SELECT_ENTRY = _SELECT_ENTRIES.where(
+    Match.id == bindparam("match_id"), Match.user_id == bindparam("user_id")
+)
 
 _SELECT_PINS_JSON = select_truncated_json(
     select(Match.id, Framie.title.label("framie_title"), Framie.lat, Framie.lng, Match.photo_path)
@@ -55,8 +58,7 @@ _SELECT_PINS_JSON = select_truncated_json(
 async def fetch_logbook_entry(
     session: AsyncSession, *, match_id: UUID, user_id: UUID
 ) -> LogbookEntry:
-    statement = _SELECT_ENTRIES.where(Match.id == match_id, Match.user_id == user_id)
-    row = (await session.execute(statement)).first()
+    row = (await session.execute(_SELECT_ENTRY, {"match_id": match_id, "user_id": user_id})).first()
     if row is None:
         raise NotFoundError(ErrorCode.MATCH_NOT_FOUND, f"match_id={match_id} is not the caller's")
     return LogbookEntry.model_validate(row)
