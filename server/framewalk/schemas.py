@@ -17,6 +17,10 @@ from pydantic.alias_generators import to_camel
 XML_NONCHARACTERS = "\ufffe\uffff"
 # The Unicode categories of letters, numbers, punctuation and symbols.
 VISIBLE_CATEGORIES = ("L", "N", "P", "S")
+# The Hangul fillers and the blank Braille pattern are in those categories, but draw nothing.
+BLANK_CHARACTERS = "\u115f\u1160\u2800\u3164\uffa0"
+# Zero-width spaces, direction marks and the emoji selector, which often surround copied text.
+INVISIBLE_MARKS = "\u200b\u200e\u200f\u202a\u202b\u202c\u2066\u2067\u2068\u2069\ufe0f\ufeff"
 
 
 class ResponseModel(BaseModel):
@@ -43,10 +47,20 @@ def reject_control_characters(text: str) -> str:
     return text
 
 
+def is_visible_character(char: str) -> bool:
+    return (
+        unicodedata.category(char).startswith(VISIBLE_CATEGORIES) and char not in BLANK_CHARACTERS
+    )
+
+
 def reject_invisible_text(text: str) -> str:
-    if not any(unicodedata.category(char).startswith(VISIBLE_CATEGORIES) for char in text):
+    if not any(map(is_visible_character, text)):
         raise ValueError("text has no visible character")
     return text
+
+
+def strip_invisible_marks(text: str) -> str:
+    return text.strip(INVISIBLE_MARKS)
 
 
 def normalize_spaces(value: object) -> object:
@@ -61,7 +75,10 @@ Title = Annotated[
     str, StringConstraints(min_length=3, max_length=60), SingleLineText, PrintableText, VisibleText
 ]
 SearchText = Annotated[
-    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=100), PrintableText
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=100),
+    PrintableText,
+    AfterValidator(strip_invisible_marks),
 ]
 MediaPath = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_.-]{1,64}$")]
 Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
