@@ -64,8 +64,8 @@ def subdivide_area(area: BaseGeometry) -> Iterator[shapely.Polygon]:
             yield part
             continue
         west, south, east, north = part.bounds
-        centre_lng, centre_lat = (west + east) / 2, (south + north) / 2
+        center_lng, center_lat = (west + east) / 2, (south + north) / 2
         for lng in (west, east):
             for lat in (south, north):
-                quadrant = shapely.box(lng, lat, centre_lng, centre_lat)
+                quadrant = shapely.box(lng, lat, center_lng, center_lat)
                 yield from subdivide_area(part.intersection(quadrant))

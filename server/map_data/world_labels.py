@@ -44,12 +44,12 @@ def generate_water_labels(source: NaturalEarth) -> Iterator[Feature]:
     for geometry, record in source.read_shapes("10m_geography_marine_polys"):
         if (name := record["name"]) and record["featurecla"] in ("bay", "gulf", "ocean", "sea"):
             polygon = shapely.make_valid(max(shapely.get_parts(geometry), key=shapely.area))
-            centre = shapely.Point(shapely.maximum_inscribed_circle(polygon, 0.05).coords[0])
+            center = shapely.Point(shapely.maximum_inscribed_circle(polygon, 0.05).coords[0])
             properties = {
                 "kind": "ocean" if record["featurecla"] == "ocean" else "sea",
                 "name": name.title() if name.isupper() else name,
             }
-            yield Feature("water", centre, properties, convert_zoom(record["min_label"], 0.5))
+            yield Feature("water", center, properties, convert_zoom(record["min_label"], 0.5))
 
 
 def generate_country_labels(source: NaturalEarth) -> Iterator[Feature]:

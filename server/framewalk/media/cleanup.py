@@ -30,21 +30,21 @@ async def delete_media(resources: Resources, paths: Sequence[str]) -> None:
 
 async def delete_expired_media(resources: Resources) -> None:
     """Delete unattached uploads and the remains of interrupted uploads and deletions."""
-    while paths := await _disown_expired_batch(resources):
+    while paths := await _orphan_expired_batch(resources):
         await _delete_batch(resources, paths)
 
 
-async def _disown_expired_batch(resources: Resources) -> Sequence[str]:
+async def _orphan_expired_batch(resources: Resources) -> Sequence[str]:
     """Removing the owner first prevents an attachment while the files are being deleted."""
     async with open_transaction(resources) as transaction:
         now = transaction.now
         is_unattached = Media.unattached_since <= now - UNATTACHED_LIFETIME
-        is_leftover = Media.owner_id.is_(None) & (
+        is_orphaned = Media.owner_id.is_(None) & (
             Media.unattached_since <= now - OWNERLESS_LIFETIME
         )
         expired_paths = await transaction.session.scalars(
             select(Media.path)
-            .where(is_unattached | is_leftover)
+            .where(is_unattached | is_orphaned)
             .limit(BATCH_SIZE)
             .with_for_update(skip_locked=True)
         )

@@ -9,6 +9,7 @@ from tests.support.accounts import (
     sign_in_by_magic_link,
     sign_up,
 )
+from tests.support.api_client import read_error
 
 NEW_PASSWORD = "a different password"
 
@@ -47,7 +48,7 @@ async def test_change_needs_the_current_password(anonymous_client, current_passw
 
     response = await put_password(anonymous_client, token, currentPassword=current_password)
 
-    assert (response.status_code, response.json()["code"]) == (403, "wrong_password")
+    assert read_error(response) == (403, "wrong_password")
 
 
 async def test_change_revokes_only_the_other_sessions(anonymous_client):

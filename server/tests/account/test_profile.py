@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from framewalk.users.models import User
+from tests.support.api_client import read_error
 
 
 async def test_handle_is_trimmed_and_lower_cased(client):
@@ -23,7 +24,7 @@ async def test_malformed_handle_is_refused(client, handle):
 async def test_taken_handle_is_refused_in_any_case(client):
     response = await client.patch("/me", json={"handle": "BOB"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "handle_taken")
+    assert read_error(response) == (409, "handle_taken")
 
 
 async def test_omitted_fields_keep_their_values(client):
@@ -79,3 +80,10 @@ async def test_pasted_display_name_becomes_one_line(client):
     response = await client.patch("/me", json={"displayName": "Maya\n  Chen"})
 
     assert response.json()["displayName"] == "Maya Chen"
+
+
+@pytest.mark.parametrize(("length", "expected_status"), [(0, 422), (1, 200), (50, 200), (51, 422)])
+async def test_display_name_has_1_to_50_characters(client, length, expected_status):
+    response = await client.patch("/me", json={"displayName": "🧭" * length})
+
+    assert response.status_code == expected_status

@@ -5,6 +5,7 @@ from tests.support.travel import (
     create_framies,
     create_matches,
     list_ids,
+    list_values,
 )
 
 
@@ -15,7 +16,7 @@ async def test_item_previews_four_stops_and_names_the_next_open_one(client):
 
     [item] = (await client.get_json("/adventures"))["items"]
 
-    assert list_ids(item["previewStops"], "framieId") == list_ids(framies[:4])
+    assert list_values(item["previewStops"], "framieId") == list_ids(framies[:4])
     assert item["nextStop"]["framieId"] == framies[5]["id"]
 
 

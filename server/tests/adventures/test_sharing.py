@@ -3,20 +3,18 @@ from uuid import uuid4
 import gpxpy
 import pytest
 
-from tests.support.api_client import MONACO, read_json
-from tests.support.records import (
-    hide_framie,
-)
+from tests.support.api_client import MONACO, read_error, read_json
+from tests.support.records import hide_framie
 from tests.support.social import block_user
 from tests.support.travel import (
     complete_adventure,
     delete_record,
     get_adventure,
     list_ids,
+    list_values,
     patch_adventure,
     post_copy,
     publish_adventure,
-    read_error,
 )
 
 
@@ -60,7 +58,7 @@ async def test_public_view_omits_hidden_and_deleted_stops(
 
     view = await get_adventure(other_client, public_adventure)
 
-    assert (list_ids(view["stops"], "framieId"), view["stopCount"]) == ([framies[2]["id"]], 1)
+    assert (list_values(view["stops"], "framieId"), view["stopCount"]) == ([framies[2]["id"]], 1)
 
 
 @pytest.mark.parametrize(
@@ -148,7 +146,7 @@ async def test_duplicate_of_an_own_private_adventure_drops_hidden_stops(client, 
 
     copy = read_json(await post_copy(client, adventure))
 
-    assert list_ids(copy["stops"], "framieId") == list_ids(framies[1:])
+    assert list_values(copy["stops"], "framieId") == list_ids(framies[1:])
 
 
 async def test_gpx_holds_the_available_stops_in_order(client, framies, resources):

@@ -1,8 +1,5 @@
-from tests.support.api_client import read_json
-from tests.support.records import (
-    hide_framie,
-    restore_framie,
-)
+from tests.support.api_client import read_error, read_json
+from tests.support.records import hide_framie, restore_framie
 from tests.support.travel import (
     complete_adventure,
     create_matches,
@@ -10,8 +7,8 @@ from tests.support.travel import (
     get_adventure,
     get_progress,
     list_ids,
+    list_values,
     patch_adventure,
-    read_error,
 )
 
 
@@ -25,7 +22,7 @@ async def test_deleted_framie_leaves_drafts_and_active_adventures(client, other_
 
     for adventure in adventures:
         stops = (await get_adventure(client, adventure))["stops"]
-        assert list_ids(stops, "framieId") == list_ids([framies[0], framies[2]])
+        assert list_values(stops, "framieId") == list_ids([framies[0], framies[2]])
 
 
 async def test_deleting_the_last_open_stop_completes_the_adventure(client, other_client, framies):
@@ -101,7 +98,7 @@ async def test_draft_with_a_hidden_stop_can_be_reordered(client, framies, resour
 
     edited = read_json(await patch_adventure(client, adventure, framieIds=list_ids(framies[::-1])))
 
-    assert list_ids(edited["stops"], "isAvailable") == [True, True, False]
+    assert list_values(edited["stops"], "isAvailable") == [True, True, False]
 
 
 async def test_hidden_stop_does_not_count_towards_the_minimum(client, framies, resources):

@@ -16,6 +16,7 @@ from tests.support.accounts import (
     sign_in_by_magic_link,
     sign_up,
 )
+from tests.support.api_client import read_error
 
 
 @pytest.fixture
@@ -64,7 +65,7 @@ async def test_link_expires_after_15_minutes(anonymous_client, magic_token, cloc
 
     response = await post_magic_token(anonymous_client, magic_token)
 
-    assert (response.status_code, response.json()["code"]) == (401, "magic_link_invalid")
+    assert read_error(response) == (401, "magic_link_invalid")
 
 
 async def test_token_is_stored_hashed(magic_token, engine):

@@ -12,6 +12,7 @@ from tests.support.accounts import (
     sign_in_by_magic_link,
     sign_up,
 )
+from tests.support.api_client import read_error
 
 
 async def test_sign_up_returns_a_traveller_without_a_profile(anonymous_client):
@@ -43,7 +44,7 @@ async def test_sign_up_refuses_a_taken_email(anonymous_client):
 
     response = await post_sign_up(anonymous_client, email=EMAIL.upper())
 
-    assert (response.status_code, response.json()["code"]) == (409, "email_taken")
+    assert read_error(response) == (409, "email_taken")
 
 
 async def test_concurrent_sign_ups_create_one_account(anonymous_client):
@@ -81,7 +82,7 @@ async def test_wrong_password_is_refused(anonymous_client):
 
     response = await post_sign_in(anonymous_client, password="wrong password")
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
+    assert read_error(response) == (401, "invalid_credentials")
 
 
 async def test_unknown_email_is_refused_like_a_wrong_password(anonymous_client):

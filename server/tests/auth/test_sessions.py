@@ -4,6 +4,7 @@ import jwt
 
 from framewalk.auth.sessions import SESSION_LIFETIME
 from tests.support.accounts import build_authorization, is_session_valid, post_sign_in, sign_up
+from tests.support.api_client import read_error
 
 
 async def test_sign_out_revokes_the_token(client):
@@ -47,4 +48,4 @@ async def test_token_signed_with_another_secret_is_refused(client):
 async def test_request_without_a_token_is_refused(anonymous_client):
     response = await anonymous_client.get("/me")
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+    assert read_error(response) == (401, "unauthenticated")

@@ -8,6 +8,7 @@ from framewalk.auth.models import MagicLink
 from framewalk.auth.smtp_mailer import SmtpMailer
 from framewalk.settings import SmtpSettings
 from tests.support.accounts import EMAIL
+from tests.support.api_client import read_error
 
 
 class RecordingSmtpServer:
@@ -72,7 +73,7 @@ async def test_smtp_outage_answers_503_and_stores_no_link(anonymous_client, smtp
 
     response = await post_magic_link_request(anonymous_client)
 
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert read_error(response) == (503, "service_unavailable")
     async with engine.connect() as connection:
         assert await connection.scalar(select(func.count()).select_from(MagicLink)) == 0
 

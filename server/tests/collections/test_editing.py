@@ -6,6 +6,7 @@ import pytest
 
 from framewalk.collections.service import delete_user_collections
 from framewalk.transaction import open_transaction
+from tests.support.api_client import read_error
 from tests.support.social import (
     create_filled_collection,
     create_own_matches,
@@ -76,7 +77,7 @@ async def test_invalid_field_is_named(client, fields):
 async def test_another_users_match_is_refused(client, other_client):
     response = await client.post_collection(await create_own_matches(other_client))
 
-    assert (response.status_code, response.json()["code"]) == (404, "match_not_found")
+    assert read_error(response) == (404, "match_not_found")
 
 
 async def test_another_users_adventure_is_refused(client, other_client):
@@ -86,7 +87,7 @@ async def test_another_users_adventure_is_refused(client, other_client):
         await create_own_matches(client), adventureId=adventure["id"]
     )
 
-    assert (response.status_code, response.json()["code"]) == (404, "adventure_not_found")
+    assert read_error(response) == (404, "adventure_not_found")
 
 
 async def test_concurrent_replays_return_the_original_result(client):
@@ -117,7 +118,7 @@ async def test_another_users_id_answers_409(client, other_client):
         await create_own_matches(other_client), id=collection["id"]
     )
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert read_error(response) == (409, "id_conflict")
 
 
 async def test_patch_changes_only_the_given_field(client):
@@ -181,7 +182,7 @@ async def test_empty_collection_cannot_be_published(client):
 
     response = await client.patch(f"/collections/{collection['id']}", json={"visibility": "public"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "collection_empty")
+    assert read_error(response) == (409, "collection_empty")
 
 
 async def test_replaced_photo_keeps_its_position_in_the_collection(client):

@@ -6,15 +6,9 @@ import pytest
 from framewalk.framies.schemas import FramieCreate
 from framewalk.framies.service import insert_framie
 from framewalk.transaction import open_transaction
-from tests.support.api_client import MONACO
-from tests.support.records import (
-    insert_framies,
-)
-from tests.support.travel import (
-    delete_record,
-    list_ids,
-    read_error,
-)
+from tests.support.api_client import MONACO, read_error
+from tests.support.records import insert_framies
+from tests.support.travel import delete_record, list_ids
 
 
 async def test_new_framie_has_a_place_label_and_country(client):
@@ -125,7 +119,11 @@ async def test_pasted_title_becomes_one_line(client):
     assert framie["title"] == "Old harbour steps"
 
 
-@pytest.mark.parametrize("title", ["\u200b" * 3, "\u0301" * 3], ids=["zero_width", "accents"])
+@pytest.mark.parametrize(
+    "title",
+    ["\u200b" * 3, "\u0301" * 3, "\u3164" * 3],
+    ids=["zero_width", "accents", "hangul_filler"],
+)
 async def test_title_without_a_visible_character_is_refused(client, title):
     assert read_error(await client.post_framie(title=title)) == (422, "invalid_request")
 

@@ -1,7 +1,5 @@
-from tests.support.api_client import read_json
-from tests.support.records import (
-    execute_sql,
-)
+from tests.support.api_client import read_error, read_json
+from tests.support.records import execute_sql
 from tests.support.travel import (
     complete_adventure,
     create_framies,
@@ -10,7 +8,6 @@ from tests.support.travel import (
     list_ids,
     post_copy,
     publish_adventure,
-    read_error,
 )
 
 

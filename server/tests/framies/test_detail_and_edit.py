@@ -1,11 +1,6 @@
-from tests.support.api_client import MONACO, read_json
-from tests.support.records import (
-    hide_framie,
-)
+from tests.support.api_client import MONACO, read_error, read_json
+from tests.support.records import hide_framie
 from tests.support.social import block_user
-from tests.support.travel import (
-    read_error,
-)
 
 PARIS = {"lat": 48.8584, "lng": 2.2945}
 
@@ -14,14 +9,17 @@ async def patch_framie(client, framie, **fields):
     return await client.patch(f"/framies/{framie['id']}", json=fields)
 
 
-async def test_detail_has_the_creator_and_only_the_viewers_match(client, other_client, framies):
+async def test_detail_names_the_creator(client, framies):
+    detail = await client.get_json(f"/framies/{framies[0]['id']}")
+
+    assert (detail["creator"]["handle"], detail["isOwner"]) == ("bob", False)
+
+
+async def test_detail_has_only_the_viewers_match(client, other_client, framies):
     match = await client.create_match(framies[0])
     url = f"/framies/{framies[0]['id']}"
 
-    detail = await client.get_json(url)
-
-    assert (detail["creator"]["handle"], detail["isOwner"]) == ("bob", False)
-    assert detail["viewerMatch"]["id"] == match["id"]
+    assert (await client.get_json(url))["viewerMatch"]["id"] == match["id"]
     assert (await other_client.get_json(url))["viewerMatch"] is None
 
 

@@ -2,13 +2,8 @@ import pytest
 
 from framewalk.framies.duplicates import are_titles_similar
 from tests.support.api_client import MONACO
-from tests.support.records import (
-    hide_framie,
-)
-from tests.support.travel import (
-    compute_lat_north_of,
-    list_ids,
-)
+from tests.support.records import hide_framie
+from tests.support.travel import compute_lat_north_of, list_ids, list_values
 
 
 async def list_duplicates(client, **params):
@@ -39,7 +34,7 @@ async def test_warning_covers_30_m(client, distance_m, expected_distances):
 
     duplicates = await list_duplicates(client, lat=compute_lat_north_of(MONACO, distance_m))
 
-    assert list_ids(duplicates, "distanceM") == expected_distances
+    assert list_values(duplicates, "distanceM") == expected_distances
 
 
 async def test_different_title_gives_no_warning(client):

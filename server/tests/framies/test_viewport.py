@@ -2,17 +2,11 @@ import pytest
 
 from framewalk.framies.schemas import FramieSummary
 from framewalk.json_rows import TruncatedList
-from tests.support.records import (
-    execute_sql,
-    hide_framie,
-    insert_framies,
-)
+from tests.support.api_client import read_error
+from tests.support.records import execute_sql, hide_framie, insert_framies
 from tests.support.social import block_user
 from tests.support.statements import record_statements
-from tests.support.travel import (
-    list_ids,
-    read_error,
-)
+from tests.support.travel import list_ids, list_values
 
 WORLD = "-180,-90,180,90"
 
@@ -53,7 +47,7 @@ async def test_the_200_most_matched_are_listed(client, engine, count, is_truncat
 
     viewport = await client.get_json("/framies", bbox=WORLD)
 
-    assert list_ids(viewport["items"], "matchCount") == list(range(count, count - 200, -1))
+    assert list_values(viewport["items"], "matchCount") == list(range(count, count - 200, -1))
     assert viewport["isTruncated"] is is_truncated
 
 

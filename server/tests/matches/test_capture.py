@@ -3,17 +3,14 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.api_client import MONACO
-from tests.support.records import (
-    hide_framie,
-)
+from tests.support.api_client import MONACO, read_error
+from tests.support.records import hide_framie
 from tests.support.travel import (
     compute_lat_north_of,
     create_matches,
     delete_record,
     get_progress,
     list_reward_points,
-    read_error,
 )
 
 

@@ -13,6 +13,7 @@ from tests.support.records import (
     hide_framie,
     restore_framie,
 )
+from tests.support.servers import wait_until
 from tests.support.travel import (
     create_framies,
     delete_record,
@@ -62,12 +63,14 @@ async def test_parallel_framies_respect_the_daily_quota(client):
     assert await client.get_points_total() == 100
 
 
-async def wait_until_lock_waiters(engine, waiter_count):
+async def wait_for_lock_waiters(engine, waiter_count):
     statement = """SELECT pid FROM pg_stat_activity
         WHERE datname = current_database() AND wait_event_type = 'Lock'"""
-    async with asyncio.timeout(30):
-        while len(await execute_sql(engine, statement)) < waiter_count:  # noqa: ASYNC110
-            await asyncio.sleep(0.01)
+
+    async def has_every_waiter():
+        return len(await execute_sql(engine, statement)) >= waiter_count
+
+    await wait_until(has_every_waiter)
 
 
 async def run_overlapping(engine, blocked_client, requests):
@@ -79,7 +82,7 @@ async def run_overlapping(engine, blocked_client, requests):
         )
         for request in requests:
             tasks.append(asyncio.create_task(request))
-            await wait_until_lock_waiters(engine, len(tasks))
+            await wait_for_lock_waiters(engine, len(tasks))
     return await asyncio.gather(*tasks)
 
 

@@ -2,11 +2,8 @@ import pytest
 
 from framewalk.json_rows import TruncatedList
 from framewalk.matches.schemas import LogbookPin
-from tests.support.travel import (
-    create_matches,
-    list_ids,
-    read_error,
-)
+from tests.support.api_client import read_error
+from tests.support.travel import create_matches, list_ids, list_values
 
 
 async def test_entry_keeps_the_date_of_the_capture_site(client):
@@ -25,7 +22,7 @@ async def test_pages_are_ordered_by_capture_time_not_upload_time(client, framies
     first_page = await client.get_json("/matches", limit=2)
     last_page = await client.get_json("/matches", limit=2, cursor=first_page["nextCursor"])
 
-    titles = list_ids(first_page["items"] + last_page["items"], "framieTitle")
+    titles = list_values(first_page["items"] + last_page["items"], "framieTitle")
     assert titles == ["Framie 1", "Framie 0", "Framie 2"]
 
 

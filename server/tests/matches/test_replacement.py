@@ -1,7 +1,4 @@
-from tests.support.travel import (
-    list_ids,
-    list_reward_points,
-)
+from tests.support.travel import list_ids, list_reward_points
 
 EARLIER = "2027-01-05T10:00:00+09:00"
 LATER = "2027-01-05T09:00:00Z"
@@ -19,12 +16,19 @@ async def test_replacement_keeps_the_id_and_collections(client, framies):
     assert list_ids(detail["collections"]) == [collection["id"]]
 
 
-async def test_replacement_awards_nothing_and_counts_once(client, framies):
+async def test_replacement_awards_nothing(client, framies):
     await client.create_match(framies[0], takenAt=EARLIER)
 
     replacement = await client.create_match(framies[0], takenAt=LATER)
 
     assert list_reward_points(replacement) == []
+
+
+async def test_replacement_keeps_the_match_count(client, framies):
+    await client.create_match(framies[0], takenAt=EARLIER)
+
+    await client.create_match(framies[0], takenAt=LATER)
+
     assert (await client.get_json(f"/framies/{framies[0]['id']}"))["matchCount"] == 1
 
 

@@ -9,6 +9,7 @@ from framewalk.media.attachments import release_media
 from framewalk.media.cleanup import OWNERLESS_LIFETIME, UNATTACHED_LIFETIME, delete_expired_media
 from framewalk.media.images import ImageSize
 from framewalk.transaction import open_transaction
+from tests.support.api_client import read_error
 from tests.support.images import create_jpeg
 
 FILES_PER_PHOTO = len(ImageSize)
@@ -26,7 +27,7 @@ async def raise_storage_error(*_):
 async def test_upload_of_another_user_cannot_be_attached(client, other_client):
     response = await other_client.post_framie(coverPath=await client.upload_photo())
 
-    assert (response.status_code, response.json()["code"]) == (404, "media_not_found")
+    assert read_error(response) == (404, "media_not_found")
 
 
 async def test_released_photo_is_deleted(client, resources, count_files):

@@ -4,6 +4,7 @@ import pytest
 from PIL import ExifTags, Image, ImageCms
 
 from framewalk.media.router import MAX_FILE_BYTES
+from tests.support.api_client import read_error
 from tests.support.images import create_jpeg
 
 RED = (255, 0, 0)
@@ -123,7 +124,7 @@ async def test_jpeg_variant_is_stored_as_rgb(client, mode, image_format, options
 async def test_other_format_is_refused(client, content):
     response = await post_file(client, content)
 
-    assert (response.status_code, response.json()["code"]) == (422, "image_format_unsupported")
+    assert read_error(response) == (422, "image_format_unsupported")
 
 
 @pytest.mark.parametrize("byte_count", [10, 1000, -100])
@@ -132,13 +133,13 @@ async def test_truncated_file_is_refused(client, byte_count):
 
     response = await post_file(client, content[:byte_count])
 
-    assert (response.status_code, response.json()["code"]) == (422, "image_corrupt")
+    assert read_error(response) == (422, "image_corrupt")
 
 
 async def test_image_over_the_pixel_limit_is_refused(client):
     response = await post_file(client, encode_image(Image.new("L", (5001, 5000))))
 
-    assert (response.status_code, response.json()["code"]) == (422, "image_too_many_pixels")
+    assert read_error(response) == (422, "image_too_many_pixels")
 
 
 async def test_progressive_image_has_a_lower_pixel_limit(client):
@@ -146,7 +147,7 @@ async def test_progressive_image_has_a_lower_pixel_limit(client):
 
     response = await post_file(client, content)
 
-    assert (response.status_code, response.json()["code"]) == (422, "image_too_many_pixels")
+    assert read_error(response) == (422, "image_too_many_pixels")
 
 
 async def test_file_at_the_size_limit_is_accepted(client):

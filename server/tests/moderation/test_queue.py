@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.api_client import read_error
 from tests.support.social import (
     create_filled_collection,
     create_report,
@@ -28,14 +29,19 @@ async def test_queue_groups_reports_by_target(create_client, moderator_client, t
     ]
 
 
-async def test_preview_has_the_title_owner_and_a_readable_photo(
-    other_client, moderator_client, target
-):
+async def test_preview_names_the_target_and_its_owner(other_client, moderator_client, target):
     await create_report(other_client, *target)
 
     [preview] = await list_field(moderator_client, QUEUE_URL, "preview")
 
     assert (preview["title"], preview["owner"]["handle"]) == ("Old pier", "alice")
+
+
+async def test_moderator_can_read_the_preview_photo(other_client, moderator_client, target):
+    await create_report(other_client, *target)
+
+    [preview] = await list_field(moderator_client, QUEUE_URL, "preview")
+
     assert (await moderator_client.get(f"/media/{preview['photoPaths'][0]}")).status_code == 200
 
 
@@ -140,7 +146,7 @@ async def test_unreported_private_collection_cannot_be_hidden(client, moderator_
 async def test_unknown_target_answers_404(moderator_client, target_type, action):
     response = await moderator_client.post(f"/moderation/{target_type}/{uuid4()}/{action}")
 
-    assert (response.status_code, response.json()["code"]) == (404, f"{target_type}_not_found")
+    assert read_error(response) == (404, f"{target_type}_not_found")
 
 
 async def test_deleting_a_hidden_framie_does_not_reveal_its_title(
@@ -153,3 +159,30 @@ async def test_deleting_a_hidden_framie_does_not_reveal_its_title(
     await other_client.delete(f"/framies/{framie['id']}")
 
     assert await list_field(client, f"/collections/{collection['id']}", "framieTitle") == [None]
+
+
+async def test_queue_lists_ten_reasons_and_counts_every_report(
+    create_client, moderator_client, target
+):
+    for number in range(11):
+        await create_report(await create_client(), *target, reason=f"Reason {number}")
+
+    [item] = (await moderator_client.get_json(QUEUE_URL))["items"]
+
+    assert (len(item["reasons"]), item["reportCount"]) == (10, 11)
+
+
+async def test_queue_does_not_name_the_reporter(other_client, moderator_client, target):
+    await create_report(other_client, *target)
+
+    response = await moderator_client.get(QUEUE_URL)
+
+    assert other_client.user_id not in response.text
+
+
+async def test_hiding_takes_no_points_away(client, moderator_client, target):
+    expected_points = await client.get_points_total()
+
+    await moderate_target(moderator_client, "hide", *target)
+
+    assert await client.get_points_total() == expected_points

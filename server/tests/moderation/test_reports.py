@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from framewalk.moderation.models import HiddenTarget, Report
+from tests.support.api_client import read_error
 from tests.support.records import count_rows
 from tests.support.social import (
     create_filled_collection,
@@ -50,7 +51,7 @@ async def test_replay_after_a_dismissal_opens_no_report(other_client, moderator_
 async def test_reporting_own_record_is_refused(client, target):
     response = await post_report(client, *target)
 
-    assert (response.status_code, response.json()["code"]) == (422, "self_target")
+    assert read_error(response) == (422, "self_target")
 
 
 async def test_hidden_target_answers_404(other_client, moderator_client, target):
@@ -58,7 +59,7 @@ async def test_hidden_target_answers_404(other_client, moderator_client, target)
 
     response = await post_report(other_client, *target)
 
-    assert (response.status_code, response.json()["code"]) == (404, f"{target.type}_not_found")
+    assert read_error(response) == (404, f"{target.type}_not_found")
 
 
 async def test_private_collection_answers_404(client, other_client):

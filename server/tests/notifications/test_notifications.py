@@ -1,14 +1,13 @@
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
 
 from framewalk.notifications.stored_gateway import StoredPushGateway
 from framewalk.users.models import User
-from tests.support.api_client import read_json
 from tests.support.servers import receive_kinds_until, serve_app, subscribe_to_events
-from tests.support.social import follow_user
+from tests.support.social import block_user, follow_user
+from tests.support.travel import post_copy, publish_adventure
 
 
 @pytest.fixture
@@ -53,10 +52,8 @@ async def test_match_notification_does_not_name_the_traveller(client, other_clie
 
 
 async def test_copy_notification_opens_the_original_adventure(client, other_client):
-    adventure = await client.create_adventure([await client.create_framie()])
-    await client.patch(f"/adventures/{adventure['id']}", json={"visibility": "public"})
-    copy_url = f"/adventures/{adventure['id']}/copy"
-    read_json(await other_client.post(copy_url, json={"id": str(uuid4())}))
+    adventure = await publish_adventure(client, await client.create_adventure([]))
+    await post_copy(other_client, adventure)
 
     [notification] = await list_notifications(client)
 
@@ -75,7 +72,7 @@ async def test_notification_about_a_deleted_framie_is_left_out(client, other_cli
 async def test_notification_from_a_user_blocked_since_is_left_out(client, other_client):
     await follow_user(other_client, client)
 
-    await client.put(f"/users/{other_client.user_id}/block")
+    await block_user(client, other_client)
 
     assert await list_notifications(client) == []
 
@@ -138,3 +135,21 @@ async def test_following_again_leaves_one_pending_notification(client, other_cli
     await follow_user(other_client, client)
 
     assert len(await list_notifications(client)) == 1
+
+
+async def test_copying_again_leaves_one_pending_notification(client, other_client):
+    adventure = await publish_adventure(client, await client.create_adventure([]))
+    await post_copy(other_client, adventure)
+
+    await post_copy(other_client, adventure)
+
+    assert len(await list_notifications(client)) == 1
+
+
+async def test_match_by_a_blocked_user_sends_no_notification(client, other_client):
+    framie = await client.create_framie()
+    await block_user(client, other_client)
+
+    await other_client.create_match(framie)
+
+    assert await list_notifications(client) == []

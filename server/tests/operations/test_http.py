@@ -2,6 +2,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 
 from framewalk.app import MAX_BODY_BYTES
+from tests.support.api_client import read_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -16,19 +17,19 @@ async def test_oversized_body_gets_the_standard_error(anonymous_client, wrap_con
 
     response = await anonymous_client.post("/auth/login", content=content, headers=JSON_HEADERS)
 
-    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+    assert read_error(response) == (413, "payload_too_large")
 
 
 async def test_oversized_upload_gets_the_standard_error(client):
     response = await client.post("/media", files={"file": ("photo.jpg", bytes(6_000_000))})
 
-    assert (response.status_code, response.json()["code"]) == (413, "payload_too_large")
+    assert read_error(response) == (413, "payload_too_large")
 
 
 async def test_unknown_route_gets_the_standard_error(anonymous_client):
     response = await anonymous_client.get("/unknown")
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert read_error(response) == (404, "not_found")
 
 
 async def test_unexpected_exception_answers_a_json_500_without_details(app):

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import create_async_engine
 
 from framewalk.app import create_app
 from framewalk.database import create_engine
-from tests.support.api_client import ApiClient
+from tests.support.api_client import ApiClient, read_error
 from tests.support.images import create_jpeg
 from tests.support.servers import (
     DatabaseProxy,
@@ -18,10 +18,6 @@ from tests.support.servers import (
 )
 
 UNAVAILABLE = (503, "service_unavailable")
-
-
-def read_refusal(response):
-    return response.status_code, response.json().get("code")
 
 
 @pytest.fixture
@@ -55,7 +51,7 @@ async def test_cut_and_refused_connections_answer_503(proxied_client, proxy, url
 
     responses = [await proxied_client.get(url) for _ in range(2)]
 
-    assert [read_refusal(response) for response in responses] == [UNAVAILABLE] * 2
+    assert [read_error(response) for response in responses] == [UNAVAILABLE] * 2
 
 
 async def test_server_recovers_when_the_database_returns(proxied_client, proxy):
@@ -75,7 +71,7 @@ async def test_cut_inside_a_transaction_writes_nothing(proxied_client, client, p
 
     response = await proxied_client.post_match(framie, photoPath=photo_path)
 
-    assert read_refusal(response) == UNAVAILABLE
+    assert read_error(response) == UNAVAILABLE
     assert (await client.get_json("/matches"))["items"] == []
     assert await client.get_points_total() == 10
 
@@ -92,7 +88,7 @@ async def test_exhausted_pool_answers_503(resources):
     recovered_response = await client.get("/health")
     await engine.dispose()
 
-    assert read_refusal(exhausted_response) == UNAVAILABLE
+    assert read_error(exhausted_response) == UNAVAILABLE
     assert recovered_response.status_code == 200
 
 
@@ -122,5 +118,5 @@ async def test_failing_media_storage_answers_503_until_it_recovers(client, setti
     settings.media_directory.unlink()
     recovered_response = await client.post("/media", files=files)
 
-    assert read_refusal(failed_response) == UNAVAILABLE
+    assert read_error(failed_response) == UNAVAILABLE
     assert recovered_response.status_code == 201

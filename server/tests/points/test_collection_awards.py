@@ -3,12 +3,7 @@ import asyncio
 import pytest
 
 from tests.support.social import patch_collection
-from tests.support.travel import (
-    create_matches,
-    delete_record,
-    list_ids,
-    list_reward_points,
-)
+from tests.support.travel import create_matches, delete_record, list_ids, list_reward_points
 
 AWARD = [("collection_shared", 15)]
 

@@ -90,3 +90,11 @@ async def test_reversal_of_an_earlier_week_keeps_the_weekly_score(client, framie
     await delete_record(client, "matches", earlier_match)
 
     assert await get_scores(client) == (20, 20)
+
+
+async def test_match_queued_last_week_counts_in_the_week_of_its_upload(client, framies, clock):
+    clock.now = SUNDAY_NIGHT + timedelta(days=1)
+
+    await client.create_match(framies[0], takenAt=SUNDAY_NIGHT.isoformat())
+
+    assert await get_scores(client) == (20, 20)

@@ -1,6 +1,4 @@
-from tests.support.records import (
-    hide_framie,
-)
+from tests.support.records import hide_framie
 
 
 async def test_award_publishes_events_to_the_user_and_every_rankings_screen(client, collect_events):

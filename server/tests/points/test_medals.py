@@ -2,15 +2,8 @@ from uuid import UUID
 
 from framewalk.points.medals import list_medal_progress
 from framewalk.transaction import open_transaction
-from tests.support.records import (
-    insert_framies,
-)
-from tests.support.travel import (
-    complete_adventure,
-    create_framies,
-    create_matches,
-    delete_record,
-)
+from tests.support.records import insert_framies
+from tests.support.travel import complete_adventure, create_framies, create_matches, delete_record
 
 CAPITALS = [(48.86, 2.35), (52.52, 13.40), (41.89, 12.49), (40.42, -3.70), (35.68, 139.69)]
 
@@ -69,3 +62,11 @@ async def test_medal_is_never_revoked(client, framies, resources, clock):
     medal = (await fetch_medals(resources, client))["first_match"]
 
     assert (medal.progress, medal.awarded_at) == (1, clock.now)
+
+
+async def test_deleted_match_no_longer_counts_towards_a_medal(client, framies, resources):
+    matches = await create_matches(client, framies)
+
+    await delete_record(client, "matches", matches[0])
+
+    assert (await fetch_medals(resources, client))["explorer_10"].progress == 2

@@ -25,12 +25,12 @@ def set_points(engine):
 
 
 @pytest.fixture
-def insert_rivals(engine, clock):
+def insert_scored_users(engine, clock):
     async def insert_users(scores):
         rows = [
             {
-                "email": f"rival_{index}@example.com",
-                "handle": f"rival_{index}",
+                "email": f"scored_{index}@example.com",
+                "handle": f"scored_{index}",
                 "points_total": points,
                 "points_week": points,
                 "week_start": CURRENT_MONDAY,
@@ -56,15 +56,15 @@ async def test_higher_weekly_score_ranks_first(client, other_client, set_points)
     assert await list_entries(client, period="week") == [(1, "bob", 80), (2, "alice", 30)]
 
 
-async def test_ties_share_a_rank(client, insert_rivals):
-    await insert_rivals([90, 50, 50, 10])
+async def test_ties_share_a_rank(client, insert_scored_users):
+    await insert_scored_users([90, 50, 50, 10])
 
     assert [rank for rank, _, _ in await list_entries(client)] == [1, 2, 2, 4]
 
 
 @pytest.mark.parametrize("period", ["week", "all"])
-async def test_board_holds_the_top_100(client, insert_rivals, period):
-    await insert_rivals(range(1, 121))
+async def test_board_holds_the_top_100(client, insert_scored_users, period):
+    await insert_scored_users(range(1, 121))
 
     scores = [points for _, _, points in await list_entries(client, period=period)]
 
@@ -72,8 +72,10 @@ async def test_board_holds_the_top_100(client, insert_rivals, period):
 
 
 @pytest.mark.parametrize("period", ["week", "all"])
-async def test_viewer_below_the_top_100_gets_their_rank(client, insert_rivals, set_points, period):
-    await insert_rivals(range(1, 121))
+async def test_viewer_below_the_top_100_gets_their_rank(
+    client, insert_scored_users, set_points, period
+):
+    await insert_scored_users(range(1, 121))
     await set_points(client, 5)
 
     viewer = (await client.get_json("/rankings", period=period))["viewer"]
@@ -81,8 +83,8 @@ async def test_viewer_below_the_top_100_gets_their_rank(client, insert_rivals, s
     assert (viewer["rank"], viewer["points"], viewer["user"]["handle"]) == (116, 5, "alice")
 
 
-async def test_viewer_without_points_ranks_after_every_scorer(client, insert_rivals):
-    await insert_rivals([20, 10, 0])
+async def test_viewer_without_points_ranks_after_every_scorer(client, insert_scored_users):
+    await insert_scored_users([20, 10, 0])
 
     rankings = await client.get_json("/rankings")
 
@@ -95,7 +97,7 @@ async def fetch_viewer_rank(client, period):
 
 @pytest.mark.parametrize("period", ["week", "all"])
 @pytest.mark.parametrize("changes", [{"points_total": 0, "points_week": 0}, {"handle": None}])
-async def test_viewer_moves_up_when_a_rival_leaves_the_board(
+async def test_viewer_moves_up_when_another_user_leaves_the_board(
     client, other_client, set_points, engine, period, changes
 ):
     await set_points(other_client, 80)
@@ -105,7 +107,7 @@ async def test_viewer_moves_up_when_a_rival_leaves_the_board(
     assert await fetch_viewer_rank(client, period) == 1
 
 
-async def test_viewer_moves_up_when_a_rival_deletes_their_account(client, other_client):
+async def test_viewer_moves_up_when_another_user_deletes_their_account(client, other_client):
     await other_client.create_framie()
 
     await other_client.delete("/me")
@@ -119,8 +121,10 @@ async def test_viewers_weekly_rank_ignores_last_weeks_scores(client, other_clien
     assert await fetch_viewer_rank(client, "week") == 1
 
 
-async def test_viewer_below_100_followees_gets_their_rank(client, insert_rivals, engine, clock):
-    await insert_rivals(range(1, 121))
+async def test_viewer_below_100_followees_gets_their_rank(
+    client, insert_scored_users, engine, clock
+):
+    await insert_scored_users(range(1, 121))
     follows = select(literal(UUID(client.user_id)), User.id, literal(clock.now))
     async with engine.begin() as connection:
         await connection.execute(
@@ -132,8 +136,10 @@ async def test_viewer_below_100_followees_gets_their_rank(client, insert_rivals,
     assert (await client.get_json("/rankings", scope="following"))["viewer"]["rank"] == 111
 
 
-async def test_merging_leaves_one_row_for_each_score(client, insert_rivals, set_points, resources):
-    await insert_rivals([50, 50])
+async def test_merging_leaves_one_row_for_each_score(
+    client, insert_scored_users, set_points, resources
+):
+    await insert_scored_users([50, 50])
     await set_points(client, 10)
     await set_points(client, 50)
 
@@ -169,9 +175,9 @@ async def test_week_resets_next_monday_at_midnight_utc(client):
 
 
 async def test_following_board_holds_the_viewer_and_followees(
-    client, other_client, insert_rivals, set_points
+    client, other_client, insert_scored_users, set_points
 ):
-    await insert_rivals([500])
+    await insert_scored_users([500])
     await set_points(other_client, 80)
     await follow_user(client, other_client)
 

@@ -13,7 +13,7 @@ from framewalk.rate_limits import service as limits
 from framewalk.rate_limits.dependencies import compute_client_network
 from framewalk.rate_limits.models import RateLimitWindow
 from tests.support.accounts import EMAIL, post_sign_in, post_sign_up, sign_up
-from tests.support.api_client import ApiClient
+from tests.support.api_client import ApiClient, read_error
 from tests.support.images import create_jpeg
 from tests.support.social import post_report
 
@@ -59,6 +59,10 @@ async def post_new_report(client):
     return await post_report(client, "framie", {"id": str(uuid4())})
 
 
+async def put_password(client):
+    return await client.put("/me/password", json={"newPassword": "long enough"})
+
+
 async def get_export(client):
     return await client.get("/me/export")
 
@@ -70,6 +74,7 @@ async def get_export(client):
         (post_new_sign_in, limits.SIGN_INS_PER_ADDRESS),
         (post_new_magic_link, limits.MAGIC_LINKS_PER_ADDRESS),
         (post_repeated_magic_link, limits.MAGIC_LINKS_PER_EMAIL),
+        (put_password, limits.PASSWORD_ATTEMPTS),
         (post_upload, limits.UPLOADS_PER_USER),
         (post_new_report, limits.REPORTS_PER_USER),
         (get_export, limits.EXPORTS_PER_USER),
@@ -83,7 +88,7 @@ async def test_route_refuses_the_attempt_after_its_limit(client, engine, send_re
     refused = await send_request(client)
 
     assert last_allowed.status_code != 429
-    assert (refused.status_code, refused.json()["code"]) == (429, "rate_limited")
+    assert read_error(refused) == (429, "rate_limited")
 
 
 async def test_concurrent_failed_sign_ins_all_count(anonymous_client):

@@ -1,9 +1,4 @@
-from tests.support.social import (
-    block_user,
-    create_report,
-    follow_user,
-    moderate_target,
-)
+from tests.support.social import block_user, create_report, follow_user, moderate_target
 from tests.support.statements import record_statements
 
 # Keyed by operation id. A name in braces is a record of the caller.

@@ -6,6 +6,7 @@ from uuid import uuid4
 import pytest
 
 from framewalk.search import matching
+from tests.support.api_client import read_error
 from tests.support.social import list_field, list_field_of_all_pages
 
 
@@ -45,6 +46,8 @@ async def search_titles(client, query):
         ("برج خليفة", "خليفة"),
         ("ताज महल", "महल"),
         ("Best 🍜 in town", "🍜"),
+        ("I ❤ Paris", "❤\ufe0f"),
+        ("Cafe Central", "\u202aCafe Central\u202c"),
         ("The 100% view", "0%"),
         ("Old back\\slash", "k\\s"),
         ("Fish & chips: 'n' more!", "& chips: 'n'"),
@@ -118,4 +121,4 @@ async def test_malformed_cursor_is_refused(client, key):
 
     response = await client.get("/search/framies", params={"q": "a", "cursor": cursor})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_cursor")
+    assert read_error(response) == (422, "invalid_cursor")

@@ -7,9 +7,17 @@ from tests.support.images import create_jpeg
 MONACO = {"lat": 43.7384, "lng": 7.4246}
 
 
-def read_json(response):
+def require_success(response):
     assert response.is_success, f"{response.status_code} {response.text}"
+
+
+def read_json(response):
+    require_success(response)
     return response.json()
+
+
+def read_error(response):
+    return response.status_code, response.json()["code"]
 
 
 class ApiClient(AsyncClient):

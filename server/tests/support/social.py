@@ -3,11 +3,7 @@ from uuid import UUID
 from sqlalchemy import update
 
 from framewalk.users.models import User
-from tests.support.api_client import read_json
-
-
-def require_success(response):
-    assert response.is_success, f"{response.status_code} {response.text}"
+from tests.support.api_client import read_json, require_success
 
 
 async def follow_user(follower, followee):

@@ -9,12 +9,12 @@ def compute_lat_north_of(position, distance_m):
     return position["lat"] + degrees(distance_m / EARTH_RADIUS_M)
 
 
-def read_error(response):
-    return response.status_code, response.json()["code"]
-
-
-def list_ids(items, key="id"):
+def list_values(items, key):
     return [item[key] for item in items]
+
+
+def list_ids(items):
+    return list_values(items, "id")
 
 
 def list_reward_points(result):

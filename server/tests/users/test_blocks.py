@@ -1,5 +1,6 @@
 import asyncio
 
+from tests.support.api_client import read_error
 from tests.support.social import block_user, create_filled_collection, follow_user, list_field
 
 
@@ -19,7 +20,7 @@ async def test_blocked_user_cannot_follow_the_blocker(client, other_client):
 
     response = await other_client.put(f"/users/{client.user_id}/follow")
 
-    assert (response.status_code, response.json()["code"]) == (403, "user_blocked")
+    assert read_error(response) == (403, "user_blocked")
 
 
 async def test_blocker_cannot_follow_the_blocked_user(client, other_client):
@@ -27,7 +28,7 @@ async def test_blocker_cannot_follow_the_blocked_user(client, other_client):
 
     response = await client.put(f"/users/{other_client.user_id}/follow")
 
-    assert (response.status_code, response.json()["code"]) == (403, "user_blocked")
+    assert read_error(response) == (403, "user_blocked")
 
 
 async def test_follow_racing_a_block_leaves_no_follow(client, other_client):
@@ -89,4 +90,21 @@ async def test_blocked_user_is_omitted_from_follower_lists(client, other_client,
 async def test_blocking_oneself_is_refused(client):
     response = await client.put(f"/users/{client.user_id}/block")
 
-    assert (response.status_code, response.json()["code"]) == (422, "self_target")
+    assert read_error(response) == (422, "self_target")
+
+
+async def test_unblock_restores_no_follow(client, other_client):
+    await follow_user(client, other_client)
+    await block_user(client, other_client)
+
+    await client.delete(f"/users/{other_client.user_id}/block")
+
+    assert await list_field(client, f"/users/{client.user_id}/following", "id") == []
+
+
+async def test_blocked_user_still_sees_the_blockers_public_collection(client, other_client):
+    collection = await create_filled_collection(client)
+
+    await block_user(client, other_client)
+
+    assert (await other_client.get(f"/collections/{collection['id']}")).status_code == 200

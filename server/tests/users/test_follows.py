@@ -6,6 +6,7 @@ import pytest
 
 from framewalk.transaction import open_transaction
 from framewalk.users.follows import delete_user_follows
+from tests.support.api_client import read_error
 from tests.support.social import follow_user, list_field, list_field_of_all_pages
 
 
@@ -65,7 +66,7 @@ async def test_repeated_follow_notifies_the_followee_once(client, other_client, 
 async def test_following_oneself_is_refused(client):
     response = await client.put(f"/users/{client.user_id}/follow")
 
-    assert (response.status_code, response.json()["code"]) == (422, "self_target")
+    assert read_error(response) == (422, "self_target")
 
 
 @pytest.mark.parametrize(
@@ -75,7 +76,7 @@ async def test_following_oneself_is_refused(client):
 async def test_unknown_user_answers_404(client, method, suffix):
     response = await client.request(method, f"/users/{uuid4()}{suffix}")
 
-    assert (response.status_code, response.json()["code"]) == (404, "user_not_found")
+    assert read_error(response) == (404, "user_not_found")
 
 
 async def test_followers_are_paginated_newest_first(client, create_client, clock):
