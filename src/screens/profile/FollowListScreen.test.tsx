@@ -28,7 +28,7 @@ test('keeps an unfollowed user in the open list', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Following @atlas' }));
 
   await waitFor(() => expect(queryClient.isMutating() + queryClient.isFetching()).toBe(0));
-  expect(screen.getByRole('button', { name: 'Follow @atlas' })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Follow @atlas' })).toBeVisible();
 });
 
 test('has no Follow button on the row of the viewer', async () => {

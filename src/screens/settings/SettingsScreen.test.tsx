@@ -60,7 +60,9 @@ describe('notifications', () => {
 
     await pressControl('switch', 'New followers');
 
-    expect(await screen.findByRole('switch', { name: 'New followers' })).not.toBeChecked();
+    await waitFor(() =>
+      expect(screen.getByRole('switch', { name: 'New followers' })).not.toBeChecked(),
+    );
   });
 
   test('moves a switch back when saving fails', async () => {
