@@ -74,14 +74,14 @@ describe('pins', () => {
     expect(screen.getByRole('button', { name: 'Gallery staircase' })).toBeOnTheScreen();
   });
 
-  test('a failed request keeps cached pins and offers Retry', async () => {
+  test('a failed request keeps cached pins', async () => {
     const { api, services } = await renderApp({ api: stubViewport([STAIRCASE]) });
     await screen.findByRole('button', { name: 'Gallery staircase' });
     api.stub({ 'GET /framies': createErrorResponse(500, 'internal_error') });
 
     act(() => services.device.moveMap({ center: STALL, zoom: 15 }));
 
-    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    await screen.findByRole('button', { name: 'Retry' });
     expect(screen.getByRole('button', { name: 'Gallery staircase' })).toBeOnTheScreen();
   });
 
@@ -152,8 +152,8 @@ describe('list', () => {
   });
 
   test('shows only the members of a cluster that cannot split', async () => {
-    const twin = createFramieSummary({ id: 'framie-3', title: 'Gallery ceiling' });
-    await renderApp({ api: stubViewport([STAIRCASE, twin, STALL]) });
+    const colocatedFramie = createFramieSummary({ id: 'framie-3', title: 'Gallery ceiling' });
+    await renderApp({ api: stubViewport([STAIRCASE, colocatedFramie, STALL]) });
 
     await pressButton('Gallery staircase and 1 more');
 

@@ -66,13 +66,13 @@ test('loads the next page at the end of the timeline', async () => {
   expect(await screen.findByText('Sensō-ji')).toBeOnTheScreen();
 });
 
-test('keeps the loaded matches and offers Retry when the next page fails', async () => {
+test('keeps the loaded matches when the next page fails', async () => {
   await renderLogbook({
     'GET /matches': ({ query }: RecordedRequest) =>
       query.cursor ? createErrorResponse(503, 'service_unavailable') : createPage([BRIDGE], 'next'),
   });
 
-  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  await screen.findByRole('button', { name: 'Retry' });
   expect(screen.getByText('Pont du Gard')).toBeOnTheScreen();
 });
 

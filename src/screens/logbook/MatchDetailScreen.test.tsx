@@ -26,13 +26,20 @@ test('explains why a removed framie cannot be retaken', async () => {
   expect(screen.queryByRole('button', { name: 'Retake photo' })).toBeNull();
 });
 
-test('names the points and albums that a deletion affects', async () => {
+test('names the points that a deletion reverts', async () => {
+  await renderMatch({ deletionImpact: { points: 80, reopenedAdventures: [] } });
+
+  await pressButton('Delete match');
+
+  expect(screen.getByText('You lose 80 points.')).toBeOnTheScreen();
+});
+
+test('names an album that a deletion reopens', async () => {
   const reopenedAdventures = [{ id: 'adventure-1', title: 'Stones of France' }];
   await renderMatch({ deletionImpact: { points: 80, reopenedAdventures } });
 
   await pressButton('Delete match');
 
-  expect(screen.getByText('You lose 80 points.')).toBeOnTheScreen();
   expect(screen.getByText('The album “Stones of France” is no longer complete.')).toBeOnTheScreen();
 });
 

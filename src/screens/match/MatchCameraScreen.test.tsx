@@ -98,13 +98,21 @@ describe('gate', () => {
     expect(services.device.getActivity().openedUrls).toEqual(['geo:43.7362,7.4222?q=Old%20mill']);
   });
 
-  test('stops the camera and the GPS when another screen covers it', async () => {
-    const { services } = await renderCamera();
+  test('stops the camera when another screen covers it', async () => {
+    await renderCamera();
     await screen.findByTestId('camera-preview');
 
     await act(async () => navigationRef.navigate('Uploads'));
 
     expect(screen.queryByTestId('camera-preview', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('stops the GPS when another screen covers it', async () => {
+    const { services } = await renderCamera();
+    await waitFor(() => expect(getShutter()).toBeEnabled());
+
+    await act(async () => navigationRef.navigate('Uploads'));
+
     expect(services.device.getActivity().locationWatcherCount).toBe(0);
   });
 

@@ -44,11 +44,16 @@ test('requests no queue for a traveller', async () => {
   expect(api.getRequests('GET /moderation/queue')).toEqual([]);
 });
 
-test('translates listed reasons and quotes typed ones', async () => {
+test('translates a listed reason', async () => {
   await renderModeration();
 
   expect(await screen.findByText('Spam or advertising')).toBeOnTheScreen();
-  expect(screen.getByText('“Painted over”')).toBeOnTheScreen();
+});
+
+test('quotes a typed reason', async () => {
+  await renderModeration();
+
+  expect(await screen.findByText('“Painted over”')).toBeOnTheScreen();
 });
 
 test('asks before hiding', async () => {

@@ -27,11 +27,16 @@ test('drops the invitation once the account has points', async () => {
   expect(screen.queryByLabelText('Start your album')).toBeNull();
 });
 
-test('shows weekly and all-time points', async () => {
+test('shows all-time points', async () => {
   await renderProfile({ user: createMe({ pointsTotal: 40, pointsWeek: 20 }) });
 
   expect(await screen.findByRole('button', { name: '40 points' })).toBeVisible();
-  expect(screen.getByText('20 points this week')).toBeVisible();
+});
+
+test('shows weekly points', async () => {
+  await renderProfile({ user: createMe({ pointsTotal: 40, pointsWeek: 20 }) });
+
+  expect(await screen.findByText('20 points this week')).toBeVisible();
 });
 
 test('keeps the name and Settings offline with nothing cached', async () => {

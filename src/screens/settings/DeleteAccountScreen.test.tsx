@@ -41,13 +41,21 @@ test('warns that a queued photo is not in the export', async () => {
   expect(screen.getByText(/isn’t in the export/)).toBeOnTheScreen();
 });
 
-test('removes the session and the queued photos from the device', async () => {
-  const { services } = await renderWithQueuedPhoto({ 'DELETE /me': null });
+test('ends the session', async () => {
+  await renderWithQueuedPhoto({ 'DELETE /me': null });
 
   await deleteAccount();
 
   await screen.findByText('Your account has been deleted.');
   expect(getSession()).toBeNull();
+});
+
+test('removes the queued photos from the device', async () => {
+  const { services } = await renderWithQueuedPhoto({ 'DELETE /me': null });
+
+  await deleteAccount();
+
+  await screen.findByText('Your account has been deleted.');
   expect(selectUploads(services.database, createMe().id)).toEqual([]);
   expect(services.files.blobsByFileName.size).toBe(0);
 });
