@@ -18,7 +18,7 @@ export function useUpdateNotificationPreference(
   onError: (error: unknown) => void,
 ) {
   return useMutation({
-    // Mutations of one scope run in order, so the last tap wins.
+    // Mutations of one scope run in order, so the server keeps the last value.
     scope: { id: 'notificationPreferences' },
     mutationFn: async (isEnabled: boolean) => {
       const { data } = await updateNotificationPreferences({ body: { [name]: isEnabled } });

@@ -14,7 +14,7 @@ interface QueryStateProps<Data> {
   stateStyle?: StyleProp<ViewStyle>;
 }
 
-/** Cached data wins over a failed refetch, unless the server says that the resource is gone. */
+/** Cached data takes precedence over a failed refetch, unless the error is a 404. */
 export function hasQueryData<Data>(query: {
   data: Data | undefined;
   error: unknown;

@@ -14,7 +14,7 @@ export function useRefreshControl(
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  function refresh() {
+  function handleRefresh() {
     if (!isOnline) {
       showErrorToast(new ApiError({ code: 'offline' }));
       return;
@@ -28,7 +28,7 @@ export function useRefreshControl(
   return (
     <RefreshControl
       refreshing={isRefreshing && isOnline}
-      onRefresh={refresh}
+      onRefresh={handleRefresh}
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}

@@ -9,7 +9,7 @@ beforeEach(() => jest.useFakeTimers({ now: NOW_MS }));
 afterEach(() => jest.useRealTimers());
 
 /** The device stands `distanceM` south of the framie. */
-function evaluate({ distanceM = 0, accuracyM = 10, ageMs = 0, ...overrides }: Scenario) {
+function evaluateScenario({ distanceM = 0, accuracyM = 10, ageMs = 0, ...overrides }: Scenario) {
   const lat = -distanceM / METRES_PER_DEGREE;
   return evaluateMatchGate({
     target: { lat: 0, lng: 0 },
@@ -45,7 +45,7 @@ test.each<[Scenario, string]>([
   [{ errorCode: 'permission_denied' }, 'permission_blocked'],
   [{ errorCode: 'services_disabled' }, 'services_disabled'],
 ])('evaluates %j as %s', (input, expectedState) => {
-  expect(evaluate(input).state).toBe(expectedState);
+  expect(evaluateScenario(input).state).toBe(expectedState);
 });
 
 test('points east across the antimeridian', () => {
@@ -57,7 +57,7 @@ test('points east across the antimeridian', () => {
     monotonicTimeMs: performance.now(),
   };
 
-  const gate = evaluate({ fix, target: { lat: 0, lng: -179.99 } });
+  const gate = evaluateScenario({ fix, target: { lat: 0, lng: -179.99 } });
 
   expect(gate).toMatchObject({ state: 'too_far', bearingDegrees: 90 });
 });

@@ -4,7 +4,7 @@ import { connectLiveSocket } from './connectLiveSocket';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 
-async function connect() {
+async function connectSocket() {
   const services = await createFakeServices();
   jest.useFakeTimers();
   jest.spyOn(Math, 'random').mockReturnValue(1);
@@ -27,7 +27,7 @@ afterEach(() => {
 });
 
 test('sends the token as the first message, not in the URL', async () => {
-  const { getSocket } = await connect();
+  const { getSocket } = await connectSocket();
 
   getSocket().listener.onOpen();
 
@@ -35,7 +35,7 @@ test('sends the token as the first message, not in the URL', async () => {
 });
 
 test('ignores an unknown kind', async () => {
-  const { getSocket, listener } = await connect();
+  const { getSocket, listener } = await connectSocket();
 
   getSocket().receiveKind('weather_changed');
 
@@ -43,7 +43,7 @@ test('ignores an unknown kind', async () => {
 });
 
 test('doubles the reconnect delay up to two minutes', async () => {
-  const { getSocket } = await connect();
+  const { getSocket } = await connectSocket();
 
   const delaysS = Array.from({ length: 8 }, () => measureReconnectDelayMs(getSocket()) / 1000);
 
@@ -51,7 +51,7 @@ test('doubles the reconnect delay up to two minutes', async () => {
 });
 
 test('resets the reconnect delay after a subscription', async () => {
-  const { getSocket } = await connect();
+  const { getSocket } = await connectSocket();
   measureReconnectDelayMs(getSocket());
 
   getSocket().receiveKind('subscribed');
@@ -60,7 +60,7 @@ test('resets the reconnect delay after a subscription', async () => {
 });
 
 test('does not reconnect after the session has ended', async () => {
-  const { getSocket, sockets } = await connect();
+  const { getSocket, sockets } = await connectSocket();
 
   getSocket().listener.onClose(4401);
   jest.runOnlyPendingTimers();
@@ -69,7 +69,7 @@ test('does not reconnect after the session has ended', async () => {
 });
 
 test('cancels a scheduled reconnect on disconnect', async () => {
-  const { disconnect, getSocket, sockets } = await connect();
+  const { disconnect, getSocket, sockets } = await connectSocket();
   getSocket().listener.onClose(ABNORMAL_CLOSE_CODE);
 
   disconnect();
@@ -79,7 +79,7 @@ test('cancels a scheduled reconnect on disconnect', async () => {
 });
 
 test('ends the first gap at the start of the handshake', async () => {
-  const { getSocket, listener } = await connect();
+  const { getSocket, listener } = await connectSocket();
   const startTimeMs = Date.now();
   jest.advanceTimersByTime(500);
 
@@ -89,7 +89,7 @@ test('ends the first gap at the start of the handshake', async () => {
 });
 
 test('ends a later gap at its message', async () => {
-  const { getSocket, listener } = await connect();
+  const { getSocket, listener } = await connectSocket();
   getSocket().receiveKind('subscribed');
   jest.advanceTimersByTime(500);
 

@@ -51,11 +51,11 @@ export function connectLiveSocket(
     if (code === UNAUTHENTICATED_CLOSE_CODE) {
       listener.onSessionEnded();
     } else {
-      reconnectTimeoutId = setTimeout(connect, computeReconnectDelayMs(failureCount++));
+      reconnectTimeoutId = setTimeout(connectSocket, computeReconnectDelayMs(failureCount++));
     }
   }
 
-  function connect() {
+  function connectSocket() {
     handshakeStartMs = Date.now();
     socket = openSocket(`${apiUrl.replace(/^http/, 'ws')}/live`, {
       onOpen: () => socket.sendText(token),
@@ -64,7 +64,7 @@ export function connectLiveSocket(
     });
   }
 
-  connect();
+  connectSocket();
   return () => {
     clearTimeout(reconnectTimeoutId);
     socket.close();

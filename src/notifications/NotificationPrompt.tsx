@@ -46,16 +46,16 @@ export function NotificationPrompt() {
   const isAnswered = usePreference('isNotificationPromptAnswered');
   const updatePreferences = useUpdatePreferences();
   const isQueuePaused = useUploadStore((state) => state.pauseReason !== null);
-  const isDue = useHasSavedPhoto() && status === 'requestable' && !isAnswered;
+  const shouldPrompt = useHasSavedPhoto() && status === 'requestable' && !isAnswered;
 
   useEffect(() => {
-    if (!isDue) {
+    if (!shouldPrompt) {
       return undefined;
     }
     const openOnIdleRoute = () => canInterruptRoute(isQueuePaused) && open();
     openOnIdleRoute();
     return navigationRef.addListener('state', openOnIdleRoute);
-  }, [isDue, isQueuePaused, open]);
+  }, [shouldPrompt, isQueuePaused, open]);
 
   function closePrompt() {
     close();

@@ -4,7 +4,7 @@ import { formatHandle } from '../lib/format';
 import { APP_LINK_PREFIX, linkPaths } from '../navigation/links';
 import type { LocalNotification } from '../services/notifications';
 
-/** More messages of one kind become a summary, so that a week away does not ring fifty times. */
+/** More messages of one kind become a single summary notification. */
 const MAX_SEPARATE_COUNT = 3;
 
 const SUBJECT_PATHS: Record<NotificationKind, (subjectId: string) => string> = {

@@ -92,7 +92,8 @@ async function runSync(services: Services): Promise<void> {
 
 /** Displays and acknowledges the waiting messages. Runs never overlap, and it never rejects. */
 export function syncNotifications(services: Services): Promise<void> {
-  const run = runnersByServices.get(services) ?? createSerialRunner(() => runSync(services));
-  runnersByServices.set(services, run);
-  return run();
+  const runSerially =
+    runnersByServices.get(services) ?? createSerialRunner(() => runSync(services));
+  runnersByServices.set(services, runSerially);
+  return runSerially();
 }

@@ -25,9 +25,9 @@ interface ExploreMapProps extends Pick<BaseMapProps, 'ref' | 'camera' | 'onRegio
 
 /** Rounded to about 10 m, so that GPS jitter does not re-render the map. */
 function useUserPosition(): Position | null {
-  const round = (degrees: number) => Number(degrees.toFixed(4));
+  const roundDegrees = (degrees: number) => Number(degrees.toFixed(4));
   return useLocationStore(
-    useShallow(({ fix }) => fix && { lat: round(fix.lat), lng: round(fix.lng) }),
+    useShallow(({ fix }) => fix && { lat: roundDegrees(fix.lat), lng: roundDegrees(fix.lng) }),
   );
 }
 

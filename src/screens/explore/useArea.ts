@@ -11,10 +11,10 @@ import { useServices } from '../../services/ServicesContext';
 import { type ListedFramie, mergeFramies, useQueuedListedFramies } from '../framie/listedFramie';
 
 /** How long an empty state outlasts a pan, so that it does not blink between empty areas. */
-const EMPTY_STATE_GRACE_MS = 500;
+const EMPTY_STATE_DEBOUNCE_MS = 500;
 
 export interface Area {
-  /** In any status: the device's cache stands in until the server answers. */
+  /** In any status: they come from the device's cache until the server answers. */
   framies: ListedFramie[];
   isTruncated: boolean;
   status: 'loading' | 'loaded' | 'offline' | 'failed';
@@ -29,7 +29,7 @@ export function useArea(bounds: Bounds | null, category: Category | null): Area 
   const queuedFramies = useQueuedListedFramies();
   const pendingMatches = usePendingMatches();
   const response = query.isPlaceholderData ? undefined : query.data;
-  const [isResponseOverdue] = useDebounce(response === undefined, EMPTY_STATE_GRACE_MS);
+  const [isResponseOverdue] = useDebounce(response === undefined, EMPTY_STATE_DEBOUNCE_MS);
 
   const framies = useMemo(() => {
     if (!bounds) {

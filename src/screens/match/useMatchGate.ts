@@ -21,12 +21,12 @@ function useRerenderOnExpiry(fix: LocationFix | null): void {
 
 function useArrivalHaptic(state: MatchGate['state']): void {
   const { haptics } = useServices();
-  const wasOutside = useRef(false);
+  const wasOutOfRange = useRef(false);
   useEffect(() => {
     if (state === 'too_far') {
-      wasOutside.current = true;
-    } else if (state === 'in_range' && wasOutside.current) {
-      wasOutside.current = false;
+      wasOutOfRange.current = true;
+    } else if (state === 'in_range' && wasOutOfRange.current) {
+      wasOutOfRange.current = false;
       haptics.playFeedback('tap');
     }
   }, [haptics, state]);

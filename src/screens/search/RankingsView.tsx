@@ -74,7 +74,7 @@ export function RankingsView({ onFindPeople }: { onFindPeople(): void }) {
     [rankings],
   );
   const hasPodium = podiumEntries.length > 0;
-  const followsNobody = isFollowingOnly && rankings?.items.length === 1;
+  const isViewerOnlyEntry = isFollowingOnly && rankings?.items.length === 1;
 
   const header = (
     <View style={styles.header}>
@@ -100,7 +100,7 @@ export function RankingsView({ onFindPeople }: { onFindPeople(): void }) {
           onPress={() => setIsFollowingOnly(!isFollowingOnly)}
         />
       </View>
-      {followsNobody && (
+      {isViewerOnlyEntry && (
         <Banner
           tone="primary"
           icon={Users}

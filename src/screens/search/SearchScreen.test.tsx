@@ -57,8 +57,9 @@ test('sends one trimmed request for a burst of typing', async () => {
 });
 
 test('cancels the request of an earlier text', async () => {
-  const respond = ({ query }: RecordedRequest) => (query.q === 'at' ? ATLAS_PAGE : neverRespond());
-  const { api } = await openSearch({ api: { 'GET /search/users': respond } });
+  const handleSearchRequest = ({ query }: RecordedRequest) =>
+    query.q === 'at' ? ATLAS_PAGE : neverRespond();
+  const { api } = await openSearch({ api: { 'GET /search/users': handleSearchRequest } });
   enterText('a');
   await waitFor(() => expect(api.getRequests('GET /search/users')).toHaveLength(1));
 
@@ -70,8 +71,9 @@ test('cancels the request of an earlier text', async () => {
 
 test('loads the next page at the end of the list', async () => {
   const firstPage = { items: [createUser('nomad')], nextCursor: 'page-2' };
-  const respond = ({ query }: RecordedRequest) => (query.cursor ? ATLAS_PAGE : firstPage);
-  await openSearch({ api: { 'GET /search/users': respond } });
+  const handleSearchRequest = ({ query }: RecordedRequest) =>
+    query.cursor ? ATLAS_PAGE : firstPage;
+  await openSearch({ api: { 'GET /search/users': handleSearchRequest } });
   enterText('a');
 
   fireEvent(await screen.findByText('@nomad'), 'endReached');

@@ -38,7 +38,7 @@ export function DraftView({ adventure }: { adventure: OwnAdventure }) {
   const openAddStops = () => navigation.navigate('AddStops', { adventureId });
 
   // Starting unmounts this view, which would drop the callbacks of `mutate`.
-  async function startWalking() {
+  async function startAdventure() {
     const rewards = await start.mutateAsync(adventureId);
     if (rewards.completedAdventures.length > 0) {
       navigation.navigate('Completion', { adventureId, rewards });
@@ -89,7 +89,7 @@ export function DraftView({ adventure }: { adventure: OwnAdventure }) {
           isDisabled={missingStopCount > 0}
           // Starting freezes the stops, so it waits for an edit that is still being saved.
           isLoading={start.isPending || draft.isSaving}
-          onPress={() => startWalking().catch(showErrorToast)}
+          onPress={() => startAdventure().catch(showErrorToast)}
           style={styles.start}
         />
       </ScreenFooter>

@@ -27,16 +27,16 @@ export function useDisplayedFramie(framieId: string): {
   const queuedFramie = upload && toListedFramie(upload);
   const query = useFramie(framieId, { isEnabled: !queuedFramie?.uploadStatus });
   const cachedFramie = useMemo(() => findCachedFramie(database, framieId), [database, framieId]);
-  const isGone = !upload && hasErrorCode(query.error, 'framie_not_found');
+  const isNotFound = !upload && hasErrorCode(query.error, 'framie_not_found');
 
   useEffect(() => {
-    if (isGone) {
+    if (isNotFound) {
       evictFramie(database, framieId);
     }
-  }, [database, framieId, isGone]);
+  }, [database, framieId, isNotFound]);
 
   const framie: DisplayedFramie | null = query.data ?? queuedFramie ?? cachedFramie;
-  if (!framie || isGone) {
+  if (!framie || isNotFound) {
     // An accepted upload leaves the queue only after its framie has loaded.
     return { framie: null, query, isDiscarded: wasQueued };
   }

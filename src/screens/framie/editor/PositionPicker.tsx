@@ -40,7 +40,7 @@ export function PositionPicker({ initialPosition, pin, onConfirm, onClose }: Pos
   const fix = useLocationFix();
   const mapRef = useRef<BaseMapHandle>(null);
   const [region, setRegion] = useState<MapRegion | null>(null);
-  const isTooFarOut = region !== null && region.zoom < MIN_PLACEMENT_ZOOM;
+  const isBelowMinZoom = region !== null && region.zoom < MIN_PLACEMENT_ZOOM;
   const center = initialPosition ?? fix;
 
   return (
@@ -77,7 +77,7 @@ export function PositionPicker({ initialPosition, pin, onConfirm, onClose }: Pos
         <ScreenFooter style={styles.footer}>
           <View style={styles.texts}>
             <Headline variant="title">{t('position.pickerTitle')}</Headline>
-            {region && !isTooFarOut ? (
+            {region && !isBelowMinZoom ? (
               <PlaceLabelText position={region.center} color="textSecondary" numberOfLines={1} />
             ) : (
               <Text color="textSecondary" numberOfLines={1}>
@@ -87,7 +87,7 @@ export function PositionPicker({ initialPosition, pin, onConfirm, onClose }: Pos
           </View>
           <Button
             label={t('position.confirm')}
-            isDisabled={region === null || isTooFarOut}
+            isDisabled={region === null || isBelowMinZoom}
             onPress={() => region && onConfirm(region.center)}
           />
         </ScreenFooter>
