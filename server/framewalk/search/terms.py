@@ -1,6 +1,7 @@
 import unicodedata
 
 TRIGRAM_LENGTH = 3
+SENTENCE_PUNCTUATION = ',.;:!?()"“”«»、。'
 
 
 def split_terms(query: str) -> list[str]:
@@ -14,7 +15,13 @@ def split_terms(query: str) -> list[str]:
             terms[-1] += f" {word}"
         else:
             terms.append(word)
-    return terms
+    return [_strip_punctuation(term) for term in terms]
+
+
+def _strip_punctuation(term: str) -> str:
+    """Return `term` without surrounding punctuation, unless only a fragment would remain."""
+    stripped_term = term.strip(SENTENCE_PUNCTUATION + " ")
+    return term if not stripped_term or _is_fragment(stripped_term) else stripped_term
 
 
 def _is_fragment(word: str) -> bool:

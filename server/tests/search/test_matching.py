@@ -28,6 +28,9 @@ async def search_titles(client, query):
     [
         ("Château d’If", "CHATEAU D'IF"),
         ("Cafe Central", "  café  "),
+        ("Cafe Central", "central, café."),
+        ("Cafe Central", "“Cafe Central”"),
+        ("Old St. Paul’s", "st. paul"),
         ("Große Straße", "strasse"),
         ("Pont du Gard", "p"),
         ("Pont du Gard", "ga"),
