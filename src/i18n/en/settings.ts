@@ -29,7 +29,7 @@ export const settings = {
   photos: {
     title: 'Photos',
     wifiOnly: 'Wi-Fi only',
-    wifiOnlyDescription: 'Uploads wait for Wi-Fi',
+    wifiOnlyDescription: 'Saves mobile data',
     uploads: 'Uploads',
     pendingCount_zero: 'Everything is uploaded',
     pendingCount_one: '{{count}} photo isn’t uploaded yet',
