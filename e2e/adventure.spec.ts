@@ -1,7 +1,7 @@
 import { getAdventure, updateAdventure } from '../src/api/generated';
 import type { Position } from '../src/lib/geo';
 import { expect, offsetPosition, test, type TestUser } from './support';
-import { waitUntilDraggable } from './support/sortable';
+import { waitUntilDraggable } from './support/gestures';
 
 const TITLES = ['Old mill', 'Water tower', 'Town hall'];
 

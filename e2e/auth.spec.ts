@@ -2,12 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { getCurrentUser, type SignInRequest, signOut } from '../src/api/generated';
 import { createCredentials, expect, getButton, test, TestUser, waitForMailLink } from './support';
+import { fillCredentials, signIn } from './support/steps';
 
-const getExploreTab = (page: Page) => page.getByRole('tab', { name: 'Explore' });
-
-async function fillCredentials(page: Page, { email, password }: SignInRequest) {
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
+function getExploreTab(page: Page) {
+  return page.getByRole('tab', { name: 'Explore' });
 }
 
 async function signUp(page: Page, credentials: SignInRequest) {
@@ -58,8 +56,7 @@ test('a wrong password is refused inline', async ({ device, page }) => {
   const { credentials } = await TestUser.create();
   await device.launchApp();
 
-  await fillCredentials(page, { ...credentials, password: 'wrong password' });
-  await getButton(page, 'Sign in').click();
+  await signIn(page, { ...credentials, password: 'wrong password' });
 
   await expect(page.getByRole('alert')).toHaveText('That email and password don’t match.');
 });
@@ -67,8 +64,7 @@ test('a wrong password is refused inline', async ({ device, page }) => {
 test('a session survives an offline restart', async ({ device, page }) => {
   const { credentials } = await TestUser.create();
   await device.launchApp();
-  await fillCredentials(page, credentials);
-  await getButton(page, 'Sign in').click();
+  await signIn(page, credentials);
   await expect(getExploreTab(page)).toBeVisible();
 
   await device.configure({ connectivity: 'offline' });

@@ -2,8 +2,9 @@ import type { Locator, Page } from '@playwright/test';
 
 import { getCollection, listCollections } from '../src/api/generated';
 import { API_URL, expect, getButton, test, TestUser } from './support';
-import { createCompletedAdventure, createFilledCollection } from './support/collections';
-import { waitUntilDraggable } from './support/sortable';
+import { createFilledCollection, openCollectionEditor } from './support/collections';
+import { waitUntilDraggable, waitUntilTouchable } from './support/gestures';
+import { signIn } from './support/steps';
 
 const JPEG_SIGNATURE = 'ffd8ff';
 
@@ -13,12 +14,10 @@ async function getWidth(locator: Locator) {
 
 test('a shared link opens the collection after sign-in', async ({ device, origin, page }) => {
   const collection = await createFilledCollection(await TestUser.create(), origin, 'public');
-  const { email, password } = (await TestUser.create()).credentials;
+  const { credentials } = await TestUser.create();
   await device.launchApp(`framewalk://c/${collection.shareSlug}`);
 
-  await page.getByLabel('Email', { exact: true }).fill(email);
-  await page.getByLabel('Password', { exact: true }).fill(password);
-  await getButton(page, 'Sign in').click();
+  await signIn(page, credentials);
 
   await expect(page.getByRole('heading', { name: collection.title })).toBeVisible();
 });
@@ -67,6 +66,22 @@ test('a collection is shared as a JPEG poster', async ({ device, origin, page, u
   expect((await device.readFile(poster.url)).toString('hex', 0, 3)).toBe(JPEG_SIGNATURE);
 });
 
+test('a completed album leads to the collection made from it', async ({
+  device,
+  origin,
+  page,
+  user,
+}) => {
+  await openCollectionEditor(device, user, origin);
+  await page.getByLabel('Title').fill('Old stones');
+  await getButton(page, 'Save collection').click();
+  await getButton(page, 'Back').click();
+
+  await getButton(page, 'View collection').click();
+
+  await expect(page.getByRole('heading', { name: 'Old stones' })).toBeVisible();
+});
+
 test('dragging a photo changes the saved order', async ({ device, origin, page, user }) => {
   const collection = await createFilledCollection(user, origin, 'private');
   await device.launchApp(`framewalk://c/${collection.shareSlug}`);
@@ -104,9 +119,7 @@ test('saving again after a lost response creates one collection with the latest 
   page,
   user,
 }) => {
-  const { adventure } = await createCompletedAdventure(user, origin);
-  await device.launchApp(`framewalk://a/${adventure.id}`);
-  await getButton(page, 'Make a collection').click();
+  await openCollectionEditor(device, user, origin);
   await page.getByRole('switch', { name: 'Public' }).click();
   await page.route(
     `${API_URL}/collections`,
@@ -135,6 +148,7 @@ test.describe('photo viewer', () => {
     await device.launchApp(`framewalk://c/${collection.shareSlug}`);
     await page.getByRole('button', { name: 'Stone bridge' }).click();
     await page.getByRole('img', { name: 'Stone bridge' }).locator('img').waitFor();
+    await waitUntilTouchable(page);
   });
 
   /**
@@ -165,6 +179,13 @@ test.describe('photo viewer', () => {
     await dragPointer(page, { ...CENTER, x: 370 }, { ...CENTER, x: 20 });
 
     await expect(page.getByText('2 of 3')).toBeVisible();
+  });
+
+  test('a screen reader finds only the current photo', async ({ page }) => {
+    await getButton(page, 'Next photo').click();
+
+    await expect(page.getByRole('img', { name: 'Cliff village' })).toBeVisible();
+    await expect(page.getByRole('img', { name: /Stone bridge|Roman arena/ })).toHaveCount(0);
   });
 
   test('a double tap zooms in', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { followUser, listNotifications, signOut } from '../src/api/generated';
 import { type Device, expect, test, TestUser } from './support';
-import { launchWithLiveUpdates, openSettings } from './support/settings';
+import { launchWithLiveUpdates } from './support/liveUpdates';
+import { openSettings } from './support/steps';
 
 async function getNotifications(device: Device) {
   return (await device.getActivity()).notifications;

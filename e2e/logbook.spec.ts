@@ -1,5 +1,6 @@
 import { expect, test } from './support';
-import { createFilledCollection, openLogbook } from './support/collections';
+import { createFilledCollection } from './support/collections';
+import { openLogbook } from './support/steps';
 
 const TOKYO = { lat: 35.7148, lng: 139.7967 };
 

@@ -1,14 +1,16 @@
+import type { Page } from '@playwright/test';
+
 import { listMatches } from '../src/api/generated';
 import { expect, offsetPosition, test } from './support';
+import { openLogbook, submitMatchPhoto } from './support/steps';
 
-async function submitPhoto(page) {
+async function matchOpenFramie(page: Page) {
   await page.getByRole('button', { name: 'Match', exact: true }).click();
-  await page.getByRole('button', { name: 'Take photo' }).click();
-  await page.getByRole('button', { name: 'Use photo' }).click();
+  await submitMatchPhoto(page);
 }
 
 /** Waits for the three adventure lists, the profile, both match lists and the logbook summary. */
-async function waitForPrefetch(page) {
+async function waitForPrefetch(page: Page) {
   await page.getByRole('tab', { name: 'Explore' }).waitFor();
   const sql = `SELECT 1 FROM cached_query WHERE operation IN
     ('listAdventures', 'getUserProfile', 'listMatches', 'getLogbookSummary')`;
@@ -37,8 +39,7 @@ test('starts in flight mode with adventures and a logbook that were never opened
 
   await page.getByRole('tab', { name: 'Adventures' }).click();
   await expect(page.getByText('River walk')).toBeVisible();
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: /Logbook/ }).click();
+  await openLogbook(page);
   await expect(page.getByRole('button', { name: /Old mill/ })).toBeVisible();
 });
 
@@ -60,7 +61,7 @@ test('a match whose response is lost is stored once and shows its original rewar
   );
   await device.launchApp(`framewalk://f/${mill.id}`);
 
-  await submitPhoto(page);
+  await matchOpenFramie(page);
 
   await expect(page.getByRole('status')).toContainText('+20');
   expect(await user.getPointsTotal()).toBe(pointsBefore + 20);
@@ -79,7 +80,7 @@ test.describe('in Tokyo', () => {
     const mill = await user.createFramie(origin);
     await device.launchApp(`framewalk://f/${mill.id}`);
 
-    await submitPhoto(page);
+    await matchOpenFramie(page);
 
     await expect(page.getByRole('status')).toContainText('+20');
     const { data } = await listMatches({ client: user.client });

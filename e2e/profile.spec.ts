@@ -1,19 +1,13 @@
-import type { Page } from '@playwright/test';
-
 import { followUser, getUserProfile } from '../src/api/generated';
 import { expect, test, TestUser } from './support';
-
-async function searchUser(page: Page, { handle }: TestUser) {
-  await page.getByRole('tab', { name: 'Search' }).click();
-  await page.getByRole('searchbox', { name: 'Search', exact: true }).fill(`@${handle}`);
-}
+import { submitSearch } from './support/steps';
 
 test('lists a user followed from Search on the profile', async ({ device, page, user: _user }) => {
-  const friend = await TestUser.create({ displayName: 'Ada Lovelace' });
+  const followee = await TestUser.create({ displayName: 'Ada Lovelace' });
   await device.launchApp();
-  await searchUser(page, friend);
+  await submitSearch(page, 'Users', `@${followee.handle}`);
 
-  await page.getByRole('button', { name: `Follow @${friend.handle}` }).click();
+  await page.getByRole('button', { name: `Follow @${followee.handle}` }).click();
 
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: '1 following' }).click();
@@ -29,10 +23,10 @@ test('blocks a user, then unblocks them without restoring the follow', async ({
   page,
   user,
 }) => {
-  const stranger = await TestUser.create();
-  const handle = `@${stranger.handle}`;
-  await followUser({ client: user.client, path: { user_id: stranger.id } });
-  await device.launchApp(`framewalk://u/${stranger.id}`);
+  const blockedUser = await TestUser.create();
+  const handle = `@${blockedUser.handle}`;
+  await followUser({ client: user.client, path: { user_id: blockedUser.id } });
+  await device.launchApp(`framewalk://u/${blockedUser.id}`);
 
   await page.getByRole('button', { name: 'More options' }).click();
   await page.getByRole('button', { name: 'Block' }).click();
@@ -44,7 +38,7 @@ test('blocks a user, then unblocks them without restoring the follow', async ({
   const unblockSheet = page.getByRole('dialog', { name: `Unblock ${handle}?` });
   await unblockSheet.getByRole('button', { name: 'Unblock' }).click();
   await expect(page.getByRole('button', { name: `Follow ${handle}` })).toBeVisible();
-  const { data } = await getUserProfile({ client: user.client, path: { user_id: stranger.id } });
+  const { data } = await getUserProfile({ client: user.client, path: { user_id: blockedUser.id } });
   expect(data).toMatchObject({ isBlocked: false, isFollowing: false });
 });
 

@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { openSettings } from './support/settings';
+import { openSettings } from './support/steps';
 
 test('an export reaches the share sheet as a ZIP file', async ({ device, origin, page, user }) => {
   await user.createMatch(await user.createFramie(origin));

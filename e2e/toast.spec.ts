@@ -1,7 +1,7 @@
 import { expect, test } from './support';
 
-test('shows a toast between the title and the footer', async ({ device, page, user }) => {
-  const framie = await user.createFramie({ title: 'Old mill' });
+test('shows a toast between the title and the footer', async ({ device, origin, page, user }) => {
+  const framie = await user.createFramie({ ...origin, title: 'Old mill' });
   await device.launchApp(`framewalk://f/${framie.id}`);
   const footerBox = await page.getByRole('button', { name: 'Add to adventure' }).boundingBox();
   const titleBox = await page.getByRole('heading', { name: 'Old mill' }).boundingBox();

@@ -1,4 +1,5 @@
 import { expect, offsetPosition, test } from '../support';
+import { createActiveAdventure } from '../support/adventures';
 
 test('500 m from a stop, capture is disabled and the distance is shown', async ({
   device,
@@ -6,13 +7,8 @@ test('500 m from a stop, capture is disabled and the distance is shown', async (
   page,
   user,
 }) => {
-  const mill = await user.createFramie({
-    ...offsetPosition(origin, { northM: 500 }),
-    title: 'Old mill',
-  });
-  const tower = await user.createFramie(offsetPosition(origin, { eastM: 900 }));
-  const adventure = await user.createAdventure([mill, tower], { isStarted: true });
-  await device.launchApp(`framewalk://a/${adventure.id}`);
+  const { link } = await createActiveAdventure(user, offsetPosition(origin, { northM: 500 }));
+  await device.launchApp(link);
 
   await page.getByRole('button', { name: 'Match Old mill' }).click();
 

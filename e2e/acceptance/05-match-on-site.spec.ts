@@ -1,4 +1,6 @@
 import { expect, offsetPosition, test } from '../support';
+import { createActiveAdventure } from '../support/adventures';
+import { submitMatchPhoto } from '../support/steps';
 
 test('a match within 100 m fills the slot, shows +20 and makes progress 1/2', async ({
   device,
@@ -6,19 +8,13 @@ test('a match within 100 m fills the slot, shows +20 and makes progress 1/2', as
   page,
   user,
 }) => {
-  const mill = await user.createFramie({
-    ...offsetPosition(origin, { northM: 90 }),
-    title: 'Old mill',
-  });
-  const tower = await user.createFramie(offsetPosition(origin, { eastM: 900 }));
-  const adventure = await user.createAdventure([mill, tower], { isStarted: true });
+  const { link } = await createActiveAdventure(user, offsetPosition(origin, { northM: 90 }));
   const pointsBefore = await user.getPointsTotal();
-  await device.launchApp(`framewalk://a/${adventure.id}`);
+  await device.launchApp(link);
 
   await page.getByRole('button', { name: 'Match Old mill' }).click();
   await expect(page.getByText('You’re here · 90 m')).toBeVisible();
-  await page.getByRole('button', { name: 'Take photo' }).click();
-  await page.getByRole('button', { name: 'Use photo' }).click();
+  await submitMatchPhoto(page);
 
   await expect(page.getByRole('status')).toContainText('+20');
   await expect(page.getByRole('button', { name: 'Old mill, matched' })).toBeVisible();

@@ -1,4 +1,6 @@
-import { expect, offsetPosition, test } from '../support';
+import { expect, test } from '../support';
+import { createActiveAdventure } from '../support/adventures';
+import { submitMatchPhoto } from '../support/steps';
 
 test('matching the last stop completes the adventure, pays 60 and awards the medal', async ({
   device,
@@ -6,20 +8,17 @@ test('matching the last stop completes the adventure, pays 60 and awards the med
   page,
   user,
 }) => {
-  const mill = await user.createFramie({ ...offsetPosition(origin, { northM: 400 }) });
-  const tower = await user.createFramie({ ...origin, title: 'Water tower' });
-  const adventure = await user.createAdventure([mill, tower], { isStarted: true });
-  await user.createMatch(mill);
+  const { link, tower } = await createActiveAdventure(user, origin);
+  await user.createMatch(tower);
   const pointsBefore = await user.getPointsTotal();
-  await device.launchApp(`framewalk://a/${adventure.id}`);
+  await device.launchApp(link);
   await expect(page.getByText('1/2')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Match Water tower' }).click();
-  await page.getByRole('button', { name: 'Take photo' }).click();
-  await page.getByRole('button', { name: 'Use photo' }).click();
+  await page.getByRole('button', { name: 'Match Old mill' }).click();
+  await submitMatchPhoto(page);
 
   await expect(page.getByRole('heading', { name: 'Album complete' })).toBeVisible();
-  await expect(page.getByText('Water tower matched+20')).toBeVisible();
+  await expect(page.getByText('Old mill matched+20')).toBeVisible();
   await expect(page.getByText('Adventure completed+60')).toBeVisible();
   await expect(page.getByText('new medalAlbum complete')).toBeVisible();
   expect(await user.getPointsTotal()).toBe(pointsBefore + 20 + 60);

@@ -1,24 +1,17 @@
 import { listMatches } from '../../src/api/generated';
-import { expect, offsetPosition, test } from '../support';
+import { type Device, expect, test } from '../support';
+import { createActiveAdventure } from '../support/adventures';
+import { submitMatchPhoto } from '../support/steps';
 
-const UPLOAD_DEADLINE_MS = 60_000;
+const UPLOAD_TIMEOUT_MS = 60_000;
 
-/** An active adventure whose stop "Old mill" is in range. */
-async function createAdventure(user, origin) {
-  const mill = await user.createFramie({ ...origin, title: 'Old mill' });
-  const tower = await user.createFramie(offsetPosition(origin, { eastM: 900 }));
-  const { id } = await user.createAdventure([mill, tower], { isStarted: true });
-  return { link: `framewalk://a/${id}`, tower };
-}
-
-async function matchOffline(device, link) {
+async function matchOffline(device: Device, link: string) {
   const { page } = device;
   await device.launchApp(link);
   await page.getByText('Available offline').waitFor();
   await device.configure({ connectivity: 'offline' });
   await page.getByRole('button', { name: 'Match Old mill' }).click();
-  await page.getByRole('button', { name: 'Take photo' }).click();
-  await page.getByRole('button', { name: 'Use photo' }).click();
+  await submitMatchPhoto(page);
   await page.getByRole('button', { name: 'Old mill, pending' }).waitFor();
 }
 
@@ -28,7 +21,7 @@ test('an offline match stays pending through a restart, then uploads once and pa
   page,
   user,
 }) => {
-  const { link } = await createAdventure(user, origin);
+  const { link } = await createActiveAdventure(user, origin);
   const pointsBefore = await user.getPointsTotal();
   await matchOffline(device, link);
 
@@ -38,7 +31,7 @@ test('an offline match stays pending through a restart, then uploads once and pa
   expect(await user.getPointsTotal()).toBe(pointsBefore);
 
   await device.configure({ connectivity: 'cellular' });
-  await expect(page.getByRole('status')).toContainText('+20', { timeout: UPLOAD_DEADLINE_MS });
+  await expect(page.getByRole('status')).toContainText('+20', { timeout: UPLOAD_TIMEOUT_MS });
   await expect(page.getByRole('button', { name: 'Old mill, matched' })).toBeVisible();
   await expect(page.getByText('1/2', { exact: true })).toBeVisible();
   expect(await user.getPointsTotal()).toBe(pointsBefore + 20);
@@ -51,7 +44,7 @@ test('a last stop that uploads in a later launch still shows Completion', async 
   page,
   user,
 }) => {
-  const { link, tower } = await createAdventure(user, origin);
+  const { link, tower } = await createActiveAdventure(user, origin);
   await user.createMatch(tower);
   await matchOffline(device, link);
 
@@ -60,7 +53,7 @@ test('a last stop that uploads in a later launch still shows Completion', async 
   await device.configure({ connectivity: 'wifi' });
 
   await expect(page.getByRole('heading', { name: 'Album complete' })).toBeVisible({
-    timeout: UPLOAD_DEADLINE_MS,
+    timeout: UPLOAD_TIMEOUT_MS,
   });
   await expect(page.getByText('Adventure completed+60')).toBeVisible();
 });

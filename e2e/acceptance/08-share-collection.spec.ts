@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
-import { createCompletedAdventure, searchCollections } from '../support/collections';
+import { openCollectionEditor } from '../support/collections';
+import { submitSearch } from '../support/steps';
 
 test('a second user finds a public collection made from a completed adventure', async ({
   device,
@@ -9,11 +10,9 @@ test('a second user finds a public collection made from a completed adventure', 
   page,
   user,
 }) => {
-  const { adventure } = await createCompletedAdventure(user, origin);
   const title = `Stones of ${user.handle}`;
-  await device.launchApp(`framewalk://a/${adventure.id}`);
+  await openCollectionEditor(device, user, origin);
 
-  await page.getByRole('button', { name: 'Make a collection' }).click();
   await expect(page.getByRole('button', { name: 'Roman arena, photo 3 of 3' })).toBeVisible();
   await page.getByLabel('Title').fill(title);
   await page.getByRole('switch', { name: 'Public' }).click();
@@ -23,7 +22,7 @@ test('a second user finds a public collection made from a completed adventure', 
 
   const otherPage = otherDevice.page;
   await otherDevice.launchApp();
-  await searchCollections(otherPage, title);
+  await submitSearch(otherPage, 'Collections', title);
   await otherPage.getByRole('button', { name: title }).click();
 
   await expect(otherPage.getByRole('heading', { name: title })).toBeVisible();

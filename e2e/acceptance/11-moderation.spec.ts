@@ -1,7 +1,7 @@
-import { expect, test } from '../support';
+import { expect, test, TestUser } from '../support';
+import { launchWithLiveUpdates } from '../support/liveUpdates';
 import { grantModeratorRole } from '../support/moderators';
-import { launchWithLiveUpdates, openSettings } from '../support/settings';
-import { TestUser } from '../support/TestUser';
+import { openSettings } from '../support/steps';
 
 test('a reported framie that a moderator hides leaves another user’s Explore and search', async ({
   device,

@@ -1,21 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import { createCollection, updateAdventure } from '../../src/api/generated';
 import { expect, offsetPosition, test } from '../support';
-import { openSettings } from '../support/settings';
+import { openSettings, type SearchSegment, signIn, submitSearch } from '../support/steps';
 
-const SEARCH_SEGMENTS = ['Users', 'Adventures', 'Collections'];
-
-async function searchFor(page: Page, text: string) {
-  await page.getByRole('tab', { name: 'Search' }).click();
-  await page.getByRole('searchbox', { name: 'Search', exact: true }).fill(text);
-}
-
-function selectSegment(page: Page, name: string) {
-  return page.getByRole('tablist', { name: 'What to search' }).getByRole('tab', { name }).click();
-}
+const SEARCH_SEGMENTS: SearchSegment[] = ['Users', 'Adventures', 'Collections'];
 
 test('a deleted account cannot sign in, and its public items leave Search', async ({
   device,
@@ -38,9 +27,8 @@ test('a deleted account cannot sign in, and its public items leave Search', asyn
   });
   const viewerPage = otherDevice.page;
   await otherDevice.launchApp();
-  await searchFor(viewerPage, handle);
   for (const segment of SEARCH_SEGMENTS) {
-    await selectSegment(viewerPage, segment);
+    await submitSearch(viewerPage, segment, handle);
     await expect(viewerPage.getByRole('button', { name: handle }).first()).toBeVisible();
   }
 
@@ -51,16 +39,13 @@ test('a deleted account cannot sign in, and its public items leave Search', asyn
   await page.getByRole('button', { name: 'Delete for good' }).click();
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
 
-  await page.getByLabel('Email', { exact: true }).fill(credentials.email);
-  await page.getByLabel('Password', { exact: true }).fill(credentials.password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await signIn(page, credentials);
   await expect(page.getByText('That email and password don’t match.')).toBeVisible();
 
   await otherDevice.launchApp();
   await expect(viewerPage.getByRole('heading', { name: 'No framies here yet' })).toBeVisible();
-  await searchFor(viewerPage, handle);
   for (const segment of SEARCH_SEGMENTS) {
-    await selectSegment(viewerPage, segment);
+    await submitSearch(viewerPage, segment, handle);
     await expect(viewerPage.getByRole('heading', { name: /No results for/ })).toBeVisible();
   }
 });

@@ -1,6 +1,6 @@
 import { API_URL, getButton } from '../support';
-import { openLogbook } from '../support/collections';
 import { test } from '../support/screenshots';
+import { openLogbook } from '../support/steps';
 
 test('timeline, map and match', async ({ captureScreen, device, page, signInAs }) => {
   await signInAs();

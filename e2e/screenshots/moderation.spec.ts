@@ -3,7 +3,7 @@ import type { Route } from '@playwright/test';
 import { createReport, hideTarget, searchFramies } from '../../src/api/generated';
 import { API_URL, type Device, offsetPosition, TestUser } from '../support';
 import { test } from '../support/screenshots';
-import { openSettings } from '../support/settings';
+import { openSettings } from '../support/steps';
 
 const QUEUE_URL = `${API_URL}/moderation/queue*`;
 const LONG_TITLE = 'The very long staircase behind the old customs house by day';

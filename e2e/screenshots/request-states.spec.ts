@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { API_URL, type Device, getButton } from '../support';
 import { test } from '../support/screenshots';
-import { openSettings } from '../support/settings';
+import { openSettings } from '../support/steps';
 
 // No capture shows the map, and an empty area renders faster than Monaco.
 test.use({ origin: { lat: 33, lng: -104 } });

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { blockUser } from '../../src/api/generated';
 import { API_URL, type Device, TestUser } from '../support';
 import { test } from '../support/screenshots';
-import { openSettings } from '../support/settings';
+import { openSettings } from '../support/steps';
 
 const PREFERENCES_URL = `${API_URL}/notifications/preferences`;
 const LONG_NAME = 'Maximiliane von Hohenzollern-Sigmaringen';

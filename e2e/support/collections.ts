@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Page } from '@playwright/test';
-
 import {
   createCollection,
   type CreatedMatch,
@@ -10,10 +8,12 @@ import {
   type Visibility,
 } from '../../src/api/generated';
 import type { Position } from '../../src/lib/geo';
+import type { Device } from './Device';
+import { getButton } from './locators';
 import { offsetPosition } from './positions';
 import type { TestUser } from './TestUser';
 
-const PLACES = [
+const STOPS = [
   { title: 'Stone bridge', photo: 'pont-du-gard.jpg' },
   { title: 'Cliff village', photo: 'rocamadour.jpg' },
   { title: 'Roman arena', photo: 'arles-amphitheatre.jpg' },
@@ -25,7 +25,7 @@ export async function createCompletedAdventure(
   origin: Position,
 ): Promise<{ adventure: OwnAdventure; matches: CreatedMatch[] }> {
   const framies = [];
-  for (const [index, { title }] of PLACES.entries()) {
+  for (const [index, { title }] of STOPS.entries()) {
     framies.push(
       await user.createFramie({ ...offsetPosition(origin, { northM: index * 300 }), title }),
     );
@@ -33,7 +33,7 @@ export async function createCompletedAdventure(
   const adventure = await user.createAdventure(framies, { isStarted: true });
   const matches = [];
   for (const [index, framie] of framies.entries()) {
-    matches.push(await user.createMatch(framie, { photo: PLACES[index]?.photo }));
+    matches.push(await user.createMatch(framie, { photo: STOPS[index]?.photo }));
   }
   return { adventure, matches };
 }
@@ -58,13 +58,13 @@ export async function createFilledCollection(
   return data;
 }
 
-export async function searchCollections(page: Page, text: string): Promise<void> {
-  await page.getByRole('tab', { name: 'Search' }).click();
-  await page.getByRole('searchbox', { name: 'Search', exact: true }).fill(text);
-  await page.getByRole('tab', { name: 'Collections' }).click();
-}
-
-export async function openLogbook(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: /^Logbook/ }).click();
+/** Completes an adventure, then launches the app and opens the editor for its collection. */
+export async function openCollectionEditor(
+  device: Device,
+  user: TestUser,
+  origin: Position,
+): Promise<void> {
+  const { adventure } = await createCompletedAdventure(user, origin);
+  await device.launchApp(`framewalk://a/${adventure.id}`);
+  await getButton(device.page, 'Make a collection').click();
 }
