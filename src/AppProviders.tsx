@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from './api/queryClient';
+import { DoubleTapBlocker } from './components/DoubleTapBlocker';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ToastHost';
 import { i18n } from './i18n';
@@ -24,6 +25,7 @@ function RootView({ children }: { children: ReactNode }) {
         <KeyboardProvider>
           <ErrorBoundary>{children}</ErrorBoundary>
           <ToastHost />
+          <DoubleTapBlocker />
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,8 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useState } from 'react';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
+
+import { blockSecondTap } from './doubleTap';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 
 interface OverlayProps {
   /** Called by Android's back button and VoiceOver's escape gesture. */
@@ -15,6 +18,7 @@ export function Overlay({ onRequestClose, children }: OverlayProps) {
   const isFocused = useIsFocused();
   // A covered screen can open one too, to confirm its own removal from the stack.
   const [wasOpenedInFocus] = useState(isFocused);
+  useLayoutEffect(blockSecondTap, []);
   if (wasOpenedInFocus && !isFocused) {
     return null;
   }
@@ -27,6 +31,7 @@ export function Overlay({ onRequestClose, children }: OverlayProps) {
       style={StyleSheet.absoluteFill}
     >
       {children}
+      <DoubleTapBlocker />
     </GestureHandlerRootView>
   );
   // An iOS Modal is a view controller: while it closes, no other modal or picker can open.

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
+import { blockSecondTap } from '../components/doubleTap';
 import { adventureRoutes } from '../screens/adventure/routes';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { authRoutes } from '../screens/auth/routes';
@@ -41,7 +42,10 @@ export function RootNavigator({ status }: { status: SessionStatus }) {
   useResumeAccountDeletions();
   return (
     <NavigationContainer ref={navigationRef} theme={theme} onReady={() => setIsReady(true)}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ focus: blockSecondTap }}
+      >
         {status === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {status === 'needsProfile' && (
           <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
