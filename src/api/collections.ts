@@ -28,6 +28,7 @@ const DEPENDENT_OPERATION_IDS: OperationId[] = [
   'getMatch',
   'getUserProfile',
   'listCollections',
+  'listPointEvents',
   'listUserCollections',
   'searchCollections',
 ];
