@@ -39,7 +39,7 @@ export function Illustration({
   );
 }
 
-interface EmptyStateProps extends IllustrationProps {
+export interface EmptyStateProps extends IllustrationProps {
   title: string;
   message?: string;
   action?: Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'variant' | 'isLoading'>;

@@ -8,7 +8,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { isNotFoundError } from '../api/ApiError';
 import { getErrorMessage } from '../api/errorMessages';
 import { navigationRef } from '../navigation/navigationRef';
-import { EmptyState } from './EmptyState';
+import { AnnouncedEmptyState } from './AnnouncedEmptyState';
 
 interface ErrorStateProps {
   error: unknown;
@@ -20,7 +20,7 @@ export function ErrorState({ error, onRetry, style }: ErrorStateProps) {
   const { t } = useTranslation();
   if (isNotFoundError(error)) {
     return (
-      <EmptyState
+      <AnnouncedEmptyState
         icon={MapPinOff}
         tone="neutral"
         title={t('notFoundState.title')}
@@ -31,7 +31,7 @@ export function ErrorState({ error, onRetry, style }: ErrorStateProps) {
     );
   }
   return (
-    <EmptyState
+    <AnnouncedEmptyState
       icon={TriangleAlert}
       tone="danger"
       title={t('errorState.title')}
@@ -45,7 +45,7 @@ export function ErrorState({ error, onRetry, style }: ErrorStateProps) {
 export function OfflineState({ style }: Pick<ErrorStateProps, 'style'>) {
   const { t } = useTranslation();
   return (
-    <EmptyState
+    <AnnouncedEmptyState
       icon={CloudOff}
       tone="neutral"
       title={t('offlineState.title')}

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createErrorResponse, createNetworkFailure, neverRespond } from '../../dev/testing/FakeApi';
 import { renderWithProviders } from '../../dev/testing/render';
@@ -40,6 +41,17 @@ test('shows the offline state without cached data', async () => {
   await renderWithProviders(<UserName />, { device: { connectivity: 'offline' } });
 
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+});
+
+test('announces a failed request to a screen reader', async () => {
+  await renderWithProviders(<UserName />, { api: { 'GET /me': createNetworkFailure() } });
+
+  await screen.findByRole('button', { name: 'Retry' });
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'That didn’t load',
+    { queue: true },
+  );
 });
 
 test('loads the data on Retry', async () => {

@@ -4,6 +4,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { createStyles, spacing, timings } from '../theme';
 import { PressableScale } from './PressableScale';
+import { getTabAccessibilityProps } from './tabAccessibility';
 import { Text } from './Text';
 
 /** The average of the `label` style at the default text size. */
@@ -53,11 +54,14 @@ export function SegmentedControl<Value extends string>({
       <Animated.View style={[styles.thumbFrame, { width: `${widthPercent}%` }, slideStyle]}>
         <View style={styles.thumb} />
       </Animated.View>
-      {options.map((option) => (
+      {options.map((option, index) => (
         <PressableScale
           key={option.value}
-          role="tab"
-          aria-selected={option.value === value}
+          {...getTabAccessibilityProps({
+            index,
+            tabCount: options.length,
+            isSelected: index === selectedIndex,
+          })}
           onPress={() => onChange(option.value)}
           style={styles.segment}
         >

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+
+import { announceMessage } from '../components/announceMessage';
 
 /** Has the screen reader say `message` when it appears or changes. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
     if (message) {
-      AccessibilityInfo.announceForAccessibility(message);
+      announceMessage(message);
     }
   }, [message]);
 }

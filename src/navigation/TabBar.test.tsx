@@ -15,3 +15,11 @@ test('opens the pressed tab', async () => {
 
   expect(getCurrentRoute().name).toBe('Adventures');
 });
+
+test('tells VoiceOver that a tab is one, and where it is in the bar', async () => {
+  await renderApp();
+
+  const tab = screen.getByRole('tab', { name: 'Adventures' });
+
+  expect(tab).toHaveAccessibilityValue({ text: 'tab, 2 of 4' });
+});

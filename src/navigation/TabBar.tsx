@@ -9,6 +9,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { Icon, type IconComponent } from '../components/Icon';
 import { PressableScale } from '../components/PressableScale';
+import { getTabAccessibilityProps, type TabState } from '../components/tabAccessibility';
 import { TabBarScrim } from '../components/TabBarScrim';
 import { Text } from '../components/Text';
 import { useTabBarOffset } from '../hooks/useBottomClearance';
@@ -27,23 +28,21 @@ const MAX_BAR_WIDTH = 322;
 const BAR_PADDING = 6;
 const PILL_WIDTH = 136;
 
-interface TabProps {
+interface TabProps extends TabState {
   name: keyof TabParamList;
-  isSelected: boolean;
   width: number;
   onPress(): void;
 }
 
-function Tab({ name, isSelected, width, onPress }: TabProps) {
+function Tab({ name, index, tabCount, isSelected, width, onPress }: TabProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const widthStyle = useAnimatedStyle(() => ({ width: withTiming(width, timings.slow) }));
   return (
     <Animated.View style={widthStyle}>
       <PressableScale
-        role="tab"
+        {...getTabAccessibilityProps({ index, tabCount, isSelected })}
         aria-label={t(`tabs.${name}`)}
-        aria-selected={isSelected}
         onPress={onPress}
         style={styles.tab}
       >
@@ -97,6 +96,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           <Tab
             key={route.key}
             name={route.name as keyof TabParamList}
+            index={index}
+            tabCount={state.routes.length}
             isSelected={index === state.index}
             width={index === state.index ? PILL_WIDTH : iconTabWidth}
             onPress={() => selectTab(route)}

@@ -62,6 +62,7 @@ export const collection = {
     photoLabel: '{{title}}, photo {{number}} of {{count}}',
     removeLabel: 'Remove {{title}}',
     makeCover: 'Make it the cover',
+    moved: '{{title}} is now photo {{number}}',
     moveEarlier: 'Move earlier',
     moveLater: 'Move later',
     moveLast: 'Move to the end',

@@ -18,6 +18,7 @@ export const common = {
     view: 'View',
   },
   tabs: { Explore: 'Explore', Adventures: 'Adventures', Search: 'Search', Profile: 'Profile' },
+  tabPosition: 'tab, {{number}} of {{tabCount}}',
   allCategories: 'All',
   categoryLabel: 'Category',
   category: {

@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   createCollectionDetail,
@@ -97,6 +98,18 @@ test('reorders photos without dragging', async () => {
 
   expect(await screen.findByRole('button', { name: 'Place 3, photo 1 of 3' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Place 1, photo 2 of 3' })).toBeOnTheScreen();
+});
+
+test('announces the position of a moved photo without interrupting the screen reader', async () => {
+  await renderExistingEditor();
+
+  await pressButton('Place 1, photo 1 of 3');
+  await pressButton('Move later');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Place 1 is now photo 2',
+    { queue: true },
+  );
 });
 
 test('saves an existing collection without a removed photo', async () => {

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import Sortable, { type SortableGridProps } from 'react-native-sortables';
 
 import { ActionSheet } from '../../components/ActionSheet';
+import { announceMessage } from '../../components/announceMessage';
 import { Icon } from '../../components/Icon';
 import { MediaImage } from '../../components/MediaImage';
 import { PressableScale } from '../../components/PressableScale';
@@ -68,7 +69,10 @@ export function PhotoOrderGrid({ photos, onChange, scrollRef }: PhotoOrderGridPr
   }
 
   function renderMenu(photo: SelectedPhoto, index: number) {
-    const moveTo = (toIndex: number) => () => onChange(movePhoto(photos, photo, toIndex));
+    const moveTo = (toIndex: number) => () => {
+      onChange(movePhoto(photos, photo, toIndex));
+      announceMessage(t('editor.moved', { title: photo.title, number: toIndex + 1 }));
+    };
     const lastIndex = count - 1;
     return (
       <ActionSheet

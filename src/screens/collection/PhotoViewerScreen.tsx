@@ -20,10 +20,6 @@ import { ViewerImage } from './ViewerImage';
 const MAX_SCALE = 4;
 const CLOSE_DISTANCE = 160;
 
-function renderPhoto(photo: ViewerPhoto) {
-  return <ViewerImage photo={photo} />;
-}
-
 export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoViewer'>) {
   const { photos, initialIndex } = route.params;
   const { t } = useTranslation(['collection', 'common']);
@@ -50,6 +46,10 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
     if (Math.abs(translateY) > CLOSE_DISTANCE) {
       scheduleOnRN(closeViewer);
     }
+  }
+
+  function renderPhoto(photo: ViewerPhoto, photoIndex: number) {
+    return <ViewerImage photo={photo} isCurrent={photoIndex === index} />;
   }
 
   function showPhoto(nextIndex: number) {

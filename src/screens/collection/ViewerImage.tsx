@@ -5,11 +5,17 @@ import { fitContainer } from 'react-native-zoom-toolkit';
 import { MediaImage } from '../../components/MediaImage';
 import type { ViewerPhoto } from '../../navigation/types';
 
+interface ViewerImageProps {
+  photo: ViewerPhoto;
+  /** The gallery also mounts the neighbouring photos, which a screen reader must skip. */
+  isCurrent: boolean;
+}
+
 /**
  * Shows the small variant, which is usually cached, until the full one has loaded. The frame takes
  * the photo's own shape, because the gallery limits panning to the frame's edges.
  */
-export function ViewerImage({ photo }: { photo: ViewerPhoto }) {
+export function ViewerImage({ photo, isCurrent }: ViewerImageProps) {
   const windowSize = useWindowDimensions();
   const [aspectRatio, setAspectRatio] = useState(1);
   const [isFullLoaded, setIsFullLoaded] = useState(false);
@@ -18,7 +24,7 @@ export function ViewerImage({ photo }: { photo: ViewerPhoto }) {
       <MediaImage
         path={photo.path}
         contentFit="contain"
-        label={photo.title}
+        label={isCurrent ? photo.title : undefined}
         onLoad={({ width, height }) => setAspectRatio(width / height)}
         style={StyleSheet.absoluteFill}
       />

@@ -10,6 +10,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useFramieSearch } from '../../api/framies';
 import type { FramieSummary, Place } from '../../api/generated';
 import { usePlaceSearch } from '../../api/places';
+import { AnnouncedEmptyState } from '../../components/AnnouncedEmptyState';
 import { EmptyState } from '../../components/EmptyState';
 import { FramieRow } from '../../components/FramieRow';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
@@ -74,7 +75,7 @@ function ResultSections({ text, onPlacePress, onFramiePress }: SearchResultsProp
 
   if (!isOnline) {
     return (
-      <EmptyState
+      <AnnouncedEmptyState
         icon={CloudOff}
         tone="neutral"
         title={t('common:offlineState.title')}
@@ -86,7 +87,7 @@ function ResultSections({ text, onPlacePress, onFramiePress }: SearchResultsProp
     return placeQuery.isFetching || framieQuery.isFetching ? (
       <SkeletonRows style={styles.sectionHeader} />
     ) : (
-      <EmptyState
+      <AnnouncedEmptyState
         icon={SearchX}
         tone="neutral"
         title={t('search.emptyTitle', { text })}

@@ -10,6 +10,7 @@ import Users from 'lucide-react-native/icons/users';
 import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AnnouncedEmptyState } from '../../components/AnnouncedEmptyState';
 import { EmptyState, type Illustration } from '../../components/EmptyState';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SegmentedControl } from '../../components/SegmentedControl';
@@ -72,7 +73,7 @@ export function SearchPanel({ text, onClear, onClose }: SearchPanelProps) {
           text={debouncedText}
           stateStyle={styles.aboveKeyboard}
           emptyState={
-            <EmptyState
+            <AnnouncedEmptyState
               {...ILLUSTRATIONS[segment]}
               icon={SearchX}
               tone="neutral"

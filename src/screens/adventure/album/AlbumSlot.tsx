@@ -2,6 +2,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -38,11 +39,11 @@ export function AlbumSlot({ slot, index, isHighlighted, onPress }: AlbumSlotProp
   const hasPhoto = Boolean(upload ?? stop.match);
   const dropStyle = useDropAnimation(hasPhoto);
   return (
-    <PressableScale
-      aria-label={t(`album.slotLabel.${state}`, { title: stop.title })}
-      aria-selected={isHighlighted}
-      disabled={state === 'unavailable' && !hasPhoto}
-      onPress={() => onPress()}
+    <SlotButton
+      slot={slot}
+      isHighlighted={isHighlighted}
+      isDisabled={state === 'unavailable' && !hasPhoto}
+      onPress={onPress}
     >
       <View style={styles.square}>
         {!hasPhoto && (
@@ -90,12 +91,17 @@ export function AlbumSlot({ slot, index, isHighlighted, onPress }: AlbumSlotProp
       >
         {stop.title}
       </Text>
-      <SlotCaption slot={slot} isHighlighted={isHighlighted} />
-    </PressableScale>
+    </SlotButton>
   );
 }
 
-function SlotCaption({ slot, isHighlighted }: Pick<AlbumSlotProps, 'slot' | 'isHighlighted'>) {
+interface SlotButtonProps extends Omit<AlbumSlotProps, 'index'> {
+  isDisabled: boolean;
+  children: ReactNode;
+}
+
+/** Adds the caption under `children`, which a change of distance does not re-render. */
+function SlotButton({ slot, isHighlighted, isDisabled, onPress, children }: SlotButtonProps) {
   const { t } = useTranslation('adventure');
   const formatDistance = useFormatDistance();
   const { stop, state, number, upload } = slot;
@@ -112,10 +118,19 @@ function SlotCaption({ slot, isHighlighted }: Pick<AlbumSlotProps, 'slot' | 'isH
     return distanceM === null ? t('album.stopNumber', { number }) : formatDistance(distanceM);
   }
 
+  const caption = getCaption();
   return (
-    <Text variant="caption" color={isHighlighted ? 'primaryText' : undefined} numberOfLines={1}>
-      {getCaption()}
-    </Text>
+    <PressableScale
+      aria-label={t(`album.slotLabel.${state}`, { title: stop.title })}
+      aria-valuetext={caption}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+    >
+      {children}
+      <Text variant="caption" color={isHighlighted ? 'primaryText' : undefined} numberOfLines={1}>
+        {caption}
+      </Text>
+    </PressableScale>
   );
 }
 

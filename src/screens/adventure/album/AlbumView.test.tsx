@@ -39,6 +39,16 @@ test('an empty slot opens the camera for its framie', async () => {
   });
 });
 
+test('an empty slot tells a screen reader its distance', async () => {
+  await renderAlbum();
+
+  const name = 'Tower, not matched';
+
+  expect(
+    await screen.findByRole('button', { name, value: { text: '400\u00a0m' } }),
+  ).toBeOnTheScreen();
+});
+
 test('an unavailable slot is disabled', async () => {
   await renderAlbum({ stops: [MATCHED_PIER, createStop('Mural', 0, { isAvailable: false })] });
 

@@ -1,9 +1,9 @@
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { useReplaceStops } from '../../../api/adventures';
 import type { OwnAdventure, OwnStop } from '../../../api/generated';
+import { announceMessage } from '../../../components/announceMessage';
 import { showErrorToast, showToast } from '../../../components/toast';
 import { useFormatDistance } from '../../../hooks/useFormatDistance';
 import { computeShortestOrder, haveSameOrder, moveStop } from './stopOrder';
@@ -33,8 +33,7 @@ export function useDraftStops(adventure: OwnAdventure) {
 
   function moveStopTo(stop: OwnStop, index: number) {
     saveStops(moveStop(stops, stop, index));
-    const message = t('draft.moved', { title: stop.title, number: index + 1 });
-    AccessibilityInfo.announceForAccessibility(message);
+    announceMessage(t('draft.moved', { title: stop.title, number: index + 1 }));
   }
 
   function removeStop(stop: OwnStop) {
