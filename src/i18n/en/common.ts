@@ -6,7 +6,6 @@ export const common = {
     close: 'Close',
     delete: 'Delete',
     done: 'Done',
-    edit: 'Edit',
     hidePassword: 'Hide password',
     more: 'More options',
     notNow: 'Not now',
