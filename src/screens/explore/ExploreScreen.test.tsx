@@ -220,6 +220,18 @@ describe('location permission', () => {
     await waitFor(() => expect(getMapCenter(context)).toEqual({ lat: LYON.lat, lng: LYON.lng }));
   });
 
+  test('the map opens when the last searched place cannot be read', async () => {
+    await renderApp({
+      prepare({ keyValueStorage }) {
+        const { getItem } = keyValueStorage;
+        keyValueStorage.getItem = (key) =>
+          key === 'lastSearchedPlace' ? Promise.reject(new Error('I/O error')) : getItem(key);
+      },
+    });
+
+    expect(await screen.findByRole('button', { name: 'Show my location' })).toBeOnTheScreen();
+  });
+
   test('a denial offers system settings', async () => {
     const { services } = await renderApp({ device: { permissions: { location: 'blocked' } } });
 

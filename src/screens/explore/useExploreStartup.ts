@@ -29,7 +29,8 @@ export function useExploreStartup() {
     promptOnFirstLaunch()
       .catch((error) => console.warn('The location prompt failed', error))
       .then(() => readLastSearchedPlace(keyValueStorage))
-      .then((lastPlace) => setHistory({ lastPlace, lastCamera: loadViewedArea(database) }));
+      .then((lastPlace) => setHistory({ lastPlace, lastCamera: loadViewedArea(database) }))
+      .catch(() => setHistory({ lastPlace: null, lastCamera: null }));
   }, [database, keyValueStorage, permissions, requestPermission]);
 
   return { permission, history: permission.status === undefined ? null : history };

@@ -59,13 +59,18 @@ function UploadList({ uploads }: { uploads: Upload[] }) {
   const discard = useMutation({ mutationFn: discardUpload, onSuccess: sheet.close });
   const canRetry = pauseReason === 'unreachable' || uploads.some(({ errorCode }) => errorCode);
 
+  function confirmDiscard(upload: Upload) {
+    discard.reset();
+    sheet.open(upload);
+  }
+
   return (
     <>
       <VirtualList
         data={uploads}
         keyExtractor={({ id }) => id}
         renderItem={({ item: upload }) => (
-          <UploadCard upload={upload} onDiscard={() => sheet.open(upload)} />
+          <UploadCard upload={upload} onDiscard={() => confirmDiscard(upload)} />
         )}
         ListHeaderComponent={PauseBanner}
         contentContainerStyle={[styles.list, !canRetry && { paddingBottom }]}

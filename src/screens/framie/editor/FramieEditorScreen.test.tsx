@@ -4,9 +4,15 @@ import { MONACO_POSITION } from '../../../../dev/fakes/deviceState';
 import { createErrorResponse } from '../../../../dev/testing/FakeApi';
 import { createFramieDetail, createFramieSummary } from '../../../../dev/testing/framieFactories';
 import { pressButton } from '../../../../dev/testing/interactions';
-import { getCurrentRoute, renderScreen, type TestOptions } from '../../../../dev/testing/render';
+import {
+  getCurrentRoute,
+  renderApp,
+  renderScreen,
+  type TestOptions,
+} from '../../../../dev/testing/render';
 import { createMe } from '../../../../dev/testing/sessionFactories';
 import type { FramieDetail } from '../../../api/generated';
+import { navigationRef } from '../../../navigation/navigationRef';
 import { readDraft, writeDraft } from '../../../offline/drafts/draftStorage';
 import { getCoverFileName } from '../../../offline/drafts/framieDraft';
 import { useUploadStore } from '../../../offline/uploads/uploadStore';
@@ -51,6 +57,19 @@ function storeDraftTitle(services: Services, userId: string) {
 }
 
 describe('a new framie', () => {
+  test('opens its draft on Retry after storage failed', async () => {
+    const { services } = await renderApp({
+      prepare: (fakes) => storeDraftTitle(fakes, DRAFT_KEY.userId),
+    });
+    await screen.findByRole('button', { name: 'Show my location' });
+    jest.spyOn(services.keyValueStorage, 'getItem').mockRejectedValueOnce(new Error('I/O error'));
+    await act(async () => navigationRef.navigate('FramieEditor'));
+
+    await pressButton('Retry');
+
+    expect(await screen.findByDisplayValue('Old steps')).toBeOnTheScreen();
+  });
+
   test('is queued at the GPS position', async () => {
     await renderNewFramie(OFFLINE);
     await fillRequiredFields();

@@ -1,10 +1,12 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFramie, useFramieQuota } from '../../../api/framies';
 import type { FramieDetail } from '../../../api/generated';
 import { useMe } from '../../../api/me';
+import { ErrorState } from '../../../components/ErrorState';
 import { PointsBadge } from '../../../components/PointsBadge';
 import { QueryState } from '../../../components/QueryState';
 import { Screen } from '../../../components/Screen';
@@ -12,8 +14,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import type { Position } from '../../../lib/geo';
 import type { RootScreenProps } from '../../../navigation/types';
-import { readDraft } from '../../../offline/drafts/draftStorage';
-import type { FramieDraft } from '../../../offline/drafts/framieDraft';
+import { type DraftKey, readDraft } from '../../../offline/drafts/draftStorage';
 import { useServices } from '../../../services/ServicesContext';
 import { radii, sizes, spacing } from '../../../theme';
 import { COVER_HEIGHT } from './CoverField';
@@ -36,12 +37,18 @@ function DraftLoader(props: { framie: FramieDetail | null; mapCenter?: Position 
   const userId = useMe().id;
   const framieId = props.framie?.id;
   const draftKey = useMemo(() => ({ userId, framieId }), [framieId, userId]);
-  const [storedDraft, setStoredDraft] = useState<FramieDraft | null>();
+  // A query would cache the draft, and reopen the editor with outdated text.
+  const {
+    data: storedDraft,
+    error,
+    mutate: loadDraft,
+  } = useMutation({ mutationFn: (key: DraftKey) => readDraft(services, key) });
 
-  useEffect(() => {
-    readDraft(services, draftKey).then(setStoredDraft);
-  }, [draftKey, services]);
+  useEffect(() => loadDraft(draftKey), [draftKey, loadDraft]);
 
+  if (error) {
+    return <ErrorState error={error} onRetry={() => loadDraft(draftKey)} />;
+  }
   if (storedDraft === undefined) {
     return <EditorSkeleton />;
   }
