@@ -1,5 +1,5 @@
 import { expect, test } from './support';
-import { openSettings } from './support/settings';
+import { openSettings } from './support/steps';
 
 function countStoredFiles(page) {
   return page.evaluate(() => window.fakeServices!.files.blobsByFileName.size);
