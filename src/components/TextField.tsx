@@ -102,7 +102,7 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     gap: 2,
     paddingHorizontal: spacing.lg,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     borderRadius: radii.md,
     backgroundColor: colors.surface,
   },

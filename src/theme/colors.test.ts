@@ -37,6 +37,10 @@ describe.each(Object.values(themes))('$scheme theme', ({ colors }) => {
   test.each(COLOR_PAIRS)('$content on $background has AA contrast', ({ content, background }) => {
     expect(computeContrast(colors[content], colors[background])).toBeGreaterThanOrEqual(4.5);
   });
+
+  test('the outline of a text field has AA contrast', () => {
+    expect(computeContrast(colors.borderStrong, colors.surface)).toBeGreaterThanOrEqual(3);
+  });
 });
 
 test.each(avatarColors)(
