@@ -112,7 +112,7 @@ test('active album', async ({ captureScreen, device, page, signInAs }) => {
 test('completed album', async ({ captureScreen, device, page, signInAs }) => {
   const user = await signInAs();
   await device.launchApp(createLink(await findOwnAdventure(user, 'completed')));
-  await page.getByRole('button', { name: 'Make a collection' }).waitFor();
+  await page.getByRole('button', { name: 'View collection' }).waitFor();
 
   await captureScreen('adventure-completed');
 });
