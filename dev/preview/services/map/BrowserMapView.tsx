@@ -16,6 +16,14 @@ interface BrowserMapViewProps extends MapViewProps {
 
 const CONTAINER_STYLE = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
 
+/**
+ * Without paint transitions. Chromium does not throttle the frames of a hidden map, so with software
+ * rendering a theme change would queue seconds of work that delays every other page.
+ */
+function createStyle({ mapStyle, overlays }: Pick<MapViewProps, 'mapStyle' | 'overlays'>) {
+  return { ...addOverlays(mapStyle, overlays), transition: { duration: 0 } };
+}
+
 function moveCamera(map: maplibre.Map, camera: MapCamera, duration: number): void {
   if ('center' in camera) {
     map.easeTo({ center: toLngLat(camera.center), zoom: camera.zoom, duration });
@@ -62,7 +70,7 @@ export function BrowserMapView(props: BrowserMapViewProps) {
   const createMap = useEffectEvent((container: HTMLElement) => {
     const map = new maplibre.Map({
       container,
-      style: addOverlays(mapStyle, overlays),
+      style: createStyle({ mapStyle, overlays }),
       interactive: isInteractive,
       attributionControl: false,
       dragRotate: false,
@@ -101,7 +109,7 @@ export function BrowserMapView(props: BrowserMapViewProps) {
   }, [device, handle, isInteractive]);
 
   useEffect(() => {
-    loadedMap?.setStyle(addOverlays(mapStyle, overlays), { validate: false });
+    loadedMap?.setStyle(createStyle({ mapStyle, overlays }), { validate: false });
   }, [loadedMap, mapStyle, overlays]);
 
   return (
