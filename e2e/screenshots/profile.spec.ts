@@ -120,6 +120,7 @@ test('another traveller', async ({ captureScreen, device, page, user }) => {
 
   await confirmation.getByRole('button', { name: 'Block' }).click();
   await page.getByRole('heading', { name: 'You blocked @atlas' }).waitFor();
+  await page.getByRole('status').waitFor({ state: 'hidden' });
   await captureScreen('profile-blocked');
 
   await device.openLink(`framewalk://u/${randomUUID()}`);
